@@ -1,0 +1,19 @@
+const transformedPackages = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  // The first render in a test file includes transforming React Native.
+  testTimeout: 120000,
+  transformIgnorePatterns: [
+    `node_modules/(?!${transformedPackages.join('|')})`,
+  ],
+};
