@@ -1,0 +1,54 @@
+import type { Accelerometer } from './Accelerometer';
+import type { AlarmService } from './AlarmService';
+import type { AppVisibility } from './AppVisibility';
+import type { Billing } from './Billing';
+import type { Biometrics } from './Biometrics';
+import type { Clock } from './Clock';
+import type { DeviceInfo } from './DeviceInfo';
+import type { DeviceMonitor } from './DeviceMonitor';
+import type { Dialer } from './Dialer';
+import type { ErrorLog } from './ErrorLog';
+import type { ExternalApps } from './ExternalApps';
+import type { FailureNotifier } from './FailureNotifier';
+import type { FileStorage } from './FileStorage';
+import type { FrontCamera } from './FrontCamera';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { MediaPicker } from './MediaPicker';
+import type { ProximitySensor } from './ProximitySensor';
+import type { SoundPlayer } from './SoundPlayer';
+import type { Speech } from './Speech';
+import type { SystemAlarms } from './SystemAlarms';
+import type { SystemSettings } from './SystemSettings';
+import type { TimePicker } from './TimePicker';
+import type { Torch } from './Torch';
+import type { Vibrator } from './Vibrator';
+import type { VolumeLock } from './VolumeLock';
+
+/** Every device capability the app uses. The entry point supplies the implementations. */
+export interface PlatformServices {
+  accelerometer: Accelerometer;
+  alarmService: AlarmService;
+  appVisibility: AppVisibility;
+  billing: Billing;
+  biometrics: Biometrics;
+  clock: Clock;
+  deviceInfo: DeviceInfo;
+  deviceMonitor: DeviceMonitor;
+  dialer: Dialer;
+  errorLog: ErrorLog;
+  externalApps: ExternalApps;
+  failureNotifier: FailureNotifier;
+  fileStorage: FileStorage;
+  frontCamera: FrontCamera;
+  mediaPicker: MediaPicker;
+  proximitySensor: ProximitySensor;
+  soundPlayer: SoundPlayer;
+  speech: Speech;
+  storage: KeyValueStorage;
+  systemAlarms: SystemAlarms;
+  systemSettings: SystemSettings;
+  torch: Torch;
+  vibrator: Vibrator;
+  volumeLock: VolumeLock;
+  TimePicker: TimePicker;
+}

@@ -1,0 +1,4 @@
+export interface Torch {
+  /** Rejects when the phone has no torch or the camera is in use. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
