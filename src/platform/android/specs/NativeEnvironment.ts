@@ -1,0 +1,11 @@
+import type { TurboModule } from 'react-native';
+import { TurboModuleRegistry } from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** Absolute path of `Context.noBackupFilesDir`, with no trailing slash. */
+  getNoBackupDirectory(): string;
+  /** 0 is Sunday, 6 is Saturday. */
+  getFirstWeekday(): number;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('StayPutEnvironment');
