@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../theme/metrics';
+import { usePalette } from '../theme/PaletteContext';
+import type { Tone } from '../theme/palettes';
+import { AppText } from './AppText';
+import { Button, type ButtonVariant } from './Button';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { useAnnouncement } from './useAnnouncement';
+import { useBackButton } from './useBackButton';
+
+export interface DialogAction {
+  label: string;
+  variant?: ButtonVariant;
+  onPress(): void;
+}
+
+export interface DialogOptions {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Buttons above the dismiss button. Each also closes the dialog. */
+  actions?: DialogAction[];
+  /** Defaults to "Cancel". */
+  dismissLabel?: string;
+}
+
+interface DialogProps extends DialogOptions {
+  onClose(): void;
+}
+
+export function Dialog({
+  title,
+  message,
+  icon,
+  tone,
+  actions = [],
+  dismissLabel,
+  onClose,
+}: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.lg;
+  useAnnouncement(title);
+  useBackButton(onClose);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[StyleSheet.absoluteFill, styles.overlay, { paddingVertical }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+      />
+      <Card style={styles.card}>
+        <ScrollView contentContainerStyle={styles.content}>
+          {icon && <IconBadge icon={icon} tone={tone} size={56} />}
+          <AppText role="heading" variant="title" isCentered>
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          )}
+        </ScrollView>
+        {actions.map(action => (
+          <Button
+            key={action.label}
+            label={action.label}
+            variant={action.variant}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        ))}
+        <Button
+          variant="secondary"
+          label={dismissLabel ?? t('common.cancel')}
+          onPress={onClose}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  card: { width: '100%', maxWidth: 344, flexShrink: 1, padding: spacing.lg },
+  content: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/metrics';
+import type { Tone } from '../theme/palettes';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  /** The `Button` for the next action. */
+  action?: ReactNode;
+}
+
+/** Fills the free space of a screen that has no content or failed to load it. */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconBadge icon={icon} tone={tone} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" isCentered>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="textSecondary" isCentered>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.lg,
+  },
+  text: { gap: spacing.sm },
+});

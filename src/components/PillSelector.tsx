@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/metrics';
+import { useWindowClass } from '../theme/useWindowClass';
+import { Pill } from './Pill';
+
+interface PillSelectorProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: ReadonlyArray<{ value: Value; label: string }>;
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function PillSelector<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: PillSelectorProps<Value>): ReactElement {
+  const { isNarrow } = useWindowClass();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => (
+        <View
+          key={option.value}
+          style={isNarrow ? styles.contentWidth : styles.equalWidth}
+        >
+          <Pill
+            role="radio"
+            label={option.label}
+            isChecked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,72 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { leftToRightStyle, radii, spacing } from '../theme/metrics';
+import { usePalette } from '../theme/PaletteContext';
+
+const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
+const SHAKE_STEP = { duration: 60 };
+
+interface PinDotsProps {
+  dotCount: number;
+  filledCount: number;
+  /** The dots shake each time this count increases. */
+  rejectionCount: number;
+}
+
+export function PinDots({
+  dotCount,
+  filledCount,
+  rejectionCount,
+}: PinDotsProps): ReactElement {
+  const { t } = useTranslation();
+  const { textPrimary, textSecondary } = usePalette();
+  const shakeOffset = useSharedValue(0);
+  const shakeStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: shakeOffset.value }],
+  }));
+
+  useEffect(() => {
+    if (rejectionCount > 0) {
+      const steps = SHAKE_OFFSETS.map(offset => withTiming(offset, SHAKE_STEP));
+      shakeOffset.set(withSequence(...steps));
+    }
+  }, [rejectionCount, shakeOffset]);
+
+  return (
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={t('pin.enteredDigits', { count: filledCount })}
+      style={[styles.dots, leftToRightStyle, shakeStyle]}
+    >
+      {Array.from({ length: dotCount }, (_, index) => (
+        <View
+          key={index}
+          style={[
+            styles.dot,
+            index < filledCount
+              ? { backgroundColor: textPrimary, borderColor: textPrimary }
+              : { borderColor: textSecondary },
+          ]}
+        />
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  dot: { width: 14, height: 14, borderRadius: radii.pill, borderWidth: 2 },
+});

@@ -1,0 +1,1 @@
+export const PowerOffGuideScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const LicensesScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const TheftKitScreen = (): null => null;
