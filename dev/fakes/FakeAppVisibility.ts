@@ -1,0 +1,50 @@
+import type { AppVisibility } from '../../src/platform/AppVisibility';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
+import { ListenerSet } from './ListenerSet';
+
+export type TopActivity = 'app' | 'launcher' | 'systemSettings';
+
+export class FakeAppVisibility implements AppVisibility {
+  topActivity: TopActivity = 'launcher';
+  readonly listeners = new ListenerSet<boolean>();
+  private wasForeground = false;
+
+  constructor(
+    private readonly deviceMonitor: FakeDeviceMonitor,
+    private readonly showsOverLockScreen: () => boolean,
+  ) {
+    deviceMonitor.systemListeners.addListener(() => this.reportChange());
+  }
+
+  isForeground(): boolean {
+    const { state, isKeyguardShowing } = this.deviceMonitor;
+    return (
+      this.topActivity === 'app' &&
+      state.isScreenOn &&
+      (!isKeyguardShowing || this.showsOverLockScreen())
+    );
+  }
+
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe {
+    return this.listeners.addListener(listener);
+  }
+
+  setTopActivity(topActivity: TopActivity): void {
+    this.topActivity = topActivity;
+    this.reportChange();
+  }
+
+  /** Calls the listeners if `isForeground` differs from the last reported value. */
+  reportChange(): void {
+    if (this.isForeground() !== this.wasForeground) {
+      this.wasForeground = !this.wasForeground;
+      this.listeners.emitValue(this.wasForeground);
+    }
+  }
+
+  releaseProcessResources(): void {
+    this.listeners.removeAllListeners();
+    this.setTopActivity('launcher');
+  }
+}

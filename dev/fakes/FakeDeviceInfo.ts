@@ -1,0 +1,34 @@
+import type { DeviceInfo } from '../../src/platform/DeviceInfo';
+
+export class FakeDeviceInfo implements DeviceInfo {
+  manufacturer = 'Google';
+  appVersion = '1.0.0';
+  languageTags = ['en-IN'];
+  regionCode = 'IN';
+  is24HourClock = false;
+  firstWeekday = 0;
+
+  getManufacturer(): string {
+    return this.manufacturer;
+  }
+
+  getAppVersion(): string {
+    return this.appVersion;
+  }
+
+  getLanguageTags(): string[] {
+    return this.languageTags;
+  }
+
+  getRegionCode(): string {
+    return this.regionCode;
+  }
+
+  uses24HourClock(): boolean {
+    return this.is24HourClock;
+  }
+
+  getFirstWeekday(): number {
+    return this.firstWeekday;
+  }
+}

@@ -1,0 +1,163 @@
+import type {
+  CallState,
+  DeviceMonitor,
+  DeviceState,
+  Earphones,
+  SimSlotState,
+} from '../../src/platform/DeviceMonitor';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+import type { FakeClock } from './FakeClock';
+import { ListenerSet } from './ListenerSet';
+
+export class FakeDeviceMonitor implements DeviceMonitor {
+  /** Here `isAlarmAudioPlaying` covers other apps only; `getState` adds this app. */
+  state: DeviceState = {
+    isPluggedIn: false,
+    isScreenOn: true,
+    isDeviceSecure: true,
+    isDeviceLocked: false,
+    isAirplaneModeOn: false,
+    simSlots: ['present', 'absent'],
+    earphones: [],
+    callState: 'idle',
+    isAlarmAudioPlaying: false,
+    nextClockAlarmMs: null,
+  };
+  /** Unlike `isDeviceLocked`, also true for a lock screen that a swipe dismisses. */
+  isKeyguardShowing = false;
+  isChargeLimitReached = false;
+  readonly listeners = new ListenerSet<DeviceState>();
+  /** Other parts of the fake OS. They outlive the app's process. */
+  readonly systemListeners = new ListenerSet();
+
+  constructor(
+    private readonly clock: FakeClock,
+    private readonly isAppPlayingAudio: () => boolean = () => false,
+  ) {}
+
+  getState(): DeviceState {
+    const isAlarmAudioPlaying =
+      this.state.isAlarmAudioPlaying || this.isAppPlayingAudio();
+    return { ...this.state, isAlarmAudioPlaying };
+  }
+
+  subscribe(listener: (state: DeviceState) => void): Unsubscribe {
+    return this.listeners.addListener(listener);
+  }
+
+  setPluggedIn(isPluggedIn: boolean): void {
+    this.isChargeLimitReached = false;
+    this.updateState({ isPluggedIn });
+  }
+
+  /** Charging stops, which sends a battery broadcast with the charger still attached. */
+  reachChargeLimit(): void {
+    this.isChargeLimitReached = this.state.isPluggedIn;
+    this.updateState({});
+  }
+
+  /** Does not lock: a screen that times out has a lock delay. */
+  setScreenOn(isScreenOn: boolean): void {
+    this.updateState({ isScreenOn });
+  }
+
+  /** The power key: turns the screen off and shows the lock screen. */
+  lockPhone(): void {
+    this.isKeyguardShowing = true;
+    this.updateState({
+      isScreenOn: false,
+      isDeviceLocked: this.state.isDeviceSecure,
+    });
+  }
+
+  /** Turns the screen on, then enters the device credential. */
+  unlockPhone(): void {
+    this.setScreenOn(true);
+    this.isKeyguardShowing = false;
+    this.updateState({ isDeviceLocked: false });
+  }
+
+  /** Turns the screen on, and dismisses a lock screen that needs no credential. */
+  swipeLockScreen(): void {
+    this.setScreenOn(true);
+    this.isKeyguardShowing = this.state.isDeviceLocked;
+    this.updateState({});
+  }
+
+  setSecureLock(isDeviceSecure: boolean): void {
+    const isDeviceLocked = isDeviceSecure && this.isKeyguardShowing;
+    this.updateState({ isDeviceSecure, isDeviceLocked });
+  }
+
+  setSimSlot(slotIndex: number, slotState: SimSlotState): void {
+    const simSlots = [...this.state.simSlots];
+    simSlots[slotIndex] = slotState;
+    this.updateState({ simSlots });
+  }
+
+  setEarphonesConnected(
+    connection: Earphones['connection'],
+    isConnected: boolean,
+    id = `${connection}-earphones`,
+  ): void {
+    const others = this.state.earphones.filter(device => device.id !== id);
+    this.updateState({
+      earphones: isConnected ? [...others, { id, connection }] : others,
+    });
+  }
+
+  setAirplaneMode(isAirplaneModeOn: boolean): void {
+    this.updateState({ isAirplaneModeOn });
+  }
+
+  /** An incoming call lights the screen before the audio mode changes. */
+  setCallState(callState: CallState): void {
+    if (callState === 'ringing') {
+      this.setScreenOn(true);
+    }
+    this.updateState({ callState });
+  }
+
+  /** Sets an alarm in the clock app, which rings at `wallTimeMs`. */
+  setClockAlarm(wallTimeMs: number): void {
+    this.updateState({ nextClockAlarmMs: wallTimeMs });
+    this.clock.startSystemTimer(wallTimeMs - this.clock.getWallTimeMs(), () => {
+      if (this.state.nextClockAlarmMs === wallTimeMs) {
+        this.setClockAlarmRinging(true);
+      }
+    });
+  }
+
+  /** A clock alarm lights the screen before its sound starts. */
+  setClockAlarmRinging(isRinging: boolean): void {
+    if (isRinging) {
+      this.setScreenOn(true);
+    }
+    this.updateState({
+      isAlarmAudioPlaying: isRinging,
+      nextClockAlarmMs: null,
+    });
+  }
+
+  /** Applies `changes` and sends one broadcast. */
+  updateState(changes: Partial<DeviceState>): void {
+    this.state = { ...this.state, ...changes };
+    this.listeners.emitValue(this.getState());
+    this.systemListeners.emitValue();
+  }
+
+  releaseProcessResources(): void {
+    this.listeners.removeAllListeners();
+  }
+
+  resetForBoot(): void {
+    this.isKeyguardShowing = true;
+    this.updateState({
+      isScreenOn: true,
+      isDeviceLocked: this.state.isDeviceSecure,
+      callState: 'idle',
+      isAlarmAudioPlaying: false,
+      nextClockAlarmMs: null,
+    });
+  }
+}

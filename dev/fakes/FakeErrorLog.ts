@@ -1,0 +1,9 @@
+import type { ErrorLog } from '../../src/platform/ErrorLog';
+
+export class FakeErrorLog implements ErrorLog {
+  readonly entries: { operation: string; error: unknown }[] = [];
+
+  logError(operation: string, error: unknown): void {
+    this.entries.push({ operation, error });
+  }
+}

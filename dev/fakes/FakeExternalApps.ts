@@ -1,0 +1,34 @@
+import type {
+  ExternalApps,
+  SharedContent,
+} from '../../src/platform/ExternalApps';
+import type { FakeFileStorage } from './FakeFileStorage';
+import { applyBehavior, type CallBehavior } from './promises';
+
+export class FakeExternalApps implements ExternalApps {
+  behavior: CallBehavior = 'succeed';
+  dismissesShareSheet = false;
+  readonly sharedContents: SharedContent[] = [];
+  readonly openedUrls: string[] = [];
+
+  constructor(private readonly fileStorage: FakeFileStorage) {}
+
+  async shareContent(content: SharedContent): Promise<boolean> {
+    await applyBehavior(this.behavior, 'shareContent');
+    const missingPath = content.imagePaths.find(
+      imagePath => !(imagePath in this.fileStorage.files),
+    );
+    if (missingPath !== undefined) {
+      throw new Error(`Cannot share imagePath ${missingPath}: ENOENT`);
+    }
+    if (!this.dismissesShareSheet) {
+      this.sharedContents.push(content);
+    }
+    return !this.dismissesShareSheet;
+  }
+
+  async openUrl(url: string): Promise<void> {
+    await applyBehavior(this.behavior, 'openUrl');
+    this.openedUrls.push(url);
+  }
+}

@@ -1,0 +1,78 @@
+import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { FakePhone } from './FakePhone';
+import { flushMicrotasks } from './promises';
+
+function launchProcess() {
+  const processes: PlatformServices[] = [];
+  const phone = new FakePhone({
+    onProcessStart: platformServices => processes.push(platformServices),
+  });
+  phone.launchApp();
+  return { phone, processes, platform: processes[0] };
+}
+
+describe('terminateProcess', () => {
+  it('drops the timers of the process', () => {
+    const { phone, platform } = launchProcess();
+    const callback = jest.fn();
+    platform.clock.startTimer(100, callback);
+
+    phone.terminateProcess();
+    phone.clock.advanceTimeMs(100);
+
+    expect(callback).not.toHaveBeenCalled();
+  });
+
+  it('leaves the promises of the process unsettled', async () => {
+    const { phone, platform } = launchProcess();
+    const callback = jest.fn();
+    platform.billing.buy().then(callback, callback);
+
+    phone.terminateProcess();
+    await flushMicrotasks();
+
+    expect(callback).not.toHaveBeenCalled();
+  });
+
+  it('discards a later write by the terminated process', () => {
+    const { phone, platform } = launchProcess();
+    platform.storage.setString('key', 'before');
+
+    phone.terminateProcess();
+    platform.storage.setString('key', 'after');
+
+    expect(phone.storage.getString('key')).toBe('before');
+  });
+
+  it('keeps a system alarm, which starts a new process', () => {
+    const { phone, platform, processes } = launchProcess();
+    platform.systemAlarms.setWatchdogAlarm(1000);
+
+    phone.terminateProcess();
+    phone.clock.advanceTimeMs(1000);
+
+    expect(processes).toHaveLength(2);
+  });
+});
+
+describe('rebootPhone', () => {
+  it('clears system alarms', () => {
+    const { phone, platform } = launchProcess();
+    platform.systemAlarms.setWatchdogAlarm(1000);
+
+    phone.rebootPhone();
+    phone.deviceMonitor.unlockPhone();
+    phone.clock.advanceTimeMs(86_400_000);
+
+    expect(phone.isProcessRunning).toBe(false);
+  });
+
+  it('starts no process before the first unlock', () => {
+    const { phone } = launchProcess();
+
+    phone.rebootPhone();
+    phone.launchApp();
+
+    expect(phone.isProcessRunning).toBe(false);
+  });
+});

@@ -1,0 +1,248 @@
+import type { PlatformServices } from '../../src/platform/PlatformServices';
+import type { TimePicker } from '../../src/platform/TimePicker';
+import { FakeBilling } from '../FakeBilling';
+import { FakeAccelerometer } from './FakeAccelerometer';
+import { FakeAlarmService } from './FakeAlarmService';
+import { FakeAppVisibility } from './FakeAppVisibility';
+import { FakeBiometrics } from './FakeBiometrics';
+import { FakeClock } from './FakeClock';
+import { FakeDeviceInfo } from './FakeDeviceInfo';
+import { FakeDeviceMonitor } from './FakeDeviceMonitor';
+import { FakeDialer } from './FakeDialer';
+import { FakeErrorLog } from './FakeErrorLog';
+import { FakeExternalApps } from './FakeExternalApps';
+import { FakeFailureNotifier } from './FakeFailureNotifier';
+import { FakeFileStorage } from './FakeFileStorage';
+import { FakeFrontCamera } from './FakeFrontCamera';
+import { FakeMediaPicker } from './FakeMediaPicker';
+import { FakeProcess } from './FakeProcess';
+import { FakeProximitySensor } from './FakeProximitySensor';
+import { FakeSoundPlayer } from './FakeSoundPlayer';
+import { FakeSpeech } from './FakeSpeech';
+import { FakeSystemAlarms } from './FakeSystemAlarms';
+import { FakeSystemSettings } from './FakeSystemSettings';
+import { FakeTorch } from './FakeTorch';
+import { FakeVibrator } from './FakeVibrator';
+import { FakeVolumeLock } from './FakeVolumeLock';
+import { InMemoryStorage } from './InMemoryStorage';
+
+export const REBOOT_DOWNTIME_MS = 30_000;
+
+export interface FakePhoneOptions {
+  /** The app's entry point. Called whenever Android would start the process. */
+  onProcessStart?(platformServices: PlatformServices): void;
+  onProcessEnd?(): void;
+  /** Needed only where screens are rendered. */
+  TimePicker?: TimePicker;
+}
+
+/** The hardware and the OS. It outlives the app's process, which starts out not running. */
+export class FakePhone implements PlatformServices {
+  readonly clock = new FakeClock();
+  readonly storage = new InMemoryStorage();
+  readonly fileStorage = new FakeFileStorage();
+  readonly billing = new FakeBilling();
+  readonly biometrics = new FakeBiometrics();
+  readonly deviceInfo = new FakeDeviceInfo();
+  readonly errorLog = new FakeErrorLog();
+  readonly proximitySensor = new FakeProximitySensor();
+  readonly volumeLock = new FakeVolumeLock();
+  readonly speech = new FakeSpeech(this.clock);
+  readonly vibrator = new FakeVibrator(this.clock);
+  readonly accelerometer = new FakeAccelerometer(this.clock, this.vibrator);
+  readonly externalApps = new FakeExternalApps(this.fileStorage);
+  readonly systemAlarms = new FakeSystemAlarms(this.clock, () =>
+    this.wakeService(),
+  );
+  readonly deviceMonitor = new FakeDeviceMonitor(
+    this.clock,
+    () => this.isSirenAudible,
+  );
+  readonly appVisibility: FakeAppVisibility = new FakeAppVisibility(
+    this.deviceMonitor,
+    () => this.alarmService.snapshot?.showsOverLockScreen === true,
+  );
+  readonly systemSettings = new FakeSystemSettings(
+    this.deviceMonitor,
+    this.appVisibility,
+  );
+  readonly alarmService = new FakeAlarmService(
+    this.clock,
+    this.deviceMonitor,
+    this.appVisibility,
+    this.systemSettings,
+  );
+  readonly dialer = new FakeDialer(this.deviceMonitor, this.systemSettings);
+  readonly failureNotifier = new FakeFailureNotifier(this.systemSettings);
+  readonly mediaPicker = new FakeMediaPicker(
+    this.systemSettings,
+    this.fileStorage,
+  );
+  readonly soundPlayer = new FakeSoundPlayer(
+    this.clock,
+    this.systemSettings,
+    this.fileStorage,
+  );
+  readonly frontCamera = new FakeFrontCamera(
+    this.clock,
+    this.appVisibility,
+    this.systemSettings,
+    this.fileStorage,
+  );
+  readonly torch = new FakeTorch(this.frontCamera);
+  readonly TimePicker: TimePicker;
+  private process: FakeProcess | null = null;
+
+  constructor(private readonly options: FakePhoneOptions = {}) {
+    this.TimePicker = options.TimePicker ?? ((): null => null);
+    this.clock.timeChangeListeners.addListener(() =>
+      this.wakeServiceIfNeeded(),
+    );
+    this.deviceMonitor.systemListeners.addListener(() =>
+      this.finishBootIfUnlocked(),
+    );
+  }
+
+  get isProcessRunning(): boolean {
+    return this.process !== null;
+  }
+
+  /** Covers the app's playback and the siren that Kotlin plays before the first unlock. */
+  get isSirenAudible(): boolean {
+    return (
+      this.soundPlayer.audibleSound !== null ||
+      this.alarmService.isLockedBootSirenPlaying
+    );
+  }
+
+  get isFullBrightness(): boolean {
+    return (
+      this.appVisibility.isForeground() &&
+      this.alarmService.snapshot?.isFullBrightness === true
+    );
+  }
+
+  /** Opens the app or returns to it. It neither turns the screen on nor unlocks. */
+  launchApp(): void {
+    if (!this.alarmService.isInLockedBoot) {
+      this.appVisibility.setTopActivity('app');
+      this.startProcess();
+    }
+  }
+
+  /** The Home key. */
+  leaveApp(): void {
+    this.appVisibility.setTopActivity('launcher');
+  }
+
+  /** The tile and the "Arm now" shortcut behave identically. */
+  tapWidget(): void {
+    if (this.alarmService.isInLockedBoot) {
+      return;
+    }
+    if (this.alarmService.snapshot?.acceptsArmRequest) {
+      this.alarmService.hasArmRequest = true;
+      this.wakeService();
+    } else {
+      this.launchApp();
+    }
+  }
+
+  pressVolumeKey(direction: 'up' | 'down'): void {
+    const isConsumed =
+      this.appVisibility.isForeground() &&
+      this.alarmService.snapshot?.consumesVolumeKeys;
+    if (!isConsumed) {
+      const step = direction === 'up' ? 1 : -1;
+      this.volumeLock.setAlarmVolume(this.volumeLock.volumeIndex + step);
+    }
+  }
+
+  /** Only a running foreground service keeps the process alive. */
+  swipeFromRecents(): void {
+    this.leaveApp();
+    if (!this.alarmService.isRunning) {
+      this.terminateProcess();
+    }
+  }
+
+  /** Storage, files, the volume, the snapshot and system alarms persist. */
+  terminateProcess(): void {
+    const { process } = this;
+    this.process = null;
+    process?.terminate();
+    [
+      this.accelerometer,
+      this.alarmService,
+      this.appVisibility,
+      this.billing,
+      this.clock,
+      this.deviceMonitor,
+      this.frontCamera,
+      this.proximitySensor,
+      this.soundPlayer,
+      this.speech,
+      this.torch,
+      this.vibrator,
+      this.volumeLock,
+    ].forEach(fake => fake.releaseProcessResources());
+    if (process) {
+      this.options.onProcessEnd?.();
+    }
+  }
+
+  /** The sticky restart that follows `terminateProcess`. */
+  restartService(): void {
+    if (!this.process && this.alarmService.snapshot?.isServiceNeeded) {
+      this.wakeService();
+    }
+  }
+
+  updateApp(): void {
+    this.terminateProcess();
+    this.wakeServiceIfNeeded();
+  }
+
+  /** Ends on the lock screen, with the screen on. */
+  rebootPhone(downtimeMs = REBOOT_DOWNTIME_MS): void {
+    this.terminateProcess();
+    this.clock.resetForBoot(downtimeMs);
+    this.accelerometer.resetForBoot();
+    this.deviceMonitor.resetForBoot();
+    this.failureNotifier.resetForBoot();
+    this.systemAlarms.resetForBoot();
+    this.alarmService.resetForBoot();
+    this.finishBootIfUnlocked();
+  }
+
+  private finishBootIfUnlocked(): void {
+    const { isDeviceLocked } = this.deviceMonitor.state;
+    if (this.alarmService.isInLockedBoot && !isDeviceLocked) {
+      this.alarmService.isInLockedBoot = false;
+      this.wakeServiceIfNeeded();
+    }
+  }
+
+  private wakeServiceIfNeeded(): void {
+    const { snapshot } = this.alarmService;
+    if (snapshot?.isServiceNeeded || snapshot?.hasSchedule) {
+      this.wakeService();
+    }
+  }
+
+  /** A new process receives no wakeup event, because it has no listener yet. */
+  private wakeService(): void {
+    if (!this.alarmService.isInLockedBoot) {
+      this.alarmService.isRunning ||= !this.alarmService.refusesStart;
+      this.alarmService.listeners.emitValue();
+      this.startProcess();
+    }
+  }
+
+  private startProcess(): void {
+    if (!this.process) {
+      this.process = new FakeProcess(this, () => new FakePhone());
+      this.options.onProcessStart?.(this.process.platformServices);
+    }
+  }
+}

@@ -1,0 +1,112 @@
+import type { Clock } from '../../src/platform/Clock';
+import type {
+  Playback,
+  PlaybackOptions,
+  SoundPlayer,
+  SoundSource,
+} from '../../src/platform/SoundPlayer';
+import type { FakeFileStorage } from './FakeFileStorage';
+import type { FakeSystemSettings } from './FakeSystemSettings';
+import type { CallBehavior } from './promises';
+
+/** A file with any other content is corrupt. */
+export const PLAYABLE_SOUND_CONTENT = 'playable audio';
+/** After this time the Android adapter reports a hung load as an error. */
+export const SOUND_LOAD_TIMEOUT_MS = 3000;
+
+export interface AudibleSound {
+  source: SoundSource;
+  volume: number;
+  /** The route that `playLoop` requests. Only a phone shows whether Android honors it. */
+  route: 'speaker';
+}
+
+interface Player extends PlaybackOptions {
+  source: SoundSource;
+  isLoaded: boolean;
+  isPaused: boolean;
+}
+
+export class FakeSoundPlayer implements SoundPlayer {
+  /** How loading ends, by kind of source. */
+  behaviors: Record<SoundSource['kind'], CallBehavior> = {
+    bundled: 'succeed',
+    custom: 'succeed',
+  };
+  /** Every source passed to `playLoop`. */
+  readonly requestedSources: SoundSource[] = [];
+  /** The playbacks that have not ended, including paused and loading ones. */
+  readonly players = new Set<Player>();
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly systemSettings: FakeSystemSettings,
+    private readonly fileStorage: FakeFileStorage,
+  ) {}
+
+  /** Null while nothing plays, or Do Not Disturb mutes the alarm stream. */
+  get audibleSound(): AudibleSound | null {
+    const player = Array.from(this.players).find(
+      ({ isLoaded, isPaused }) => isLoaded && !isPaused,
+    );
+    return player && this.systemSettings.requirements.audibleAlarms
+      ? { source: player.source, volume: player.volume, route: 'speaker' }
+      : null;
+  }
+
+  playLoop(source: SoundSource, options: PlaybackOptions): Playback {
+    const isLoaded = this.getLoadBehavior(source) === 'succeed';
+    const player = { ...options, source, isLoaded, isPaused: false };
+    this.requestedSources.push(source);
+    this.players.add(player);
+    if (!isLoaded) {
+      this.canPlay(source).then(() => this.failPlayer(player));
+    }
+    return {
+      pause: () => {
+        player.isPaused = true;
+      },
+      resume: () => {
+        player.isPaused = false;
+      },
+      stop: () => {
+        this.players.delete(player);
+      },
+    };
+  }
+
+  async canPlay(source: SoundSource): Promise<boolean> {
+    const behavior = this.getLoadBehavior(source);
+    if (behavior === 'hang') {
+      await new Promise<void>(resolve => {
+        this.clock.startTimer(SOUND_LOAD_TIMEOUT_MS, resolve);
+      });
+    }
+    return behavior === 'succeed';
+  }
+
+  /** Ends every current playback with an error, as a media server crash does. */
+  failPlayback(): void {
+    Array.from(this.players).forEach(player => this.failPlayer(player));
+  }
+
+  releaseProcessResources(): void {
+    this.players.clear();
+  }
+
+  private getLoadBehavior(source: SoundSource): CallBehavior {
+    const isReadable =
+      source.kind === 'bundled' ||
+      source.uri.startsWith('content://') ||
+      this.fileStorage.files[source.uri] === PLAYABLE_SOUND_CONTENT;
+    return isReadable ? this.behaviors[source.kind] : 'fail';
+  }
+
+  private failPlayer(player: Player): void {
+    if (this.players.delete(player)) {
+      player.onError(
+        new Error(`Cannot play source ${JSON.stringify(player.source)}`),
+      );
+    }
+  }
+}

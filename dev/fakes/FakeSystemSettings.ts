@@ -1,0 +1,80 @@
+import type {
+  RuntimePermission,
+  SystemPage,
+  SystemRequirement,
+  SystemSettings,
+  SystemStatus,
+} from '../../src/platform/SystemSettings';
+import type { FakeAppVisibility } from './FakeAppVisibility';
+import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
+import { applyBehavior, type CallBehavior } from './promises';
+
+export type PromptResult = 'granted' | 'denied' | 'blocked';
+
+export class FakeSystemSettings implements SystemSettings {
+  /** Applies to `getStatus` and `openPage`. */
+  behavior: CallBehavior = 'succeed';
+  /** `screenLock` is part of the device monitor's state. */
+  requirements: Omit<SystemStatus, 'screenLock'> = {
+    notifications: true,
+    camera: true,
+    phoneCalls: true,
+    fullScreenIntent: true,
+    overlay: true,
+    exactAlarms: true,
+    batteryExemption: true,
+    backgroundUsage: true,
+    hibernationExemption: true,
+    audibleAlarms: true,
+  };
+  /** The answer to the prompt for a permission that is not yet granted. */
+  promptResults: Record<RuntimePermission, PromptResult> = {
+    notifications: 'granted',
+    camera: 'granted',
+    phoneCalls: 'granted',
+  };
+  readonly requestedPermissions: RuntimePermission[] = [];
+  readonly openedPages: (SystemRequirement | SystemPage)[] = [];
+
+  constructor(
+    private readonly deviceMonitor: FakeDeviceMonitor,
+    private readonly appVisibility: FakeAppVisibility,
+  ) {}
+
+  get status(): SystemStatus {
+    const screenLock = this.deviceMonitor.state.isDeviceSecure;
+    return { ...this.requirements, screenLock };
+  }
+
+  async getStatus(): Promise<SystemStatus> {
+    await applyBehavior(this.behavior, 'getStatus');
+    return this.status;
+  }
+
+  async requestPermission(
+    permission: RuntimePermission,
+  ): Promise<PromptResult> {
+    this.requestedPermissions.push(permission);
+    const result = this.requirements[permission]
+      ? 'granted'
+      : this.promptResults[permission];
+    this.requirements[permission] = result === 'granted';
+    return result;
+  }
+
+  /** The page covers the app until `FakePhone.launchApp`. */
+  async openPage(target: SystemRequirement | SystemPage): Promise<void> {
+    await applyBehavior(this.behavior, 'openPage');
+    this.openedPages.push(target);
+    this.appVisibility.setTopActivity('systemSettings');
+  }
+
+  /** Android sends no event for this; the app finds out from its next `getStatus`. */
+  setRequirement(requirement: SystemRequirement, isMet: boolean): void {
+    if (requirement === 'screenLock') {
+      this.deviceMonitor.setSecureLock(isMet);
+    } else {
+      this.requirements[requirement] = isMet;
+    }
+  }
+}

@@ -1,0 +1,32 @@
+import type { CancelTimer, Clock } from '../../src/platform/Clock';
+import type { Vibrator } from '../../src/platform/Vibrator';
+
+export class FakeVibrator implements Vibrator {
+  behavior: 'succeed' | 'fail' = 'succeed';
+  isVibrating = false;
+  pulseCount = 0;
+  private cancelTimer: CancelTimer | null = null;
+
+  constructor(private readonly clock: Clock) {}
+
+  startVibration(durationMs: number): void {
+    if (this.behavior === 'fail') {
+      throw new Error('The vibrator service is unavailable');
+    }
+    this.cancelVibration();
+    this.isVibrating = true;
+    this.pulseCount += 1;
+    this.cancelTimer = this.clock.startTimer(durationMs, () =>
+      this.cancelVibration(),
+    );
+  }
+
+  cancelVibration(): void {
+    this.cancelTimer?.();
+    this.isVibrating = false;
+  }
+
+  releaseProcessResources(): void {
+    this.cancelVibration();
+  }
+}

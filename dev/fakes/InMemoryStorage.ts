@@ -1,0 +1,32 @@
+import type { KeyValueStorage } from '../../src/platform/KeyValueStorage';
+
+export class InMemoryStorage implements KeyValueStorage {
+  failsWrites = false;
+  writeCount = 0;
+  values: Record<string, string>;
+
+  constructor(initialValues: Record<string, string> = {}) {
+    this.values = { ...initialValues };
+  }
+
+  getString(key: string): string | undefined {
+    return this.values[key];
+  }
+
+  setString(key: string, value: string): void {
+    this.beginWrite(key);
+    this.values[key] = value;
+  }
+
+  removeKey(key: string): void {
+    this.beginWrite(key);
+    delete this.values[key];
+  }
+
+  private beginWrite(key: string): void {
+    if (this.failsWrites) {
+      throw new Error(`Cannot write key ${key}: ENOSPC`);
+    }
+    this.writeCount += 1;
+  }
+}
