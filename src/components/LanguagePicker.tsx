@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { NATIVE_LANGUAGE_NAMES } from '../i18n/languages';
+import { LANGUAGE_CODES, type LanguageCode } from '../types/languages';
+import { AppText } from './AppText';
+import { Tile } from './Tile';
+import { TileGrid } from './TileGrid';
+
+const MIN_TWO_COLUMN_WIDTH = 300;
+
+interface LanguagePickerProps {
+  value: LanguageCode;
+  onChange(language: LanguageCode): void;
+}
+
+export function LanguagePicker({
+  value,
+  onChange,
+}: LanguagePickerProps): ReactElement {
+  // useWindowClass depends on the language, so it would move the tiles at each choice.
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <TileGrid
+      role="radiogroup"
+      items={LANGUAGE_CODES}
+      columnCount={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
+      renderTile={language => (
+        <Tile
+          role="radio"
+          isChecked={language === value}
+          onPress={() => onChange(language)}
+        >
+          <AppText
+            variant="heading"
+            fontLanguage={language}
+            style={styles.name}
+          >
+            {NATIVE_LANGUAGE_NAMES[language]}
+          </AppText>
+        </Tile>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });
