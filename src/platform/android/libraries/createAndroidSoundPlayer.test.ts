@@ -1,0 +1,159 @@
+import type Sound from 'react-native-sound';
+import { FakeClock } from '../../../../dev/fakes/FakeClock';
+import { flushMicrotasks } from '../../../../dev/fakes/promises';
+import type { SoundSource } from '../../SoundPlayer';
+import {
+  createAndroidSoundPlayer,
+  SOUND_LOAD_TIMEOUT_MS,
+} from './createAndroidSoundPlayer';
+
+const SIREN: SoundSource = { kind: 'bundled', soundId: 'siren' };
+const LOAD_ERROR = { code: -1, message: 'resource not found' };
+
+function createFixture() {
+  const sound = {
+    play: jest.fn(),
+    pause: jest.fn(),
+    release: jest.fn(),
+    setNumberOfLoops: jest.fn(),
+    setVolume: jest.fn(),
+    getDuration: jest.fn(() => 2),
+  };
+  const SoundClass = Object.assign(jest.fn().mockReturnValue(sound), {
+    setCategory: jest.fn(),
+  });
+  const clock = new FakeClock();
+  const player = createAndroidSoundPlayer(
+    SoundClass as unknown as typeof Sound,
+    clock,
+  );
+
+  async function finishLoading(error: object | null = null) {
+    const [, , onLoad] = SoundClass.mock.lastCall;
+    onLoad(error);
+    await flushMicrotasks();
+  }
+
+  return { player, sound, SoundClass, clock, finishLoading };
+}
+
+function startPlayback(source: SoundSource = SIREN) {
+  const fixture = createFixture();
+  const onError = jest.fn();
+  const playback = fixture.player.playLoop(source, { volume: 0.4, onError });
+  return { ...fixture, playback, onError };
+}
+
+describe('playLoop', () => {
+  test('selects the alarm stream with mixWithOthers', () => {
+    const { SoundClass } = startPlayback();
+    expect(SoundClass.setCategory).toHaveBeenCalledWith('Alarm', true);
+  });
+
+  test.each<[string, SoundSource]>([
+    ['siren', SIREN],
+    ['content://media/7', { kind: 'custom', uri: 'content://media/7' }],
+  ])('loads %s with an empty basePath', (name, source) => {
+    const { SoundClass } = startPlayback(source);
+    expect(SoundClass).toHaveBeenCalledWith(name, '', expect.any(Function));
+  });
+
+  test('plays the loaded sound in a loop at the given volume', async () => {
+    const { sound, finishLoading } = startPlayback();
+    await finishLoading();
+    expect(sound.setNumberOfLoops).toHaveBeenCalledWith(-1);
+    expect(sound.setVolume).toHaveBeenCalledWith(0.4);
+    expect(sound.play).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays silent when paused during loading', async () => {
+    const { playback, sound, finishLoading } = startPlayback();
+    playback.pause();
+    await finishLoading();
+    expect(sound.play).not.toHaveBeenCalled();
+  });
+
+  test('plays when paused and resumed during loading', async () => {
+    const { playback, sound, finishLoading } = startPlayback();
+    playback.pause();
+    playback.resume();
+    await finishLoading();
+    expect(sound.play).toHaveBeenCalledTimes(1);
+  });
+
+  test('releases the sound unplayed when stopped during loading', async () => {
+    const { playback, sound, finishLoading } = startPlayback();
+    playback.stop();
+    await finishLoading();
+    expect(sound.play).not.toHaveBeenCalled();
+    expect(sound.release).toHaveBeenCalledTimes(1);
+  });
+
+  test('ignores resume after stop', async () => {
+    const { playback, sound, finishLoading } = startPlayback();
+    await finishLoading();
+    playback.stop();
+    playback.resume();
+    expect(sound.play).toHaveBeenCalledTimes(1);
+  });
+
+  test('calls onError when loading fails', async () => {
+    const { onError, finishLoading } = startPlayback();
+    await finishLoading(LOAD_ERROR);
+    expect(onError.mock.lastCall[0].message).toContain('resource not found');
+  });
+
+  test('calls onError when loading times out', async () => {
+    const { onError, clock } = startPlayback();
+    await clock.advanceTimeAsync(SOUND_LOAD_TIMEOUT_MS);
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  test('releases a sound that loads after the timeout', async () => {
+    const { sound, clock, finishLoading } = startPlayback();
+    await clock.advanceTimeAsync(SOUND_LOAD_TIMEOUT_MS);
+    await finishLoading();
+    expect(sound.release).toHaveBeenCalledTimes(1);
+  });
+
+  test('calls onError once when playback fails twice', async () => {
+    const { sound, onError, finishLoading } = startPlayback();
+    await finishLoading();
+    const [onEnd] = sound.play.mock.lastCall;
+    onEnd(false);
+    onEnd(false);
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not call onError after stop', async () => {
+    const { playback, onError, finishLoading } = startPlayback();
+    playback.stop();
+    await finishLoading(LOAD_ERROR);
+    expect(onError).not.toHaveBeenCalled();
+  });
+});
+
+describe('canPlay', () => {
+  test('resolves true and releases a sound that loads', async () => {
+    const { player, sound, finishLoading } = createFixture();
+    const result = player.canPlay(SIREN);
+    await finishLoading();
+    expect(await result).toBe(true);
+    expect(sound.release).toHaveBeenCalledTimes(1);
+  });
+
+  test('resolves false when loading fails', async () => {
+    const { player, finishLoading } = createFixture();
+    const result = player.canPlay(SIREN);
+    await finishLoading(LOAD_ERROR);
+    expect(await result).toBe(false);
+  });
+
+  test('resolves false when the duration is 0', async () => {
+    const { player, sound, finishLoading } = createFixture();
+    sound.getDuration.mockReturnValue(0);
+    const result = player.canPlay(SIREN);
+    await finishLoading();
+    expect(await result).toBe(false);
+  });
+});
