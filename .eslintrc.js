@@ -61,7 +61,7 @@ const timerGlobals = ['setTimeout', 'setInterval'].map(name => ({
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'coverage/', 'android/'],
+  ignorePatterns: ['build/', 'coverage/', '/android/'],
   overrides: [
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
