@@ -2,5 +2,4 @@
 export interface KeyValueStorage {
   getString(key: string): string | undefined;
   setString(key: string, value: string): void;
-  removeKey(key: string): void;
 }

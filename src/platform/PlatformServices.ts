@@ -1,6 +1,7 @@
 import type { Accelerometer } from './Accelerometer';
 import type { AlarmService } from './AlarmService';
 import type { AppVisibility } from './AppVisibility';
+import type { BackButton } from './BackButton';
 import type { Billing } from './Billing';
 import type { Biometrics } from './Biometrics';
 import type { Clock } from './Clock';
@@ -29,6 +30,7 @@ export interface PlatformServices {
   accelerometer: Accelerometer;
   alarmService: AlarmService;
   appVisibility: AppVisibility;
+  backButton: BackButton;
   billing: Billing;
   biometrics: Biometrics;
   clock: Clock;

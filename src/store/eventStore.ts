@@ -1,0 +1,133 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PlatformServices } from '../platform/PlatformServices';
+import { createEventPages } from './eventPages';
+import type { IntruderPhoto, LoggedEvent } from './eventSchema';
+import type { StorageServices } from './storedRecord';
+
+/** Logging an event rewrites one page, so its cost does not grow with the history. */
+export const EVENT_PAGE_SIZE = 25;
+
+export type EventStoreServices = StorageServices &
+  Pick<PlatformServices, 'fileStorage'>;
+
+export interface EventList {
+  /** Newest first. Null until `loadEvents` is called. */
+  events: LoggedEvent[] | null;
+}
+
+/** A method that fails to write throws or rejects. */
+export interface EventStore extends StoreApi<EventList> {
+  loadEvents(): void;
+  /** Appends `event`, or replaces it when it is the one that was logged last. */
+  saveEvent(event: LoggedEvent): void;
+  /** Returns false when the photo's event is not in the list. */
+  addPhoto(photo: IntruderPhoto): boolean;
+  deleteEvent(eventId: string): Promise<void>;
+  deletePhoto(photo: IntruderPhoto): Promise<void>;
+}
+
+export function createEventStore(services: EventStoreServices): EventStore {
+  const { fileStorage } = services;
+  const pages = createEventPages(services);
+  const store = createStore<EventList>(() => ({ events: null }));
+
+  function loadEvents(): void {
+    const pageCount = pages.findLastPageIndex() + 1;
+    const events = Array.from({ length: pageCount }, (_, pageIndex) =>
+      pages.readPage(pageIndex),
+    )
+      .flat()
+      .reverse()
+      .sort((first, second) => second.startedAt - first.startedAt);
+    store.setState({ events });
+  }
+
+  function refreshLoadedEvents(): void {
+    if (store.getState().events !== null) {
+      loadEvents();
+    }
+  }
+
+  function findEvent(
+    eventId: string,
+  ): { pageIndex: number; event: LoggedEvent } | null {
+    for (
+      let pageIndex = pages.findLastPageIndex();
+      pageIndex >= 0;
+      pageIndex -= 1
+    ) {
+      const event = pages.readPage(pageIndex).find(({ id }) => id === eventId);
+      if (event) {
+        return { pageIndex, event };
+      }
+    }
+    return null;
+  }
+
+  /** Replaces the event with `eventId` by `replacements`; an empty list removes it. */
+  function replaceEvent(
+    pageIndex: number,
+    eventId: string,
+    replacements: LoggedEvent[],
+  ): void {
+    pages.writePage(
+      pageIndex,
+      pages
+        .readPage(pageIndex)
+        .flatMap(event => (event.id === eventId ? replacements : [event])),
+    );
+  }
+
+  function updatePhotos(
+    eventId: string,
+    update: (photos: IntruderPhoto[]) => IntruderPhoto[],
+  ): boolean {
+    const match = findEvent(eventId);
+    if (match?.event.kind !== 'alarm') {
+      return false;
+    }
+    replaceEvent(match.pageIndex, eventId, [
+      { ...match.event, photos: update(match.event.photos) },
+    ]);
+    refreshLoadedEvents();
+    return true;
+  }
+
+  return {
+    ...store,
+    loadEvents,
+    saveEvent(event) {
+      const pageIndex = pages.findLastPageIndex();
+      const page = pages.readPage(pageIndex);
+      if (page.some(({ id }) => id === event.id)) {
+        replaceEvent(pageIndex, event.id, [event]);
+      } else if (page.length < EVENT_PAGE_SIZE) {
+        pages.writePage(pageIndex, [...page, event]);
+      } else {
+        pages.appendPage([event]);
+      }
+      refreshLoadedEvents();
+    },
+    addPhoto: photo =>
+      updatePhotos(photo.eventId, photos => [...photos, photo]),
+    async deleteEvent(eventId) {
+      // Files go first: a failure then leaves a record to retry from, not an orphaned photo.
+      const match = findEvent(eventId);
+      if (!match) {
+        return;
+      }
+      const photos = match.event.kind === 'alarm' ? match.event.photos : [];
+      await Promise.all(
+        photos.map(photo => fileStorage.deleteFile(photo.filePath)),
+      );
+      replaceEvent(match.pageIndex, eventId, []);
+      refreshLoadedEvents();
+    },
+    async deletePhoto(photo) {
+      await fileStorage.deleteFile(photo.filePath);
+      updatePhotos(photo.eventId, photos =>
+        photos.filter(({ id }) => id !== photo.id),
+      );
+    },
+  };
+}

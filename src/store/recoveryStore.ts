@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { createRecordStore, type RecordStore } from './recordStore';
+import type { StorageServices } from './storedRecord';
+
+/** What the next process needs to recover from the death of this one. */
+const recoverySchema = z.object({
+  heartbeat: z
+    .object({
+      wallTimeMs: z.number(),
+      monotonicTimeMs: z.number(),
+      bootCount: z.int(),
+    })
+    .nullable(),
+  /** The alarm stream's volume index from before the siren, until it is restored. */
+  previousAlarmVolume: z.int().nonnegative().nullable(),
+});
+
+export type Recovery = z.infer<typeof recoverySchema>;
+
+export function createRecoveryStore(
+  services: StorageServices,
+): RecordStore<Recovery> {
+  return createRecordStore(services, {
+    key: 'recovery',
+    schema: recoverySchema,
+    defaults: { heartbeat: null, previousAlarmVolume: null },
+  });
+}
