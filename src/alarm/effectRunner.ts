@@ -1,0 +1,53 @@
+import type { CancelTimer } from '../platform/Clock';
+import type { PlatformServices } from '../platform/PlatformServices';
+import type { ArmState } from '../store/armStateStore';
+import { runIsolated } from './runIsolated';
+
+const START_RETRY_DELAY_MS = 1000;
+
+export type StopEffect = () => void;
+
+/** A monitor or an output that runs exactly while the arm state needs it. */
+export interface Effect {
+  name: string;
+  isNeeded(armState: ArmState): boolean;
+  startEffect(armState: ArmState): StopEffect;
+}
+
+export interface EffectRunner {
+  /** Stops the effects that are no longer needed, last first, then starts the missing ones. */
+  syncEffects(armState: ArmState): void;
+}
+
+/** Each effect fails alone, and one that fails to start is retried. */
+export function createEffectRunner(
+  { clock, errorLog }: Pick<PlatformServices, 'clock' | 'errorLog'>,
+  effects: Effect[],
+): EffectRunner {
+  const runningEffects = new Map<Effect, StopEffect>();
+  let cancelRetry: CancelTimer | undefined;
+
+  function syncEffects(armState: ArmState): void {
+    cancelRetry?.();
+    for (const [effect, stopEffect] of [...runningEffects].reverse()) {
+      if (!effect.isNeeded(armState)) {
+        runningEffects.delete(effect);
+        runIsolated(errorLog, `stop ${effect.name}`, stopEffect);
+      }
+    }
+    const isMissing = (effect: Effect): boolean =>
+      effect.isNeeded(armState) && !runningEffects.has(effect);
+    for (const effect of effects.filter(isMissing)) {
+      runIsolated(errorLog, `start ${effect.name}`, () =>
+        runningEffects.set(effect, effect.startEffect(armState)),
+      );
+    }
+    if (effects.some(isMissing)) {
+      cancelRetry = clock.startTimer(START_RETRY_DELAY_MS, () =>
+        syncEffects(armState),
+      );
+    }
+  }
+
+  return { syncEffects };
+}

@@ -1,0 +1,42 @@
+import type { EffectiveSettings } from '../store/armStateStore';
+import type { Entitlement } from '../store/entitlementStore';
+import {
+  alarmSettingsSchema,
+  DEFAULT_ALARM_SETTINGS,
+  type Settings,
+} from '../store/settingsStore';
+import type { TriggerToggles } from '../store/triggersStore';
+
+export const SENSITIVITY_LEVELS = { low: 2, medium: 5, high: 8 } as const;
+export type SensitivityLevel = keyof typeof SENSITIVITY_LEVELS;
+
+/** Returns the free level nearest to `sensitivity`. */
+export function getSensitivityLevel(sensitivity: number): SensitivityLevel {
+  if (sensitivity <= 3) {
+    return 'low';
+  }
+  return sensitivity <= 6 ? 'medium' : 'high';
+}
+
+/** Applies the free values over the stored Pro settings when `entitlement` lacks Pro. */
+export function getEffectiveSettings(
+  settings: Settings,
+  triggers: TriggerToggles,
+  entitlement: Entitlement,
+): EffectiveSettings {
+  // Parsing drops the fields that do not concern the alarm.
+  const alarmSettings = alarmSettingsSchema.parse(settings);
+  if (entitlement.pro) {
+    return { ...alarmSettings, triggers };
+  }
+  return {
+    ...alarmSettings,
+    countdownSeconds: DEFAULT_ALARM_SETTINGS.countdownSeconds,
+    sensitivity: SENSITIVITY_LEVELS[getSensitivityLevel(settings.sensitivity)],
+    soundId: DEFAULT_ALARM_SETTINGS.soundId,
+    customSoundUri: null,
+    spokenWarning: false,
+    intruderPhoto: false,
+    triggers: { ...triggers, pocket: false },
+  };
+}

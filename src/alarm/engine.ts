@@ -1,0 +1,77 @@
+import type { EngineContext } from './EngineContext';
+import { createInputLoop } from './inputLoop';
+import {
+  promptFingerprint,
+  submitPin,
+  type PinResult,
+} from './pin/authenticator';
+import { createPinCredential } from './pin/pinCredential';
+import { recoverFromPreviousProcess } from './processRecovery';
+import { createRetryingWriter } from './retryingWriter';
+
+/** The commands that screens give to the alarm. They read its state from `stores.armState`. */
+export interface AlarmEngine {
+  /** Restores the stored state and starts listening. Called once per process. */
+  startEngine(): void;
+  /** Starts the countdown, or sets `armingFailure` and stays Disarmed. */
+  requestArming(): void;
+  cancelCountdown(): void;
+  dismissArmingFailure(): void;
+  /** Serves every PIN prompt. While Disarmed it only verifies `pin` and counts the attempt. */
+  submitPin(pin: string): PinResult;
+  /** Shows the system prompt, and disarms when it recognizes the owner. */
+  promptFingerprint(): Promise<void>;
+  /** Replaces the PIN. Throws, and keeps the old one, when the write fails. */
+  savePin(pin: string): void;
+}
+
+export function createAlarmEngine(
+  services: Pick<EngineContext, 'platform' | 'stores' | 'i18n'>,
+): AlarmEngine {
+  const { platform, stores, i18n } = services;
+  const writer = createRetryingWriter(platform, stores.events);
+  const { context, scheduler, requestArming, refreshEngine } = createInputLoop({
+    ...services,
+    writer,
+  });
+
+  function startEngine(): void {
+    platform.alarmService.subscribeToWakeups(refreshEngine);
+    recoverFromPreviousProcess(context);
+
+    // A visible app may start a service that Android refused in the background.
+    platform.appVisibility.subscribe(refreshEngine);
+    i18n.on('languageChanged', refreshEngine);
+    for (const store of [
+      stores.settings,
+      stores.pin,
+      stores.ownerContact,
+      stores.schedule,
+    ]) {
+      store.subscribe(refreshEngine);
+    }
+    stores.entitlement.subscribe((entitlement, previous) => {
+      // Like a rule saved inside its range, a rule that Pro unlocks waits for its next start.
+      if (
+        entitlement.pro &&
+        !previous.pro &&
+        !stores.armState.getState().isScheduled
+      ) {
+        scheduler.skipUntilNextStart();
+      }
+      refreshEngine();
+    });
+  }
+
+  return {
+    startEngine,
+    requestArming,
+    cancelCountdown: () => context.dispatch({ type: 'countdownCanceled' }),
+    dismissArmingFailure: () =>
+      context.dispatch({ type: 'armingFailureDismissed' }),
+    submitPin: pin => submitPin(context, pin),
+    promptFingerprint: () => promptFingerprint(context),
+    savePin: pin =>
+      stores.pin.saveChanges({ credential: createPinCredential(pin) }),
+  };
+}

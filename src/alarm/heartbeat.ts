@@ -1,0 +1,67 @@
+import { v4 as createUuid } from 'uuid';
+import type { Clock } from '../platform/Clock';
+import type { Interruption } from '../store/eventSchema';
+import type { Recovery } from '../store/recoveryStore';
+import type { Effect } from './effectRunner';
+import type { EngineContext } from './EngineContext';
+import { startPeriodicTask } from './periodicTask';
+
+export const HEARTBEAT_INTERVAL_MS = 30_000;
+export const WATCHDOG_DELAY_MS = 2 * HEARTBEAT_INTERVAL_MS;
+
+export type Heartbeat = NonNullable<Recovery['heartbeat']>;
+
+export function readHeartbeat(clock: Clock): Heartbeat {
+  return {
+    wallTimeMs: clock.getWallTimeMs(),
+    monotonicTimeMs: clock.getMonotonicTimeMs(),
+    bootCount: clock.getBootCount(),
+  };
+}
+
+/** Describes the time between the last heartbeat of a dead process and the first of this one. */
+export function getInterruption(
+  last: Heartbeat,
+  current: Heartbeat,
+): Interruption {
+  const hasRebooted = last.bootCount !== current.bootCount;
+  const durationMs = hasRebooted
+    ? current.wallTimeMs - last.wallTimeMs
+    : current.monotonicTimeMs - last.monotonicTimeMs;
+  return {
+    kind: 'interruption',
+    id: createUuid(),
+    cause: hasRebooted ? 'phoneRestarted' : 'appStopped',
+    startedAt: last.wallTimeMs,
+    durationMs: Math.max(0, durationMs),
+  };
+}
+
+/** Records that the process is alive, and postpones the alarm that restarts a dead one. */
+export function createHeartbeatEffect({
+  platform,
+  stores,
+  writer,
+}: EngineContext): Effect {
+  return {
+    name: 'heartbeat',
+    isNeeded: ({ state }) => state !== 'Disarmed',
+    startEffect() {
+      const cancelTask = startPeriodicTask(
+        platform,
+        'record heartbeat',
+        HEARTBEAT_INTERVAL_MS,
+        () => {
+          writer.updateRecord(stores.recovery, {
+            heartbeat: readHeartbeat(platform.clock),
+          });
+          platform.systemAlarms.setWatchdogAlarm(WATCHDOG_DELAY_MS);
+        },
+      );
+      return () => {
+        cancelTask();
+        platform.systemAlarms.cancelWatchdogAlarm();
+      };
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import type { CancelTimer } from '../../platform/Clock';
+import type { DeviceState } from '../../platform/DeviceMonitor';
+import { isSecureUnlock } from '../devicePredicates';
+import type { Effect, StopEffect } from '../effectRunner';
+import type { EngineContext } from '../EngineContext';
+import { isMonitoring } from '../statePredicates';
+import { subscribeToDeviceChanges } from './deviceChanges';
+import { handleDeviceUnlock } from './unlockMonitor';
+
+/** Android can report a call or a clock alarm after the screen has turned on for it. */
+const WAKE_REASON_DELAY_MS = 1000;
+const CLOCK_ALARM_TOLERANCE_MS = 10_000;
+
+function startScreenMonitor(context: EngineContext): StopEffect {
+  const { clock, deviceMonitor } = context.platform;
+  let cancelPendingCheck: CancelTimer | undefined;
+  // A clock alarm that goes off is at once replaced by the following one in `nextClockAlarmMs`.
+  let replacedClockAlarmMs: number | null = null;
+
+  function hasWakeReason(device: DeviceState): boolean {
+    const isClockAlarmDue = [
+      replacedClockAlarmMs,
+      device.nextClockAlarmMs,
+    ].some(
+      alarmMs =>
+        alarmMs !== null &&
+        Math.abs(clock.getWallTimeMs() - alarmMs) <= CLOCK_ALARM_TOLERANCE_MS,
+    );
+    return (
+      device.callState !== 'idle' ||
+      device.isAlarmAudioPlaying ||
+      isClockAlarmDue
+    );
+  }
+
+  function checkWakeReason(): void {
+    cancelPendingCheck = undefined;
+    if (!hasWakeReason(deviceMonitor.getState())) {
+      context.dispatch({ type: 'triggerFired', trigger: 'screen' });
+    }
+  }
+
+  const unsubscribe = subscribeToDeviceChanges(
+    deviceMonitor,
+    (previous, current) => {
+      if (
+        previous.nextClockAlarmMs !== null &&
+        previous.nextClockAlarmMs !== current.nextClockAlarmMs
+      ) {
+        replacedClockAlarmMs = previous.nextClockAlarmMs;
+      }
+      if (
+        !previous.isScreenOn &&
+        current.isScreenOn &&
+        !hasWakeReason(current)
+      ) {
+        cancelPendingCheck ??= clock.startTimer(
+          WAKE_REASON_DELAY_MS,
+          checkWakeReason,
+        );
+      }
+      // A fingerprint wakes and unlocks the phone within the delay; that unlock must still count.
+      if (cancelPendingCheck && isSecureUnlock(previous, current)) {
+        cancelPendingCheck();
+        checkWakeReason();
+        handleDeviceUnlock(context);
+      }
+    },
+  );
+  return () => {
+    unsubscribe();
+    cancelPendingCheck?.();
+  };
+}
+
+/** Fires when the screen turns on, unless a call or a clock alarm turned it on. */
+export function createScreenMonitor(context: EngineContext): Effect {
+  return {
+    name: 'screen monitor',
+    isNeeded: armState =>
+      isMonitoring(armState) && armState.activeTriggers.includes('screen'),
+    startEffect: () => startScreenMonitor(context),
+  };
+}

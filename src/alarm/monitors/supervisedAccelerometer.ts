@@ -1,0 +1,81 @@
+import { v4 as createUuid } from 'uuid';
+import type { AccelerometerSample } from '../../platform/Accelerometer';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import type { Interruption } from '../../store/eventSchema';
+import type { EngineContext } from '../EngineContext';
+import { startPeriodicTask } from '../periodicTask';
+import { reportProblem } from './reportProblem';
+
+const CHECK_INTERVAL_MS = 1000;
+const RESUBSCRIBE_INTERVAL_MS = 5000;
+const STALL_TIMEOUT_MS = 2 * RESUBSCRIBE_INTERVAL_MS;
+
+/** Logs a stall at once, in case the process dies, and returns a function that logs its end. */
+function logStall({ platform: { clock }, writer }: EngineContext): () => void {
+  const startMs = clock.getMonotonicTimeMs() - STALL_TIMEOUT_MS;
+  const interruption: Interruption = {
+    kind: 'interruption',
+    id: createUuid(),
+    cause: 'sensorStalled',
+    startedAt: clock.getWallTimeMs() - STALL_TIMEOUT_MS,
+    durationMs: STALL_TIMEOUT_MS,
+  };
+  writer.saveEvent(interruption);
+  return () =>
+    writer.saveEvent({
+      ...interruption,
+      durationMs: clock.getMonotonicTimeMs() - startMs,
+    });
+}
+
+/** Subscribes again whenever samples stop, and reports a sensor that stays silent. */
+export function subscribeWithSupervision(
+  context: EngineContext,
+  listener: (sample: AccelerometerSample) => void,
+): Unsubscribe {
+  const { accelerometer } = context.platform;
+  // Starts true because the first check runs before any sample can arrive.
+  let hasNewSample = true;
+  let silenceMs = 0;
+  let logStallEnd: (() => void) | undefined;
+
+  function handleSample(sample: AccelerometerSample): void {
+    hasNewSample = true;
+    listener(sample);
+  }
+
+  function setStalled(isStalled: boolean): void {
+    logStallEnd?.();
+    logStallEnd = isStalled ? logStall(context) : undefined;
+    reportProblem(context, 'motionNotWorking', isStalled);
+  }
+
+  let unsubscribe = accelerometer.subscribe(handleSample);
+  const cancelChecks = startPeriodicTask(
+    context.platform,
+    'check accelerometer',
+    CHECK_INTERVAL_MS,
+    () => {
+      if (hasNewSample) {
+        hasNewSample = false;
+        silenceMs = 0;
+        setStalled(false);
+        return;
+      }
+      silenceMs += CHECK_INTERVAL_MS;
+      if (silenceMs % RESUBSCRIBE_INTERVAL_MS === 0) {
+        unsubscribe();
+        unsubscribe = accelerometer.subscribe(handleSample);
+      }
+      if (silenceMs === STALL_TIMEOUT_MS) {
+        setStalled(true);
+      }
+    },
+  );
+
+  return () => {
+    cancelChecks();
+    unsubscribe();
+    logStallEnd?.();
+  };
+}

@@ -1,0 +1,33 @@
+import type { ArmState } from '../../store/armStateStore';
+import { isSecureUnlock } from '../devicePredicates';
+import type { Effect } from '../effectRunner';
+import type { EngineContext } from '../EngineContext';
+import { acceptAuthentication } from '../pin/authenticator';
+import { isTriggered } from '../statePredicates';
+import { subscribeToDeviceChanges } from './deviceChanges';
+
+function canStopOnUnlock(armState: ArmState): boolean {
+  return isTriggered(armState) && armState.settings.stopOnUnlock;
+}
+
+export function handleDeviceUnlock(context: EngineContext): void {
+  if (canStopOnUnlock(context.stores.armState.getState())) {
+    acceptAuthentication(context, 'deviceUnlock');
+  }
+}
+
+export function createUnlockMonitor(context: EngineContext): Effect {
+  return {
+    name: 'unlock monitor',
+    isNeeded: canStopOnUnlock,
+    startEffect: () =>
+      subscribeToDeviceChanges(
+        context.platform.deviceMonitor,
+        (previous, current) => {
+          if (isSecureUnlock(previous, current)) {
+            handleDeviceUnlock(context);
+          }
+        },
+      ),
+  };
+}

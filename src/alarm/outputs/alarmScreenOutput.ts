@@ -1,0 +1,39 @@
+import type { Effect } from '../effectRunner';
+import type { EngineContext } from '../EngineContext';
+import { subscribeToDeviceChanges } from '../monitors/deviceChanges';
+import { runIsolated } from '../runIsolated';
+
+/** Brings up the keypad when `isNeeded` becomes true, then at each screen-on and call end. */
+export function createAlarmScreenOutput(
+  { platform }: EngineContext,
+  isNeeded: Effect['isNeeded'],
+): Effect {
+  const { alarmService, appVisibility, deviceMonitor, errorLog } = platform;
+
+  function showAlarmScreen(): void {
+    if (
+      !appVisibility.isForeground() &&
+      deviceMonitor.getState().callState === 'idle'
+    ) {
+      runIsolated(errorLog, 'show alarm screen', () =>
+        alarmService.showAlarmScreen(),
+      );
+    }
+  }
+
+  return {
+    name: 'alarm screen',
+    isNeeded,
+    startEffect() {
+      showAlarmScreen();
+      return subscribeToDeviceChanges(deviceMonitor, (previous, current) => {
+        if (
+          (!previous.isScreenOn && current.isScreenOn) ||
+          previous.callState !== current.callState
+        ) {
+          showAlarmScreen();
+        }
+      });
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import type { OpenEvent } from '../../store/eventSchema';
+import type { Effect } from '../effectRunner';
+import type { EngineContext } from '../EngineContext';
+import { runIsolated } from '../runIsolated';
+import { takeIntruderPhoto, type PhotoRequest } from './intruderPhoto';
+
+export const CAPTURE_TIMEOUT_MS = 10_000;
+
+/** Takes intruder photos one at a time, and only while the alarm screen is visible. */
+export interface PhotoQueue extends Effect {
+  /** Requests the photos that the open event has become due since the last call. */
+  requestDuePhotos(): void;
+  isCapturing(): boolean;
+}
+
+function getDueReason(
+  previous: OpenEvent | null,
+  event: OpenEvent,
+): PhotoRequest['reason'] | null {
+  if (previous?.id === event.id) {
+    return event.wrongPins > previous.wrongPins ? 'WrongPin' : null;
+  }
+  // An event restored after a process death may have its first photo already.
+  if (event.photos.length > 0) {
+    return null;
+  }
+  return event.trigger === 'wrongPin' ? 'WrongPin' : 'Alarm';
+}
+
+export function createPhotoQueue(context: EngineContext): PhotoQueue {
+  const { appVisibility, clock, errorLog } = context.platform;
+  let requests: PhotoRequest[] = [];
+  let activeRequest: PhotoRequest | undefined;
+  let previousEvent: OpenEvent | null = null;
+
+  function startNextCapture(): void {
+    if (activeRequest || !appVisibility.isForeground()) {
+      return;
+    }
+    const request = requests.shift();
+    if (!request) {
+      return;
+    }
+    function finishCapture(): void {
+      cancelTimeout();
+      if (activeRequest === request) {
+        activeRequest = undefined;
+        startNextCapture();
+      }
+    }
+    activeRequest = request;
+    const cancelTimeout = clock.startTimer(CAPTURE_TIMEOUT_MS, finishCapture);
+    runIsolated(errorLog, 'take intruder photo', () =>
+      takeIntruderPhoto(context, request),
+    ).then(finishCapture);
+  }
+
+  return {
+    name: 'photo queue',
+    isNeeded: ({ event, settings }) => event !== null && settings.intruderPhoto,
+    startEffect() {
+      // Requests remain when an earlier alarm ended before its screen was visible.
+      requests = [];
+      return appVisibility.subscribe(startNextCapture);
+    },
+    requestDuePhotos() {
+      const { event, settings } = context.stores.armState.getState();
+      const reason =
+        event && settings.intruderPhoto
+          ? getDueReason(previousEvent, event)
+          : null;
+      previousEvent = event;
+      if (event && reason) {
+        requests.push({ eventId: event.id, reason });
+        startNextCapture();
+      }
+    },
+    isCapturing: () => activeRequest !== undefined,
+  };
+}

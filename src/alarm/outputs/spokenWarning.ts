@@ -1,0 +1,52 @@
+import type { Playback } from '../../platform/SoundPlayer';
+import type { LanguageCode } from '../../types/languages';
+import type { StopEffect } from '../effectRunner';
+import type { EngineContext } from '../EngineContext';
+import { runIsolated } from '../runIsolated';
+
+export const SIREN_BURST_MS = 8000;
+export const SPEECH_TIMEOUT_MS = 5000;
+
+/** Alternates siren bursts with the warning. Without an offline voice the siren never pauses. */
+export function startSpokenWarning(
+  { platform, i18n }: EngineContext,
+  siren: Playback,
+): StopEffect {
+  const { clock, speech, errorLog } = platform;
+  const language = i18n.language as LanguageCode;
+  let hasVoice = false;
+  // Identifies the current burst or utterance, so that an utterance that ends late is ignored.
+  let phaseIndex = 0;
+  let cancelTimer = clock.startTimer(SIREN_BURST_MS, startUtterance);
+
+  function endPhase(): void {
+    phaseIndex += 1;
+    cancelTimer();
+    runIsolated(errorLog, 'stop speech', () => speech.stopSpeaking());
+  }
+
+  function startBurst(): void {
+    endPhase();
+    cancelTimer = clock.startTimer(SIREN_BURST_MS, startUtterance);
+    siren.resume();
+  }
+
+  async function startUtterance(): Promise<void> {
+    const utteranceIndex = phaseIndex;
+    cancelTimer = clock.startTimer(SPEECH_TIMEOUT_MS, startBurst);
+    if (hasVoice) {
+      siren.pause();
+      await runIsolated(errorLog, 'speak warning', () =>
+        speech.speakText(i18n.t('spokenWarningText'), language),
+      );
+    }
+    if (utteranceIndex === phaseIndex) {
+      startBurst();
+    }
+  }
+
+  runIsolated(errorLog, 'find offline voice', async () => {
+    hasVoice = await speech.hasOfflineVoice(language);
+  });
+  return endPhase;
+}

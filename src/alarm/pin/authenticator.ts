@@ -1,0 +1,54 @@
+import type { EngineContext } from '../EngineContext';
+import type { AuthenticationMethod } from '../stateMachine/AlarmInput';
+import { requiresAuthentication } from '../statePredicates';
+import { addFailedAttempt, getLockoutRemainingMs } from './lockout';
+import { matchesCredential } from './pinCredential';
+
+export type PinResult = 'accepted' | 'rejected' | 'lockedOut';
+
+/** Resets the shared fail count, and disarms the phone if it is armed. */
+export function acceptAuthentication(
+  { stores, writer, dispatch }: EngineContext,
+  method: AuthenticationMethod,
+): void {
+  writer.updateRecord(stores.pinAttempts, { failCount: 0, lockout: null });
+  dispatch({ type: 'authenticated', method });
+}
+
+export function submitPin(context: EngineContext, pin: string): PinResult {
+  const { platform, stores, writer, dispatch } = context;
+  const attempts = stores.pinAttempts.getState();
+  if (getLockoutRemainingMs(attempts, platform.clock) > 0) {
+    return 'lockedOut';
+  }
+  const { credential } = stores.pin.getState();
+  if (credential && matchesCredential(pin, credential)) {
+    acceptAuthentication(context, 'pin');
+    return 'accepted';
+  }
+  writer.updateRecord(
+    stores.pinAttempts,
+    addFailedAttempt(attempts, platform.clock),
+  );
+  dispatch({ type: 'pinRejected' });
+  return 'rejected';
+}
+
+export async function promptFingerprint(context: EngineContext): Promise<void> {
+  const { platform, stores, i18n } = context;
+  const armState = stores.armState.getState();
+  if (
+    !requiresAuthentication(armState) ||
+    !armState.settings.biometricEnabled
+  ) {
+    return;
+  }
+  const isOwner = await platform.biometrics.authenticateOwner({
+    title: i18n.t('fingerprintPrompt.title'),
+    cancelLabel: i18n.t('fingerprintPrompt.usePin'),
+  });
+  // The prompt cannot be canceled, so its result may arrive during a later arming.
+  if (isOwner && stores.armState.getState().armedAt === armState.armedAt) {
+    acceptAuthentication(context, 'fingerprint');
+  }
+}

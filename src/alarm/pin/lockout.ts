@@ -1,0 +1,66 @@
+import type { Clock } from '../../platform/Clock';
+import type { PinAttempts } from '../../store/pinAttemptsStore';
+
+const FIRST_LOCKOUT_FAIL_COUNT = 4;
+const FIRST_LOCKOUT_DURATION_MS = 30_000;
+const MAXIMUM_LOCKOUT_DURATION_MS = 15 * 60_000;
+
+export function getLockoutDurationMs(failCount: number): number {
+  if (failCount < FIRST_LOCKOUT_FAIL_COUNT) {
+    return 0;
+  }
+  return Math.min(
+    FIRST_LOCKOUT_DURATION_MS * 2 ** (failCount - FIRST_LOCKOUT_FAIL_COUNT),
+    MAXIMUM_LOCKOUT_DURATION_MS,
+  );
+}
+
+export function getLockoutRemainingMs(
+  { lockout }: PinAttempts,
+  clock: Clock,
+): number {
+  return lockout
+    ? Math.max(0, lockout.deadlineMs - clock.getMonotonicTimeMs())
+    : 0;
+}
+
+function createLockout(
+  durationMs: number,
+  clock: Clock,
+): PinAttempts['lockout'] {
+  if (durationMs <= 0) {
+    return null;
+  }
+  return {
+    lockedUntil: clock.getWallTimeMs() + durationMs,
+    deadlineMs: clock.getMonotonicTimeMs() + durationMs,
+    bootCount: clock.getBootCount(),
+  };
+}
+
+export function addFailedAttempt(
+  attempts: PinAttempts,
+  clock: Clock,
+): PinAttempts {
+  const failCount = attempts.failCount + 1;
+  return {
+    failCount,
+    lockout: createLockout(getLockoutDurationMs(failCount), clock),
+  };
+}
+
+/** Converts a lockout from an earlier boot to this boot's monotonic time. */
+export function restoreAttempts(
+  attempts: PinAttempts,
+  clock: Clock,
+): PinAttempts {
+  const { failCount, lockout } = attempts;
+  if (lockout === null || lockout.bootCount === clock.getBootCount()) {
+    return attempts;
+  }
+  const remainingMs = Math.min(
+    lockout.lockedUntil - clock.getWallTimeMs(),
+    getLockoutDurationMs(failCount),
+  );
+  return { failCount, lockout: createLockout(remainingMs, clock) };
+}

@@ -1,0 +1,46 @@
+import type { EngineContext } from './EngineContext';
+import { getInterruption, readHeartbeat } from './heartbeat';
+import { restoreAlarmVolume } from './outputs/volumeOutput';
+import { restoreAttempts } from './pin/lockout';
+import { runIsolated } from './runIsolated';
+import { hasCoverageGap } from './schedule/occurrences';
+import { isSirenAudible } from './statePredicates';
+
+/** Picks up from the records of the previous process, and logs the interruption if it was armed. */
+export function recoverFromPreviousProcess(context: EngineContext): void {
+  const {
+    platform: { clock, errorLog },
+    stores,
+    writer,
+    dispatch,
+  } = context;
+  const { state, isScheduled } = stores.armState.getState();
+  const current = readHeartbeat(clock);
+  const last = stores.recovery.getState().heartbeat ?? current;
+
+  const attempts = restoreAttempts(stores.pinAttempts.getState(), clock);
+  if (attempts !== stores.pinAttempts.getState()) {
+    writer.updateRecord(stores.pinAttempts, attempts);
+  }
+  if (state !== 'Disarmed') {
+    writer.saveEvent(getInterruption(last, current));
+  }
+  dispatch({
+    type: 'processStarted',
+    hasPin: stores.pin.getState().credential !== null,
+    hasRebooted: last.bootCount !== current.bootCount,
+    hasScheduleEnded:
+      isScheduled &&
+      hasCoverageGap(
+        stores.schedule.getState().rules,
+        last.wallTimeMs,
+        current.wallTimeMs,
+        clock,
+      ),
+  });
+  if (!isSirenAudible(stores.armState.getState())) {
+    runIsolated(errorLog, 'restore alarm volume', () =>
+      restoreAlarmVolume(context),
+    );
+  }
+}

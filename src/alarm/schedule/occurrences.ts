@@ -1,0 +1,109 @@
+import type { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { set } from 'date-fns/set';
+import type { Clock } from '../../platform/Clock';
+import {
+  convertToLocalDate,
+  convertToWallTimeMs,
+} from '../../platform/localTime';
+import type { ScheduleRule } from '../../store/scheduleStore';
+import { hasWeekday } from './weekdays';
+
+/** From yesterday, whose overnight range may still run, to the same weekday next week. */
+const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
+
+/** One run of a rule, from `startMs` up to but excluding `endMs`, in wall time. */
+export interface Occurrence {
+  /** Built from the local start date, so that it survives a time-zone change. */
+  id: string;
+  rule: ScheduleRule;
+  startMs: number;
+  endMs: number;
+}
+
+export function endsNextDay({
+  start,
+  end,
+}: Pick<ScheduleRule, 'start' | 'end'>): boolean {
+  return end < start;
+}
+
+function getWallTimeMs(
+  localDay: UTCDate,
+  timeOfDay: string,
+  clock: Clock,
+): number {
+  const [hours, minutes] = timeOfDay.split(':').map(Number);
+  return convertToWallTimeMs(
+    set(localDay, { hours, minutes, seconds: 0, milliseconds: 0 }),
+    clock,
+  );
+}
+
+/** Lists the occurrences of the enabled rules that end after `wallTimeMs`, earliest start first. */
+export function listOccurrences(
+  rules: ScheduleRule[],
+  wallTimeMs: number,
+  clock: Clock,
+): Occurrence[] {
+  const today = convertToLocalDate(wallTimeMs, clock);
+  return rules
+    .filter(rule => rule.enabled)
+    .flatMap(rule =>
+      DAY_OFFSETS.map(dayOffset => addDays(today, dayOffset))
+        .filter(day => hasWeekday(rule.days, day.getDay()))
+        .map(day => ({
+          id: `${rule.id}@${lightFormat(day, 'yyyy-MM-dd')}T${rule.start}`,
+          rule,
+          startMs: getWallTimeMs(day, rule.start, clock),
+          endMs: getWallTimeMs(
+            endsNextDay(rule) ? addDays(day, 1) : day,
+            rule.end,
+            clock,
+          ),
+        })),
+    )
+    .filter(({ startMs, endMs }) => endMs > wallTimeMs && endMs > startMs)
+    .sort((first, second) => first.startMs - second.startMs);
+}
+
+export function findActiveOccurrences(
+  rules: ScheduleRule[],
+  wallTimeMs: number,
+  clock: Clock,
+): Occurrence[] {
+  return listOccurrences(rules, wallTimeMs, clock).filter(
+    ({ startMs }) => startMs <= wallTimeMs,
+  );
+}
+
+export function findNextStartMs(
+  rules: ScheduleRule[],
+  wallTimeMs: number,
+  clock: Clock,
+): number | null {
+  return (
+    listOccurrences(rules, wallTimeMs, clock).find(
+      ({ startMs }) => startMs > wallTimeMs,
+    )?.startMs ?? null
+  );
+}
+
+/** Returns whether the union of the rules leaves any moment from `fromMs` to `toMs` uncovered. */
+export function hasCoverageGap(
+  rules: ScheduleRule[],
+  fromMs: number,
+  toMs: number,
+  clock: Clock,
+): boolean {
+  let coveredUntilMs = Math.min(fromMs, toMs);
+  while (coveredUntilMs <= toMs) {
+    const occurrences = findActiveOccurrences(rules, coveredUntilMs, clock);
+    if (occurrences.length === 0) {
+      return true;
+    }
+    coveredUntilMs = Math.max(...occurrences.map(({ endMs }) => endMs));
+  }
+  return false;
+}

@@ -1,0 +1,141 @@
+import type { CancelTimer } from '../../platform/Clock';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import type { EngineContext } from '../EngineContext';
+import { runIsolated } from '../runIsolated';
+import { isSetUp, readEffectiveSettings } from '../storedSettings';
+import { listOccurrences, type Occurrence } from './occurrences';
+import { skipActiveOccurrences } from './scheduleEditing';
+
+export interface ScheduleStatus {
+  hasSchedule: boolean;
+  isWaitingForCharger: boolean;
+}
+
+export interface Scheduler {
+  /** Arms or disarms as the rules require now, and sets the alarm for their next start or end. */
+  applySchedule(): void;
+  /** Keeps the running occurrences from arming again. */
+  skipUntilNextStart(): void;
+  getStatus(): ScheduleStatus;
+}
+
+/** `requestRefresh` asks the engine to call `applySchedule` again. */
+export function createScheduler(
+  context: EngineContext,
+  requestRefresh: () => void,
+): Scheduler {
+  const {
+    platform: { clock, deviceMonitor, errorLog, systemAlarms },
+    stores,
+    writer,
+    dispatch,
+  } = context;
+  let cancelBoundaryTimer: CancelTimer | undefined;
+  let stopWaitingForCharger: Unsubscribe | undefined;
+
+  function hasSchedule(): boolean {
+    // The entitlement at arming applies until Disarmed, so losing Pro does not cancel the end.
+    const isEntitled =
+      stores.entitlement.getState().pro ||
+      stores.armState.getState().isScheduled;
+    return (
+      isEntitled &&
+      isSetUp(stores) &&
+      stores.schedule.getState().rules.some(rule => rule.enabled)
+    );
+  }
+
+  function setBoundaryAlarm(
+    occurrences: Occurrence[],
+    wallTimeMs: number,
+  ): void {
+    cancelBoundaryTimer?.();
+    if (occurrences.length === 0) {
+      systemAlarms.cancelScheduleAlarm();
+      return;
+    }
+    const boundaryMs = Math.min(
+      ...occurrences.map(({ startMs, endMs }) =>
+        startMs > wallTimeMs ? startMs : endMs,
+      ),
+    );
+    // The system alarm is late without the exact-alarm permission; the timer covers an awake process.
+    cancelBoundaryTimer = clock.startTimer(
+      boundaryMs - wallTimeMs,
+      requestRefresh,
+    );
+    systemAlarms.setScheduleAlarm(boundaryMs);
+  }
+
+  function setWaitingForCharger(isWaiting: boolean): void {
+    if (isWaiting) {
+      stopWaitingForCharger ??= deviceMonitor.subscribe(({ isPluggedIn }) => {
+        if (isPluggedIn) {
+          requestRefresh();
+        }
+      });
+    } else {
+      stopWaitingForCharger?.();
+      stopWaitingForCharger = undefined;
+    }
+  }
+
+  function applySchedule(): void {
+    const wallTimeMs = clock.getWallTimeMs();
+    const { rules, skippedOccurrenceIds } = stores.schedule.getState();
+    const { state, isScheduled } = stores.armState.getState();
+    const occurrences = listOccurrences(
+      hasSchedule() ? rules : [],
+      wallTimeMs,
+      clock,
+    ).filter(({ id }) => !skippedOccurrenceIds.includes(id));
+    const activeOccurrences = occurrences.filter(
+      ({ startMs }) => startMs <= wallTimeMs,
+    );
+    const isStartDue = state === 'Disarmed' && activeOccurrences.length > 0;
+    const canStart =
+      isStartDue &&
+      activeOccurrences.some(
+        ({ rule }) =>
+          !rule.chargingOnly || deviceMonitor.getState().isPluggedIn,
+      );
+    const wasJustPluggedIn =
+      stopWaitingForCharger !== undefined &&
+      deviceMonitor.getState().isPluggedIn;
+
+    setWaitingForCharger(isStartDue && !canStart);
+    runIsolated(errorLog, 'set schedule alarm', () =>
+      setBoundaryAlarm(occurrences, wallTimeMs),
+    );
+    if (canStart) {
+      dispatch({
+        type: 'scheduleStarted',
+        settings: readEffectiveSettings(stores),
+        wasJustPluggedIn,
+      });
+    } else if (
+      state === 'Armed' &&
+      isScheduled &&
+      activeOccurrences.length === 0
+    ) {
+      dispatch({ type: 'scheduleEnded' });
+    }
+  }
+
+  return {
+    applySchedule,
+    skipUntilNextStart() {
+      const schedule = stores.schedule.getState();
+      if (schedule.rules.length > 0) {
+        writer.updateRecord(
+          stores.schedule,
+          skipActiveOccurrences(schedule, schedule.rules, clock),
+        );
+      }
+    },
+    getStatus: () => ({
+      hasSchedule: hasSchedule(),
+      isWaitingForCharger: stopWaitingForCharger !== undefined,
+    }),
+  };
+}

@@ -1,0 +1,45 @@
+import type { EffectiveSettings, Problem } from '../../store/armStateStore';
+import type { IntruderPhoto } from '../../store/eventSchema';
+import type { Trigger } from '../../types/alarm';
+import type { TriggerConditions } from '../triggerAvailability';
+
+export type AuthenticationMethod = 'pin' | 'fingerprint' | 'deviceUnlock';
+
+export interface ProcessStart {
+  hasPin: boolean;
+  hasRebooted: boolean;
+  /** Whether a schedule end passed while the process was dead. */
+  hasScheduleEnded: boolean;
+}
+
+export type AlarmInput =
+  | ({ type: 'processStarted' } & ProcessStart)
+  | { type: 'armRequested'; settings: EffectiveSettings }
+  | {
+      type: 'scheduleStarted';
+      settings: EffectiveSettings;
+      wasJustPluggedIn: boolean;
+    }
+  | { type: 'scheduleEnded' }
+  | { type: 'countdownCanceled' }
+  | { type: 'armingFailureDismissed' }
+  | { type: 'serviceRefused'; isArming: boolean }
+  | { type: 'deadlineReached' }
+  | { type: 'pocketEntered' }
+  | { type: 'phoneSettled' }
+  | { type: 'triggerFired'; trigger: Trigger }
+  | { type: 'callStateChanged' }
+  | { type: 'pinRejected' }
+  | { type: 'authenticated'; method: AuthenticationMethod }
+  | { type: 'photoSaved'; photo: IntruderPhoto }
+  | { type: 'problemChanged'; problem: Problem; isPresent: boolean };
+
+/** The facts, read when an input is processed, on which a transition may depend. */
+export interface Environment extends TriggerConditions {
+  wallTimeMs: number;
+  monotonicTimeMs: number;
+  isProximityNear: boolean;
+  isLockedOut: boolean;
+  /** The ID that an event opened by this input takes. */
+  newEventId: string;
+}

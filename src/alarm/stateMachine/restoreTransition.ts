@@ -1,0 +1,49 @@
+import { DISARMED_STATE, type ArmState } from '../../store/armStateStore';
+import { isRinging, isTriggered } from '../statePredicates';
+import type { Environment, ProcessStart } from './AlarmInput';
+import { enterArmed, enterDeferredStart } from './armingTransitions';
+import { openEvent } from './eventTransitions';
+import { startRinging } from './ringingTransitions';
+
+/** Auto-stop starts over, so that time spent silent never ends the alarm. */
+function restoreRinging(stored: ArmState, environment: Environment): ArmState {
+  // `event` is null only in a damaged record.
+  const event =
+    stored.event ??
+    openEvent(stored.activeTriggers[0] ?? 'motion', environment);
+  const ringing = startRinging({ ...stored, event }, environment);
+  return isRinging(stored) &&
+    stored.stolenNoticeDeadlineMs < ringing.stolenNoticeDeadlineMs
+    ? { ...ringing, stolenNoticeDeadlineMs: stored.stolenNoticeDeadlineMs }
+    : ringing;
+}
+
+/** Maps the state that an earlier process stored to the state in which this one starts. */
+export function restoreState(
+  stored: ArmState,
+  start: ProcessStart,
+  environment: Environment,
+): ArmState {
+  if (stored.state === 'Disarmed') {
+    // A record whose `state` was unreadable keeps the other fields of its arming.
+    return stored.armedAt === null ? stored : DISARMED_STATE;
+  }
+  // Without a readable PIN, nobody could stop the siren.
+  if (!start.hasPin) {
+    return DISARMED_STATE;
+  }
+  if (isTriggered(stored)) {
+    return restoreRinging(stored, environment);
+  }
+  if (stored.isScheduled && start.hasScheduleEnded) {
+    return DISARMED_STATE;
+  }
+  // With a secure lock, this process starts only once the owner has unlocked the phone.
+  if (start.hasRebooted && environment.device.isDeviceSecure) {
+    return enterDeferredStart(stored, environment);
+  }
+  if (stored.state === 'Countdown' || stored.activeTriggers.length === 0) {
+    return enterArmed(stored, environment);
+  }
+  return { ...stored, motionStartMs: environment.monotonicTimeMs };
+}

@@ -1,0 +1,120 @@
+import type { ArmState } from '../../store/armStateStore';
+import type { Environment } from './AlarmInput';
+import { addMotionTrigger, enterArmed } from './armingTransitions';
+
+export const STOLEN_NOTICE_DELAY_MS = 60_000;
+/** Per event, so that placing calls cannot keep the siren silent. */
+export const MAXIMUM_CALL_PAUSE_MS = 60_000;
+/** Time for the speaker and the vibration motor to stop before a motion baseline. */
+const OUTPUT_DECAY_MS = 500;
+
+function getRingingStateName({ isLockedOut }: Environment): ArmState['state'] {
+  return isLockedOut ? 'Lockout' : 'Ringing';
+}
+
+function getCallPauseDeadlineMs({
+  callPauseStartMs,
+  callPauseUsedMs,
+}: ArmState): number {
+  return callPauseStartMs === null
+    ? Infinity
+    : callPauseStartMs + MAXIMUM_CALL_PAUSE_MS - callPauseUsedMs;
+}
+
+function getAutoStopDeadlineMs({
+  callPauseStartMs,
+  autoStopDeadlineMs,
+}: ArmState): number {
+  return callPauseStartMs === null && autoStopDeadlineMs !== null
+    ? autoStopDeadlineMs
+    : Infinity;
+}
+
+/** Returns Infinity when nothing is pending. */
+export function getRingingDeadlineMs(armState: ArmState): number {
+  return Math.min(
+    getCallPauseDeadlineMs(armState),
+    getAutoStopDeadlineMs(armState),
+    armState.isStolenNoticeShown ? Infinity : armState.stolenNoticeDeadlineMs,
+  );
+}
+
+function updateCallPause(
+  armState: ArmState,
+  { device, monotonicTimeMs }: Environment,
+): ArmState {
+  const { callPauseStartMs, callPauseUsedMs, autoStopDeadlineMs } = armState;
+  const isCallActive = device.callState === 'active';
+  if (callPauseStartMs === null) {
+    return isCallActive && callPauseUsedMs < MAXIMUM_CALL_PAUSE_MS
+      ? { ...armState, callPauseStartMs: monotonicTimeMs }
+      : armState;
+  }
+  if (isCallActive && monotonicTimeMs < getCallPauseDeadlineMs(armState)) {
+    return armState;
+  }
+  const pauseDurationMs = monotonicTimeMs - callPauseStartMs;
+  return {
+    ...armState,
+    callPauseStartMs: null,
+    callPauseUsedMs: callPauseUsedMs + pauseDurationMs,
+    autoStopDeadlineMs:
+      autoStopDeadlineMs === null ? null : autoStopDeadlineMs + pauseDurationMs,
+  };
+}
+
+export function startRinging(
+  armState: ArmState,
+  environment: Environment,
+): ArmState {
+  const { monotonicTimeMs } = environment;
+  const { autoStopMinutes } = armState.settings;
+  return updateCallPause(
+    {
+      ...armState,
+      state: getRingingStateName(environment),
+      isStartDeferred: false,
+      stolenNoticeDeadlineMs: monotonicTimeMs + STOLEN_NOTICE_DELAY_MS,
+      autoStopDeadlineMs:
+        autoStopMinutes === 0
+          ? null
+          : monotonicTimeMs + autoStopMinutes * 60_000,
+      callPauseStartMs: null,
+    },
+    environment,
+  );
+}
+
+function rearmAfterAutoStop(
+  armState: ArmState,
+  environment: Environment,
+): ArmState {
+  const armed = {
+    ...enterArmed(armState, environment),
+    motionStartMs: environment.monotonicTimeMs + OUTPUT_DECAY_MS,
+  };
+  const firedTrigger = armState.event?.trigger;
+  const canFireAgain =
+    firedTrigger === 'wrongPin' ||
+    armed.activeTriggers.some(trigger => trigger === firedTrigger);
+  return canFireAgain ? armed : addMotionTrigger(armed);
+}
+
+/** Applies the call pause, auto-stop, the stolen notice and the end of a lockout, in that order. */
+export function updateRinging(
+  armState: ArmState,
+  environment: Environment,
+): ArmState {
+  const { monotonicTimeMs } = environment;
+  const ringing = updateCallPause(armState, environment);
+  if (monotonicTimeMs >= getAutoStopDeadlineMs(ringing)) {
+    return rearmAfterAutoStop(ringing, environment);
+  }
+  return {
+    ...ringing,
+    state: getRingingStateName(environment),
+    isStolenNoticeShown:
+      ringing.isStolenNoticeShown ||
+      monotonicTimeMs >= ringing.stolenNoticeDeadlineMs,
+  };
+}

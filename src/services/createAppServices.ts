@@ -1,0 +1,40 @@
+import type { i18n as I18n } from 'i18next';
+import { createAlarmEngine, type AlarmEngine } from '../alarm/engine';
+import { createI18n } from '../i18n/createI18n';
+import { findPreferredLanguage } from '../i18n/languages';
+import type { PlatformServices } from '../platform/PlatformServices';
+import { createStores, type Stores } from '../store/createStores';
+import type { LanguageCode } from '../types/languages';
+
+export interface AppServices {
+  platform: PlatformServices;
+  stores: Stores;
+  i18n: I18n;
+  engine: AlarmEngine;
+  /** Starts everything that runs without a screen. The entry point calls it once. */
+  startServices(): void;
+}
+
+export function createAppServices(platform: PlatformServices): AppServices {
+  const stores = createStores(platform);
+  const getLanguage = (): LanguageCode =>
+    stores.settings.getState().language ??
+    findPreferredLanguage(platform.deviceInfo.getLanguageTags());
+  const i18n = createI18n(getLanguage());
+  stores.settings.subscribe((settings, previous) => {
+    if (settings.language !== previous.language) {
+      i18n.changeLanguage(getLanguage());
+    }
+  });
+  const engine = createAlarmEngine({ platform, stores, i18n });
+
+  return {
+    platform,
+    stores,
+    i18n,
+    engine,
+    startServices() {
+      engine.startEngine();
+    },
+  };
+}

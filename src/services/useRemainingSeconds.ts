@@ -1,0 +1,30 @@
+import { useEffect, useReducer } from 'react';
+import { useServices } from './ServicesContext';
+import { useIsForeground } from './useIsForeground';
+import { useRecord } from './useRecord';
+
+/** Whole seconds, rounded up, until the monotonic time `deadlineMs`. Renders again at each change. */
+export function useRemainingSeconds(deadlineMs: number): number {
+  const { clock } = useServices().platform;
+  const isForeground = useIsForeground();
+  const [tickCount, addTick] = useReducer((count: number) => count + 1, 0);
+  const remainingSeconds = Math.max(
+    0,
+    Math.ceil((deadlineMs - clock.getMonotonicTimeMs()) / 1000),
+  );
+  useEffect(() => {
+    if (isForeground && remainingSeconds > 0) {
+      const nextChangeMs = deadlineMs - (remainingSeconds - 1) * 1000;
+      return clock.startTimer(
+        Math.max(0, nextChangeMs - clock.getMonotonicTimeMs()),
+        addTick,
+      );
+    }
+  }, [clock, deadlineMs, isForeground, remainingSeconds, tickCount]);
+  return remainingSeconds;
+}
+
+/** Seconds until a PIN is accepted again; 0 outside a lockout. */
+export function useLockoutSeconds(): number {
+  return useRemainingSeconds(useRecord('pinAttempts').lockout?.deadlineMs ?? 0);
+}
