@@ -1,0 +1,66 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
+import { App } from '../../src/App';
+import { flushMicrotasks } from '../fakes/promises';
+import { FakeTimePicker } from '../FakeTimePicker';
+import { TestApp, type TestAppOptions } from './TestApp';
+
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 412, height: 915 },
+  insets: { top: 24, right: 0, bottom: 24, left: 0 },
+};
+
+class RenderedApp extends TestApp {
+  override runAction(action: () => unknown): Promise<void> {
+    return act(() => super.runAction(action));
+  }
+}
+
+/** Launches the whole app with its screens. Each new process mounts them afresh. */
+export async function renderApp(options?: TestAppOptions): Promise<TestApp> {
+  const processStore = createStore(() => ({
+    processCount: 0,
+    isRunning: false,
+  }));
+  const app = new RenderedApp(options, {
+    TimePicker: FakeTimePicker,
+    onProcessStart: () =>
+      processStore.setState(({ processCount }) => ({
+        processCount: processCount + 1,
+        isRunning: true,
+      })),
+    onProcessEnd: () => processStore.setState({ isRunning: false }),
+  });
+  function ProcessRoot(): ReactNode {
+    const { processCount, isRunning } = useStore(processStore);
+    return isRunning && <App key={processCount} services={app.services} />;
+  }
+  render(
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <ProcessRoot />
+    </SafeAreaProvider>,
+  );
+  await app.runAction(() => app.phone.launchApp());
+  await act(flushMicrotasks);
+  return app;
+}
+
+export async function pressControl(
+  role: string,
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await act(flushMicrotasks);
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function enterPin(pin: string): Promise<void> {
+  for (const digit of pin) {
+    await pressButton(digit);
+  }
+}
