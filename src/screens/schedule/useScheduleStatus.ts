@@ -1,0 +1,35 @@
+import {
+  findActiveOccurrences,
+  findNextStartMs,
+} from '../../alarm/schedule/occurrences';
+import { useServices } from '../../services/ServicesContext';
+import { useRecord } from '../../services/useRecord';
+import { useWallTimeMs } from './useWallTimeMs';
+
+type ScheduleStatus =
+  | { kind: 'off' }
+  | { kind: 'waitingForCharger' }
+  | { kind: 'upcoming'; startMs: number };
+
+/** What the schedule does next for a phone that is Disarmed. */
+export function useScheduleStatus(): ScheduleStatus {
+  const { clock } = useServices().platform;
+  const { pro } = useRecord('entitlement');
+  const { rules, skippedOccurrenceIds } = useRecord('schedule');
+  const wallTimeMs = useWallTimeMs();
+
+  const startMs = pro ? findNextStartMs(rules, wallTimeMs, clock) : null;
+  if (startMs === null) {
+    return { kind: 'off' };
+  }
+  const isWaitingForCharger = findActiveOccurrences(
+    rules,
+    wallTimeMs,
+    clock,
+  ).some(
+    ({ id, rule }) => rule.chargingOnly && !skippedOccurrenceIds.includes(id),
+  );
+  return isWaitingForCharger
+    ? { kind: 'waitingForCharger' }
+    : { kind: 'upcoming', startMs };
+}

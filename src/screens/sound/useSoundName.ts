@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { getSoundSource } from '../../alarm/soundSource';
+import { useEffectiveSettings } from '../../services/useEffectiveSettings';
+import { useRecord } from '../../services/useRecord';
+
+/** The name of the sound with which the phone would ring now. */
+export function useSoundName(): string {
+  const { t } = useTranslation();
+  const { customSoundName } = useRecord('settings');
+  const settings = useEffectiveSettings();
+  const source = getSoundSource(settings);
+  return source.kind === 'bundled'
+    ? t(`sound.names.${source.soundId}`)
+    : customSoundName || t(`sound.names.${settings.soundId}`);
+}
