@@ -30,7 +30,7 @@ export function createAndroidFailureNotifier(
         body,
         android: {
           channelId: CHANNEL_ID,
-          smallIcon: 'ic_notification',
+          smallIcon: 'ic_shield',
           style: { type: AndroidStyle.BIGTEXT, text: body },
           visibility: AndroidVisibility.PUBLIC,
           // The ID "default" opens the launcher activity.

@@ -7,7 +7,7 @@ import type {
 import type { AppVisibility } from '../../AppVisibility';
 import type { Clock } from '../../Clock';
 import type { FrontCamera } from '../../FrontCamera';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
+import { rejectAfterTimeout } from '../../rejectAfterTimeout';
 
 /** Auto-exposure needs running frames: an immediate capture is too dark. */
 export const EXPOSURE_DELAY_MS = 1000;

@@ -11,6 +11,5 @@ export function createAndroidKeyValueStorage(): KeyValueStorage {
   return {
     getString: key => mmkv.getString(key),
     setString: (key, value) => mmkv.set(key, value),
-    removeKey: key => mmkv.remove(key),
   };
 }

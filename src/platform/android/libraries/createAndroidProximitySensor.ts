@@ -1,34 +1,30 @@
 import type { ProximitySensor } from '../../ProximitySensor';
+import { createObservationTracker } from '../modules/createObservationTracker';
 import type { Spec } from '../specs/NativeProximitySensor';
 
 export function createAndroidProximitySensor(
   nativeSensor: Spec,
   hasSystemFeature: (feature: string) => boolean,
 ): ProximitySensor {
-  const subscriptions = new Set<unknown>();
+  const trackSubscription = createObservationTracker(nativeSensor);
 
   return {
     isAvailable: () => hasSystemFeature('android.hardware.sensor.proximity'),
 
     subscribe(listener) {
       let wasNear: boolean | undefined;
-      // Each startObserving call repeats the current reading to every listener.
-      const subscription = nativeSensor.onReading(isNear => {
-        if (isNear !== wasNear) {
-          wasNear = isNear;
-          listener(isNear);
-        }
-      });
-      subscriptions.add(subscription);
+      const unsubscribe = trackSubscription(
+        nativeSensor.onReading(isNear => {
+          if (isNear !== wasNear) {
+            wasNear = isNear;
+            listener(isNear);
+          }
+        }),
+      );
+      // A running sensor reports only changes. Starting it again repeats the
+      // current reading, which earlier listeners drop by comparing with wasNear.
       nativeSensor.startObserving();
-
-      return () => {
-        subscription.remove();
-        subscriptions.delete(subscription);
-        if (subscriptions.size === 0) {
-          nativeSensor.stopObserving();
-        }
-      };
+      return unsubscribe;
     },
   };
 }

@@ -6,7 +6,7 @@ import type {
   SoundPlayer,
   SoundSource,
 } from '../../SoundPlayer';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
+import { rejectAfterTimeout } from '../../rejectAfterTimeout';
 
 /** The library never calls back when `MediaPlayer.prepareAsync` throws. */
 export const SOUND_LOAD_TIMEOUT_MS = 3000;

@@ -3,7 +3,7 @@ import type { Permission, PermissionsAndroid } from 'react-native';
 import type { RuntimePermission, SystemSettings } from '../../SystemSettings';
 import type { Spec } from '../specs/NativeSystemSettings';
 
-/** The channel that Kotlin creates for the notification with the full-screen intent. */
+/** The channel of the full-screen intent in AlarmNotification.kt. */
 const ALARM_CHANNEL_ID = 'alarm';
 
 const ANDROID_PERMISSIONS: Record<RuntimePermission, Permission> = {
