@@ -1,0 +1,81 @@
+import { parsePhoneNumber } from './phoneNumber';
+
+const E164 = '+919876543210';
+
+test.each([
+  '+91 98765-43210',
+  '0091 9876543210',
+  '098765 43210',
+  '9876543210',
+  '91 98765 43210',
+  '(+91) 98765.43210',
+  '+91 (0) 98765/43210',
+  '०९८७६५ ४३२१०',
+  '+९१ ९८७६५-४३२१०',
+  '٠٩٨٧٦٥ ٤٣٢١٠',
+  '٠٠٩١ ٩٨٧٦٥٤٣٢١٠',
+  '＋９１　９８７６５－４３２１０',
+  '\u202a+91\u00a098765–43210\u202c',
+  'tel:+91-98765-43210',
+  'मोबाइल: 98765 43210',
+])('reads %j in region IN', text => {
+  expect(parsePhoneNumber(text, 'IN').phoneNumber).toMatchObject({
+    e164: E164,
+    isInNumberingPlan: true,
+  });
+});
+
+test.each([
+  ['0091 98765 43210', 'US'],
+  ['011 91 98765 43210', 'US'],
+  ['0091 98765 43210', 'ID'],
+  ['0011 91 98765 43210', 'AU'],
+  ['+91 98765 43210', '419'],
+])('reads the international prefix of %j in region %s', (text, regionCode) => {
+  expect(parsePhoneNumber(text, regionCode).phoneNumber?.e164).toBe(E164);
+});
+
+test.each([
+  ['098765 43210', true],
+  ['+91 98765 43210', false],
+  ['0091 98765 43210', false],
+])('for %j sets isCountryAssumed to %s', (text, expected) => {
+  expect(parsePhoneNumber(text, 'IN').phoneNumber?.isCountryAssumed).toBe(
+    expected,
+  );
+});
+
+test.each([
+  ['98765 4321', 'IN'],
+  ['98765 43210', 'US'],
+])('marks %j as outside the numbering plan of %s', (text, regionCode) => {
+  expect(
+    parsePhoneNumber(text, regionCode).phoneNumber?.isInNumberingPlan,
+  ).toBe(false);
+});
+
+test('reads blank text as no number', () => {
+  expect(parsePhoneNumber('\u00a0\u200e', 'IN')).toEqual({
+    phoneNumber: null,
+    error: null,
+  });
+});
+
+test.each([
+  ['+', 'tooShort'],
+  ['98765', 'tooShort'],
+  ['+49 3012', 'length'],
+  ['98765 43210 / 91234 56789', 'tooLong'],
+  ['+49 30 1234 5678 9012', 'length'],
+  ['+44 2079 4609', 'length'],
+  ['+999 98765 43210', 'countryCode'],
+  ['98765 4321O', 'characters'],
+  ['98765 43210 ext. 5', 'characters'],
+  ['*21*9876543210#', 'characters'],
+])('rejects %j as %s', (text, error) => {
+  expect(parsePhoneNumber(text, 'IN')).toEqual({ phoneNumber: null, error });
+});
+
+test('requires a country code when regionCode has no numbering plan', () => {
+  expect(parsePhoneNumber('98765 43210', '419').error).toBe('countryCode');
+});
