@@ -3,6 +3,7 @@ const transformedPackages = [
   '@react-native',
   '@react-navigation',
   'standard-navigation',
+  'uuid',
 ];
 
 module.exports = {

@@ -5,6 +5,11 @@ import type { OwnerContact } from '../store/ownerContactStore';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
+/** Keeps right-to-left text around `text` from reversing its digit groups. */
+export function isolateLeftToRight(text: string): string {
+  return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
 /** Groups the digits of an E.164 number as its country writes them. */
 export function formatPhoneNumber(phoneNumber: string): string {
   return formatIncompletePhoneNumber(phoneNumber);
@@ -18,11 +23,7 @@ export function getFinderTitle(
   if (phone === '') {
     return t('finder.noContact');
   }
-  // Without the isolate, right-to-left text reverses the order of the digit groups.
   return t('finder.callNumber', {
-    phoneNumber:
-      LEFT_TO_RIGHT_ISOLATE +
-      formatPhoneNumber(phone) +
-      POP_DIRECTIONAL_ISOLATE,
+    phoneNumber: isolateLeftToRight(formatPhoneNumber(phone)),
   });
 }

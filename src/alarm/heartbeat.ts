@@ -5,6 +5,7 @@ import type { Recovery } from '../store/recoveryStore';
 import type { Effect } from './effectRunner';
 import type { EngineContext } from './EngineContext';
 import { startPeriodicTask } from './periodicTask';
+import { isServiceDown } from './statePredicates';
 
 export const HEARTBEAT_INTERVAL_MS = 30_000;
 export const WATCHDOG_DELAY_MS = 2 * HEARTBEAT_INTERVAL_MS;
@@ -55,7 +56,10 @@ export function createHeartbeatEffect({
           writer.updateRecord(stores.recovery, {
             heartbeat: readHeartbeat(platform.clock),
           });
-          platform.systemAlarms.setWatchdogAlarm(WATCHDOG_DELAY_MS);
+          // An exact alarm may start a service that Android refused in the background.
+          platform.systemAlarms.setWatchdogAlarm(
+            isServiceDown(stores.armState.getState()) ? 0 : WATCHDOG_DELAY_MS,
+          );
         },
       );
       return () => {

@@ -6,6 +6,8 @@ const entitlementSchema = z.object({
   pro: z.boolean(),
   purchaseToken: z.string().nullable(),
   verifiedAt: z.number().nullable(),
+  /** True from the launch of a purchase flow until the store reports its outcome. */
+  isPurchaseStarted: z.boolean(),
   isPending: z.boolean(),
   isAcknowledged: z.boolean(),
 });
@@ -16,6 +18,7 @@ const DEFAULT_ENTITLEMENT: Entitlement = {
   pro: false,
   purchaseToken: null,
   verifiedAt: null,
+  isPurchaseStarted: false,
   isPending: false,
   isAcknowledged: false,
 };

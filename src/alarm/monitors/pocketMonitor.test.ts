@@ -1,0 +1,57 @@
+import { startApp } from '../../../dev/testing/TestApp';
+
+async function armPocketMode({ isCovered }) {
+  const app = await startApp({
+    isPro: true,
+    triggers: { pocket: true, screen: true },
+  });
+  app.phone.proximitySensor.setCovered(isCovered);
+  await app.armPhone();
+  return app;
+}
+
+it('replaces the motion and screen triggers', async () => {
+  const app = await armPocketMode({ isCovered: true });
+  expect(app.armState.activeTriggers).toEqual(['pocket']);
+});
+
+it('fires when the sensor reads far for over 1000 ms', async () => {
+  const app = await armPocketMode({ isCovered: true });
+  app.phone.proximitySensor.setCovered(false);
+  await app.advanceTimeMs(1001);
+  expect(app.armState.event.trigger).toBe('pocket');
+});
+
+it('ignores a far reading of 900 ms', async () => {
+  const app = await armPocketMode({ isCovered: true });
+  app.phone.proximitySensor.setCovered(false);
+  await app.advanceTimeMs(900);
+  app.phone.proximitySensor.setCovered(true);
+  await app.advanceTimeMs(5000);
+  expect(app.armState.state).toBe('Armed');
+});
+
+it('does not fire while walking', async () => {
+  const app = await armPocketMode({ isCovered: true });
+  app.phone.accelerometer.startWalking();
+  await app.advanceTimeMs(60_000);
+  expect(app.armState.state).toBe('Armed');
+});
+
+it('extends the countdown until the sensor reads near', async () => {
+  const app = await armPocketMode({ isCovered: false });
+  await app.advanceTimeMs(14_000);
+  expect(app.armState.state).toBe('Countdown');
+  app.phone.proximitySensor.setCovered(true);
+  expect(app.armState.state).toBe('Armed');
+});
+
+it('arms without pocket mode after 15000 ms with no near reading', async () => {
+  const app = await armPocketMode({ isCovered: false });
+  await app.advanceTimeMs(15_000);
+  expect(app.armState).toMatchObject({
+    state: 'Armed',
+    activeTriggers: ['motion', 'screen'],
+    problems: ['pocketNotDetected'],
+  });
+});

@@ -1,0 +1,50 @@
+import { startApp } from '../../../dev/testing/TestApp';
+
+async function stallAfterLocking(stall) {
+  const app = await startApp();
+  await app.armPhone();
+  app.phone.deviceMonitor.lockPhone();
+  app.phone.accelerometer.stall = stall;
+  return app;
+}
+
+describe('accelerometer that stops delivering once the phone is locked', () => {
+  it('detects a lift after subscribing again', async () => {
+    const app = await stallAfterLocking('untilNextSubscription');
+    await app.advanceTimeMs(6000);
+    await app.liftPhone();
+    expect(app.armState.state).toBe('Grace');
+  });
+
+  it('logs nothing when the new subscription works', async () => {
+    const app = await stallAfterLocking('untilNextSubscription');
+    await app.advanceTimeMs(30_000);
+    expect(app.readEvents()).toEqual([]);
+  });
+
+  it('reports the sensor in the notification when samples stay absent', async () => {
+    const app = await stallAfterLocking('permanent');
+    await app.advanceTimeMs(11_000);
+    expect(app.phone.alarmService.notification.body).toContain(
+      'motion sensor is not responding',
+    );
+  });
+
+  it('clears the problem when samples return', async () => {
+    const app = await stallAfterLocking('permanent');
+    await app.advanceTimeMs(11_000);
+    app.phone.accelerometer.stall = 'none';
+    await app.advanceTimeMs(2000);
+    expect(app.armState.problems).toEqual([]);
+  });
+
+  it('logs one interruption with the duration of the stall', async () => {
+    const app = await stallAfterLocking('permanent');
+    await app.advanceTimeMs(60_000);
+    app.phone.accelerometer.stall = 'none';
+    await app.advanceTimeMs(5000);
+    expect(app.readEvents()).toMatchObject([
+      { cause: 'sensorStalled', durationMs: expect.closeTo(60_000, -4) },
+    ]);
+  });
+});

@@ -1,0 +1,91 @@
+import { TEST_PIN, WRONG_PIN } from '../../../dev/testPins';
+import { startApp } from '../../../dev/testing/TestApp';
+import { getLockoutDurationMs, getLockoutRemainingMs } from './lockout';
+
+const HOUR_MS = 3_600_000;
+
+async function startLockout(settings = {}) {
+  const app = await startApp({ settings });
+  await app.startRinging();
+  for (let attempt = 0; attempt < 4; attempt += 1) {
+    app.engine.submitPin(WRONG_PIN);
+  }
+  return app;
+}
+
+function readRemainingMs(app) {
+  return getLockoutRemainingMs(
+    app.stores.pinAttempts.getState(),
+    app.phone.clock,
+  );
+}
+
+it.each([
+  [0, 3],
+  [30_000, 4],
+  [60_000, 5],
+  [480_000, 8],
+  [900_000, 9],
+  [900_000, 2000],
+])('returns %i ms when failCount is %i', (expectedMs, failCount) => {
+  expect(getLockoutDurationMs(failCount)).toBe(expectedMs);
+});
+
+it('refuses the correct PIN during a lockout', async () => {
+  const app = await startLockout();
+  expect(app.engine.submitPin(TEST_PIN)).toBe('lockedOut');
+});
+
+it('keeps the siren on during a lockout', async () => {
+  const app = await startLockout();
+  expect(app.phone.isSirenAudible).toBe(true);
+});
+
+it('returns from Lockout to Ringing at the deadline', async () => {
+  const app = await startLockout();
+  await app.advanceTimeMs(29_999);
+  expect(app.armState.state).toBe('Lockout');
+  await app.advanceTimeMs(1);
+  expect(app.armState.state).toBe('Ringing');
+});
+
+it('accepts the fingerprint during a lockout', async () => {
+  const app = await startLockout({ biometricEnabled: true });
+  await app.engine.promptFingerprint();
+  expect(app.armState.state).toBe('Disarmed');
+});
+
+it('outlives auto-stop', async () => {
+  const app = await startLockout({ autoStopMinutes: 1 });
+  await app.advanceTimeMs(30_000);
+  app.engine.submitPin(WRONG_PIN);
+  await app.advanceTimeMs(40_000);
+  expect([app.armState.state, readRemainingMs(app)]).toEqual(['Armed', 20_000]);
+});
+
+it('is unchanged by setting the clock forward', async () => {
+  const app = await startLockout();
+  app.phone.clock.setWallTimeMs(app.phone.clock.getWallTimeMs() + HOUR_MS);
+  expect(readRemainingMs(app)).toBe(30_000);
+});
+
+it('continues after a process restart', async () => {
+  const app = await startLockout();
+  await app.restartApp(10_000);
+  expect(readRemainingMs(app)).toBe(20_000);
+});
+
+it('continues from lockedUntil after a reboot', async () => {
+  const app = await startLockout();
+  app.phone.rebootPhone(12_000);
+  app.phone.deviceMonitor.unlockPhone();
+  expect(readRemainingMs(app)).toBe(18_000);
+});
+
+it('is capped at its full duration after the clock is set back and the phone reboots', async () => {
+  const app = await startLockout();
+  app.phone.clock.setWallTimeMs(app.phone.clock.getWallTimeMs() - HOUR_MS);
+  app.phone.rebootPhone();
+  app.phone.deviceMonitor.unlockPhone();
+  expect(readRemainingMs(app)).toBe(30_000);
+});
