@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
+import type { ColorToken } from '../theme/palettes';
 
 interface ScreenProps {
   /** Fixed above the content; usually a `ScreenHeader`. */
@@ -17,6 +18,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass false for a virtualized list or an image, which then gets no padding. */
   isScrollable?: boolean;
+  /** A dark fill behind the status bar, for content that starts with a band of that color. */
+  statusBarFill?: ColorToken;
   children: ReactNode;
 }
 
@@ -24,18 +27,20 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  statusBarFill,
   children,
 }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isDark = palette.colorScheme === 'dark';
+  const isDark = palette.colorScheme === 'dark' || statusBarFill !== undefined;
   return (
     <View
       style={[
         styles.fill,
         {
           backgroundColor: palette.screenBackground,
-          paddingTop: insets.top,
+          borderTopWidth: insets.top,
+          borderTopColor: palette[statusBarFill ?? 'screenBackground'],
           paddingBottom: insets.bottom,
           paddingHorizontal: Math.max(insets.left, insets.right),
         },

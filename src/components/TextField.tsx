@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useLanguage } from '../i18n/LanguageContext';
 import { leftToRightStyle, radii, spacing } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
+import type { ColorToken } from '../theme/palettes';
 import { getFontStyle } from '../theme/typography';
 import { AppText } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
@@ -10,6 +11,7 @@ import { useAnnouncement } from './useAnnouncement';
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   hint?: string;
+  hintColor?: ColorToken;
   /** Replaces `hint` and marks the field as invalid. */
   error?: string;
   counter?: { length: number; maxLength: number };
@@ -21,6 +23,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   hint,
+  hintColor = 'textSecondary',
   error,
   counter,
   isLeftToRight = false,
@@ -77,7 +80,7 @@ export function TextField({
         <AppText
           role={error ? 'alert' : undefined}
           variant="caption"
-          color={error ? 'dangerText' : 'textSecondary'}
+          color={error ? 'dangerText' : hintColor}
           style={styles.inset}
         >
           {supportingText}

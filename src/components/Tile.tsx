@@ -5,15 +5,10 @@ import { usePalette } from '../theme/PaletteContext';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const CHECKED_APPEARANCES = {
-  accent: { icon: 'circle-check', border: 'accentFill' },
-  warning: { icon: 'circle-pause', border: 'warningText' },
-} as const;
-
 interface TileProps extends AccessibilityProps {
   isChecked: boolean;
-  /** `warning` marks a tile that is checked but has no effect at present. */
-  tone?: keyof typeof CHECKED_APPEARANCES;
+  /** Grays out a tile that is checked but has no effect at present. */
+  isInactive?: boolean;
   onPress(): void;
   children: ReactNode;
 }
@@ -21,16 +16,15 @@ interface TileProps extends AccessibilityProps {
 /** A selectable cell of a `TileGrid`. */
 export function Tile({
   isChecked,
-  tone = 'accent',
+  isInactive = false,
   children,
   ...touchableProps
 }: TileProps): ReactElement {
   const palette = usePalette();
-  const { icon, border } = CHECKED_APPEARANCES[tone];
-  const backgroundColor = isChecked
-    ? palette[`${tone}Tint`]
-    : palette.rowBackground;
-  const borderColor = isChecked ? palette[border] : backgroundColor;
+  const isActive = isChecked && !isInactive;
+  const backgroundColor = isActive ? palette.accentTint : palette.rowBackground;
+  const checkedBorderColor = isActive ? palette.accentFill : palette.controlOff;
+  const borderColor = isChecked ? checkedBorderColor : backgroundColor;
   return (
     <Touchable
       {...touchableProps}
@@ -38,7 +32,13 @@ export function Tile({
       style={[styles.tile, { backgroundColor, borderColor }]}
     >
       {children}
-      {isChecked && <Icon name={icon} size={14} color={`${tone}Text`} />}
+      {isChecked && (
+        <Icon
+          name="circle-check"
+          size={14}
+          color={isActive ? 'accentText' : 'textSecondary'}
+        />
+      )}
     </Touchable>
   );
 }

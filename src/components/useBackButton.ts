@@ -1,19 +1,16 @@
-import { useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { createContext, useContext, useEffect } from 'react';
+import type { BackButton } from '../platform/BackButton';
+
+export const BackButtonContext = createContext<BackButton | null>(null);
 
 /** Replaces the Android Back action with `onPress` for as long as it is defined. */
 export function useBackButton(onPress: (() => void) | undefined): void {
-  useEffect(() => {
-    if (!onPress) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onPress();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onPress]);
+  const backButton = useContext(BackButtonContext);
+  if (!backButton) {
+    throw new Error('useBackButton requires a BackButtonContext provider');
+  }
+  useEffect(
+    () => onPress && backButton.subscribe(onPress),
+    [backButton, onPress],
+  );
 }

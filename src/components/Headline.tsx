@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/metrics';
+import { useWindowClass } from '../theme/useWindowClass';
+import { AppText } from './AppText';
+
+interface HeadlineProps {
+  title: string;
+  subtitle?: ReactNode;
+  isCentered?: boolean;
+}
+
+/** A screen's main message. It takes a smaller size where words would not fit. */
+export function Headline({
+  title,
+  subtitle,
+  isCentered = true,
+}: HeadlineProps): ReactElement {
+  const { isNarrow } = useWindowClass();
+  return (
+    <View style={styles.container}>
+      <AppText
+        role="heading"
+        variant={isNarrow ? 'title' : 'headline'}
+        isCentered={isCentered}
+      >
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText color="textSecondary" isCentered={isCentered}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch', gap: spacing.xs },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isServiceDown } from '../../alarm/statePredicates';
+import { Button } from '../../components/Button';
+import { Headline } from '../../components/Headline';
+import { Hero } from '../../components/Hero';
+import { Icon } from '../../components/Icon';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useDateFormatter } from '../../services/useDateFormatter';
+import { useRecord } from '../../services/useRecord';
+import { useWindowClass } from '../../theme/useWindowClass';
+import { ActiveTriggersCard } from './ActiveTriggersCard';
+import { OwnerContactCard } from './OwnerContactCard';
+
+interface ArmedScreenProps {
+  onDisarmPress(): void;
+}
+
+export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useDateFormatter();
+  const { isShort } = useWindowClass();
+  const armState = useRecord('armState');
+  const { armedAt, isScheduled, isStartDeferred, problems } = armState;
+  const tone = problems.length > 0 ? 'warning' : 'accent';
+  const title = t(
+    isServiceDown(armState) ? 'arming.notProtected' : 'states.Armed',
+  );
+  useAnnouncement(title);
+
+  function getSubtitle(): string | undefined {
+    if (isStartDeferred) {
+      return t('arming.deferredStart');
+    }
+    return armedAt === null
+      ? undefined
+      : t(isScheduled ? 'alarm.armed.scheduledSince' : 'alarm.armed.since', {
+          time: formatTime(armedAt),
+        });
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          icon="lock-open"
+          label={t('alarm.armed.disarm')}
+          onPress={onDisarmPress}
+        />
+      }
+    >
+      <Hero>
+        <ProgressRing
+          size={isShort ? 112 : 190}
+          tone={tone}
+          progress={isStartDeferred ? 0 : 1}
+        >
+          <Icon
+            name="shield-halved"
+            size={isShort ? 40 : 64}
+            color={`${tone}Text`}
+          />
+        </ProgressRing>
+        <Headline title={title} subtitle={getSubtitle()} />
+      </Hero>
+      {problems.map(problem => (
+        <NoticeBanner key={problem} message={t(`problems.${problem}`)} />
+      ))}
+      <OwnerContactCard variant="quiet" />
+      <ActiveTriggersCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatPhoneNumber } from '../../alarm/finderText';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import type { OwnerContact } from '../../store/ownerContactStore';
+import { spacing } from '../../theme/metrics';
+import { useWindowClass } from '../../theme/useWindowClass';
+
+export interface FinderCardProps extends OwnerContact {
+  /** `quiet` is for a screen with another main action; `flat` has no outline. */
+  variant?: 'outlined' | 'quiet' | 'flat';
+  /** Without it the button is inert, as in a preview. */
+  onCallPress?(): void;
+}
+
+/** What a finder reads: whom to call, and the owner's message. */
+export function FinderCard({
+  name,
+  phone,
+  message,
+  variant = 'outlined',
+  onCallPress,
+}: FinderCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { isShort, isNarrow } = useWindowClass();
+  const isCompact = isShort || variant === 'quiet';
+  const hasPhone = phone !== '';
+  return (
+    <Card
+      style={[
+        isShort ? styles.shortCard : styles.card,
+        variant === 'flat' && styles.flat,
+      ]}
+    >
+      <View accessible>
+        <AppText color="textSecondary" isCentered>
+          {t(hasPhone ? 'finder.pleaseCall' : 'finder.noContact')}
+        </AppText>
+        {name !== '' && (
+          <AppText variant={isCompact ? 'label' : 'heading'} isCentered>
+            {name}
+          </AppText>
+        )}
+        {hasPhone && (
+          <AppText
+            variant={isCompact || isNarrow ? 'title' : 'headline'}
+            fontLanguage="en"
+            isLeftToRight
+            isCentered
+          >
+            {formatPhoneNumber(phone)}
+          </AppText>
+        )}
+      </View>
+      {hasPhone && (
+        <View aria-hidden={!onCallPress} style={!onCallPress && styles.inert}>
+          <Button
+            variant={variant === 'quiet' ? 'secondary' : 'primary'}
+            isCompact={isCompact}
+            icon="phone"
+            label={t('alarm.callOwner')}
+            onPress={() => onCallPress?.()}
+          />
+        </View>
+      )}
+      {/* Last, so that a long message never pushes the button out of view. */}
+      {message !== '' && (
+        <AppText variant={isShort ? 'caption' : 'body'} isCentered>
+          {message}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg },
+  shortCard: { gap: spacing.xs },
+  flat: { borderWidth: 0, padding: 0 },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isTriggered } from '../../alarm/statePredicates';
+import { Headline } from '../../components/Headline';
+import { Hero } from '../../components/Hero';
+import { IconBadge } from '../../components/IconBadge';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useRecord } from '../../services/useRecord';
+import { useWindowClass } from '../../theme/useWindowClass';
+import { GracePanel } from './GracePanel';
+import { PinPrompt } from './PinPrompt';
+import { RingingPanel } from './RingingPanel';
+import { StolenPanel } from './StolenPanel';
+import { UnlockPhoneButton } from './UnlockPhoneButton';
+
+interface KeypadScreenProps {
+  /** Returns to the Armed overview. Offered only before a trigger fires. */
+  onCancel(): void;
+}
+
+/**
+ * Disarming, Grace, Ringing, Lockout and the stolen notice. Only the panel
+ * changes, so the keypad keeps its position and the digits already typed.
+ */
+export function KeypadScreen({ onCancel }: KeypadScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { isShort } = useWindowClass();
+  const armState = useRecord('armState');
+  const { state, isStolenNoticeShown, settings } = armState;
+
+  function renderPanel(): ReactElement {
+    if (state === 'Armed') {
+      return (
+        <Hero>
+          <IconBadge icon="lock" size={isShort ? 56 : 88} />
+          <Headline
+            title={t('states.Grace')}
+            subtitle={t('alarm.armed.pinHint')}
+          />
+        </Hero>
+      );
+    }
+    if (state === 'Grace') {
+      return <GracePanel />;
+    }
+    return isStolenNoticeShown ? <StolenPanel /> : <RingingPanel />;
+  }
+
+  return (
+    <Screen
+      statusBarFill={isStolenNoticeShown ? 'dangerFill' : undefined}
+      header={
+        state === 'Armed' && (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={onCancel}
+          />
+        )
+      }
+      footer={<PinPrompt />}
+    >
+      {renderPanel()}
+      {settings.stopOnUnlock && isTriggered(armState) && <UnlockPhoneButton />}
+    </Screen>
+  );
+}

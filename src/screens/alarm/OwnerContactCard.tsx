@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callOwner } from '../../alarm/callOwner';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useServices } from '../../services/ServicesContext';
+import { useRecord } from '../../services/useRecord';
+import { FinderCard, type FinderCardProps } from './FinderCard';
+
+/** The `FinderCard` with the stored contact and a working call button. */
+export function OwnerContactCard({
+  variant,
+}: Pick<FinderCardProps, 'variant'>): ReactElement {
+  const { t } = useTranslation();
+  const { dialer, errorLog } = useServices().platform;
+  const contact = useRecord('ownerContact');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  useAnnouncement(errorMessage);
+
+  async function startCall(): Promise<void> {
+    setErrorMessage(undefined);
+    try {
+      await callOwner(dialer, contact.phone);
+    } catch (error) {
+      errorLog.logError('callOwner', error);
+      setErrorMessage(t('alarm.callFailed'));
+    }
+  }
+
+  return (
+    <>
+      {errorMessage !== undefined && (
+        <NoticeBanner icon="phone-slash" message={errorMessage} />
+      )}
+      <FinderCard {...contact} variant={variant} onCallPress={startCall} />
+    </>
+  );
+}
