@@ -1,0 +1,62 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { BackButtonContext } from './components/useBackButton';
+import { LanguageContext } from './i18n/LanguageContext';
+import { findPreferredLanguage, getLayoutDirection } from './i18n/languages';
+import { RootSwitch } from './navigation/RootSwitch';
+import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
+import type { AppServices } from './services/createAppServices';
+import { ServicesContext } from './services/ServicesContext';
+import { useRecord } from './services/useRecord';
+import { PaletteContext } from './theme/PaletteContext';
+import { darkPalette, lightPalette } from './theme/palettes';
+
+/** Applies the owner's theme and language, including its layout direction. */
+function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
+  const { theme } = useRecord('settings');
+  const systemColorScheme = useColorScheme();
+  const colorScheme = theme === 'system' ? systemColorScheme : theme;
+  const palette = colorScheme === 'light' ? lightPalette : darkPalette;
+  const language = findPreferredLanguage([useTranslation().i18n.language]);
+  const direction = getLayoutDirection(language);
+  return (
+    <PaletteContext value={palette}>
+      <LanguageContext value={language}>
+        <View
+          style={[
+            styles.root,
+            { direction, backgroundColor: palette.screenBackground },
+          ]}
+        >
+          {children}
+        </View>
+      </LanguageContext>
+    </PaletteContext>
+  );
+}
+
+export function App({ services }: { services: AppServices }): ReactElement {
+  const { backButton, errorLog } = services.platform;
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={services.i18n}>
+        <BackButtonContext value={backButton}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <AppearanceProvider>
+              <ErrorBoundary errorLog={errorLog}>
+                <RootSwitch />
+              </ErrorBoundary>
+            </AppearanceProvider>
+          </SafeAreaProvider>
+        </BackButtonContext>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Touchable } from '../../components/Touchable';
+import { radii, spacing } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import { useWindowClass } from '../../theme/useWindowClass';
+
+const BUTTON_SIZE = 144;
+const MAXIMUM_BUTTON_SIZE = 240;
+const RING_MARGIN = 23;
+
+export function ArmButton({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { accentFill } = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowClass();
+  const size = Math.min(BUTTON_SIZE * fontScale, MAXIMUM_BUTTON_SIZE);
+  return (
+    <ProgressRing size={size + 2 * RING_MARGIN} progress={0}>
+      <Touchable
+        onPress={onPress}
+        style={[
+          styles.button,
+          { width: size, height: size, backgroundColor: accentFill },
+        ]}
+      >
+        <Icon name="power-off" size={42} color="textOnFill" />
+        <AppText
+          variant={isNarrow ? 'button' : 'title'}
+          color="textOnFill"
+          isCentered
+        >
+          {t('home.arm')}
+        </AppText>
+      </Touchable>
+    </ProgressRing>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SENSITIVITY_LEVELS } from '../../alarm/effectiveSettings';
+import { Card } from '../../components/Card';
+import { PillSelector } from '../../components/PillSelector';
+import { SliderRow } from '../../components/SliderRow';
+import { useServices } from '../../services/ServicesContext';
+import { useEffectiveSettings } from '../../services/useEffectiveSettings';
+import { useRecord } from '../../services/useRecord';
+import { SENSITIVITY_RANGE } from '../../store/settingsStore';
+import { useTrySave } from '../useTrySave';
+
+const LEVELS = ['low', 'medium', 'high'] as const;
+
+interface SensitivityCardProps {
+  /** A button beside the title. */
+  action?: ReactNode;
+}
+
+export function SensitivityCard({
+  action,
+}: SensitivityCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { settings } = useServices().stores;
+  const { sensitivity } = useEffectiveSettings();
+  const entitlement = useRecord('entitlement');
+  const trySave = useTrySave();
+
+  function saveSensitivity(value: number): void {
+    trySave(() => settings.saveChanges({ sensitivity: value }));
+  }
+
+  return (
+    <Card
+      title={
+        entitlement.pro
+          ? t('sensitivity.summary', { level: sensitivity })
+          : t('sensitivity.title')
+      }
+      action={action}
+    >
+      <PillSelector
+        label={t('sensitivity.title')}
+        options={LEVELS.map(level => ({
+          value: SENSITIVITY_LEVELS[level],
+          label: t(`sensitivity.levels.${level}`),
+        }))}
+        value={sensitivity}
+        onChange={saveSensitivity}
+      />
+      <SliderRow
+        label={t('sensitivity.slider')}
+        minimumValue={SENSITIVITY_RANGE.minimum}
+        maximumValue={SENSITIVITY_RANGE.maximum}
+        value={sensitivity}
+        onChange={saveSensitivity}
+        onLockedPress={entitlement.pro ? undefined : () => navigate('Pro')}
+      />
+    </Card>
+  );
+}
