@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import type { TimePickerProps } from '../src/platform/TimePicker';
+import { leftToRightStyle } from '../src/theme/metrics';
 
 const PALETTES = {
   light: { surface: '#ffffff', text: '#1f1f1f', accent: '#07750d' },
@@ -88,7 +89,7 @@ export function FakeTimePicker(props: TimePickerProps): ReactElement {
           <Text role="heading" style={[styles.title, { color }]}>
             {props.title}
           </Text>
-          <View style={styles.spinners}>
+          <View style={[styles.spinners, leftToRightStyle]}>
             <NumberSpinner
               label="Hour"
               text={hourText}
@@ -125,7 +126,6 @@ const styles = StyleSheet.create({
   dialog: { width: 288, borderRadius: 28, padding: 24, paddingBottom: 12 },
   title: { fontSize: 20, fontWeight: '500' },
   spinners: {
-    direction: 'ltr',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { FakeBilling } from '../FakeBilling';
 import { FakeAccelerometer } from './FakeAccelerometer';
 import { FakeAlarmService } from './FakeAlarmService';
 import { FakeAppVisibility } from './FakeAppVisibility';
+import { FakeBackButton } from './FakeBackButton';
 import { FakeBiometrics } from './FakeBiometrics';
 import { FakeClock } from './FakeClock';
 import { FakeDeviceInfo } from './FakeDeviceInfo';
@@ -41,6 +42,7 @@ export class FakePhone implements PlatformServices {
   readonly clock = new FakeClock();
   readonly storage = new InMemoryStorage();
   readonly fileStorage = new FakeFileStorage();
+  readonly backButton = new FakeBackButton();
   readonly billing = new FakeBilling();
   readonly biometrics = new FakeBiometrics();
   readonly deviceInfo = new FakeDeviceInfo();
@@ -91,6 +93,8 @@ export class FakePhone implements PlatformServices {
   );
   readonly torch = new FakeTorch(this.frontCamera);
   readonly TimePicker: TimePicker;
+  /** How many times the process has started. */
+  processCount = 0;
   private process: FakeProcess | null = null;
 
   constructor(private readonly options: FakePhoneOptions = {}) {
@@ -175,6 +179,7 @@ export class FakePhone implements PlatformServices {
       this.accelerometer,
       this.alarmService,
       this.appVisibility,
+      this.backButton,
       this.billing,
       this.clock,
       this.deviceMonitor,
@@ -230,17 +235,17 @@ export class FakePhone implements PlatformServices {
     }
   }
 
-  /** A new process receives no wakeup event, because it has no listener yet. */
   private wakeService(): void {
     if (!this.alarmService.isInLockedBoot) {
       this.alarmService.isRunning ||= !this.alarmService.refusesStart;
-      this.alarmService.listeners.emitValue();
       this.startProcess();
+      this.alarmService.listeners.emitValue();
     }
   }
 
   private startProcess(): void {
     if (!this.process) {
+      this.processCount += 1;
       this.process = new FakeProcess(this, () => new FakePhone());
       this.options.onProcessStart?.(this.process.platformServices);
     }

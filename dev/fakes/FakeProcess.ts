@@ -21,6 +21,7 @@ export class FakeProcess {
       accelerometer: this.createProxy('accelerometer'),
       alarmService: this.createProxy('alarmService'),
       appVisibility: this.createProxy('appVisibility'),
+      backButton: this.createProxy('backButton'),
       billing: this.createProxy('billing'),
       biometrics: this.createProxy('biometrics'),
       clock: this.createProxy('clock'),

@@ -14,19 +14,10 @@ export class InMemoryStorage implements KeyValueStorage {
   }
 
   setString(key: string, value: string): void {
-    this.beginWrite(key);
-    this.values[key] = value;
-  }
-
-  removeKey(key: string): void {
-    this.beginWrite(key);
-    delete this.values[key];
-  }
-
-  private beginWrite(key: string): void {
     if (this.failsWrites) {
       throw new Error(`Cannot write key ${key}: ENOSPC`);
     }
     this.writeCount += 1;
+    this.values[key] = value;
   }
 }

@@ -25,6 +25,10 @@ export class ListenerSet<Value = void> {
     }
   }
 
+  getNewestListener(): ((value: Value) => void) | undefined {
+    return Array.from(this.entries).at(-1)?.listener;
+  }
+
   removeAllListeners(): void {
     this.entries.clear();
   }

@@ -1,0 +1,36 @@
+import { createRoot } from 'react-dom/client';
+import { FakeTimePicker } from './FakeTimePicker';
+import { followRealTime } from './preview/followRealTime';
+import { loadFonts } from './preview/loadFonts';
+import { restorePhone, savePhone } from './preview/phonePersistence';
+import { PreviewPage } from './preview/PreviewPage';
+import { TestApp } from './testing/TestApp';
+
+const app = new TestApp({ isOnboarded: false }, { TimePicker: FakeTimePicker });
+const { phone } = app;
+
+function saveCurrentPhone(): void {
+  savePhone(phone, localStorage);
+}
+
+function resetPhone(): void {
+  window.removeEventListener('pagehide', saveCurrentPhone);
+  localStorage.clear();
+  location.reload();
+}
+
+phone.deviceInfo.languageTags = [...navigator.languages];
+phone.clock.setWallTimeMs(Date.now());
+phone.clock.setTimeZone(Intl.DateTimeFormat().resolvedOptions().timeZone);
+restorePhone(phone, localStorage);
+window.addEventListener('pagehide', saveCurrentPhone);
+
+await loadFonts();
+followRealTime(phone.clock);
+// A reload is a process death, after which Android restarts a sticky service.
+phone.restartService();
+phone.launchApp();
+
+createRoot(document.getElementById('root')!).render(
+  <PreviewPage app={app} onReset={resetPhone} />,
+);
