@@ -1,0 +1,159 @@
+import type { Stores } from '../src/store/createStores';
+import type {
+  AlarmEvent,
+  Interruption,
+  IntruderPhoto,
+} from '../src/store/eventSchema';
+import type { OwnerContact } from '../src/store/ownerContactStore';
+import type { ScheduleRule } from '../src/store/scheduleStore';
+import type { FakePhone } from './fakes/FakePhone';
+import { drawBillPhoto, drawIntruderPhoto } from './fakes/pictures';
+
+const MINUTE_MS = 60_000;
+const PHOTO_INTERVAL_MS = 12_000;
+
+export const SAMPLE_CONTACT: OwnerContact = {
+  name: 'Asha Rao',
+  phone: '+919876543210',
+  message: '',
+};
+
+/** None is active at the fake clock's default time, Monday noon. */
+export const SAMPLE_RULES: ScheduleRule[] = [
+  {
+    id: 'weeknights',
+    days: 0b0111110,
+    start: '22:00',
+    end: '06:00',
+    chargingOnly: true,
+    enabled: true,
+  },
+  {
+    id: 'library',
+    days: 0b0010100,
+    start: '14:00',
+    end: '17:30',
+    chargingOnly: false,
+    enabled: true,
+  },
+  {
+    id: 'weekend',
+    days: 0b1000001,
+    start: '07:00',
+    end: '08:30',
+    chargingOnly: false,
+    enabled: false,
+  },
+];
+
+interface SampleTiming {
+  ageMinutes: number;
+  durationMs: number;
+}
+
+type SampleAlarm = SampleTiming &
+  Pick<AlarmEvent, 'trigger' | 'outcome' | 'wrongPins'> & {
+    photoCount: number;
+  };
+
+const SAMPLE_ALARMS: SampleAlarm[] = [
+  {
+    trigger: 'charger',
+    outcome: 'PinStop',
+    wrongPins: 2,
+    photoCount: 3,
+    ageMinutes: 47,
+    durationMs: 83_000,
+  },
+  {
+    trigger: 'motion',
+    outcome: 'OwnerGrace',
+    wrongPins: 0,
+    photoCount: 0,
+    ageMinutes: 312,
+    durationMs: 3000,
+  },
+  {
+    trigger: 'pocket',
+    outcome: 'BiometricStop',
+    wrongPins: 0,
+    photoCount: 1,
+    ageMinutes: 1085,
+    durationMs: 14_000,
+  },
+  {
+    trigger: 'screen',
+    outcome: 'AutoStop',
+    wrongPins: 1,
+    photoCount: 2,
+    ageMinutes: 4130,
+    durationMs: 65_000,
+  },
+  {
+    trigger: 'earphones',
+    outcome: 'UnlockStop',
+    wrongPins: 0,
+    photoCount: 0,
+    ageMinutes: 20_050,
+    durationMs: 21_000,
+  },
+];
+
+const SAMPLE_INTERRUPTIONS: (SampleTiming & Pick<Interruption, 'cause'>)[] = [
+  { cause: 'phoneRestarted', ageMinutes: 538, durationMs: 240_000 },
+  { cause: 'appStopped', ageMinutes: 4400, durationMs: 12_000 },
+];
+
+function createAlarmEvent(phone: FakePhone, sample: SampleAlarm): AlarmEvent {
+  const { ageMinutes, durationMs, photoCount, ...fields } = sample;
+  const id = `${sample.trigger}-event`;
+  const startedAt = phone.clock.getWallTimeMs() - ageMinutes * MINUTE_MS;
+  const photos = Array.from(
+    { length: photoCount },
+    (_, index): IntruderPhoto => ({
+      id: `${id}-photo-${index}`,
+      eventId: id,
+      takenAt: startedAt + index * PHOTO_INTERVAL_MS,
+      reason: index === 0 ? 'Alarm' : 'WrongPin',
+      filePath: phone.fileStorage.writeFile(
+        `${id}-${index}.jpg`,
+        drawIntruderPhoto(photoCount + index),
+      ),
+    }),
+  );
+  return {
+    ...fields,
+    kind: 'alarm',
+    id,
+    startedAt,
+    endedAt: startedAt + durationMs,
+    photos,
+  };
+}
+
+/** Five alarms and two interruptions. The newest is a charger alarm with three photos. */
+export function addSampleEvents(phone: FakePhone, stores: Stores): void {
+  for (const sample of SAMPLE_ALARMS) {
+    stores.events.saveEvent(createAlarmEvent(phone, sample));
+  }
+  for (const { ageMinutes, ...fields } of SAMPLE_INTERRUPTIONS) {
+    stores.events.saveEvent({
+      ...fields,
+      kind: 'interruption',
+      id: `${fields.cause}-event`,
+      startedAt: phone.clock.getWallTimeMs() - ageMinutes * MINUTE_MS,
+    });
+  }
+}
+
+export function addSampleContact(_phone: FakePhone, stores: Stores): void {
+  stores.ownerContact.saveChanges(SAMPLE_CONTACT);
+}
+
+export function addSampleTheftKit(phone: FakePhone, stores: Stores): void {
+  stores.theftKit.saveChanges({
+    imei1: '490154203237518',
+    imei2: '356938035643809',
+    billPhotoPath: phone.fileStorage.writeFile('bill.jpg', drawBillPhoto()),
+  });
+}

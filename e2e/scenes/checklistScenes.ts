@@ -1,0 +1,109 @@
+import { addSampleContact } from '../../dev/sampleData';
+import type { SceneApp } from '../../dev/scenePage/SceneApp';
+import type { SystemRequirement } from '../../src/platform/SystemSettings';
+import type { Scene } from './Scene';
+
+const FRESH_INSTALL_FIXES: SystemRequirement[] = [
+  'notifications', 'fullScreenIntent', 'overlay', 'exactAlarms', 'batteryExemption', 'hibernationExemption',
+];
+
+function revokeRequirements(requirements: SystemRequirement[]): Scene['setUp'] {
+  return ({ systemSettings }) => {
+    for (const requirement of requirements) {
+      systemSettings.setRequirement(requirement, false);
+    }
+  };
+}
+
+function setVendor(manufacturer: string, confirmedStepIds: string[] = []): Scene['setUp'] {
+  return (phone, stores) => {
+    phone.deviceInfo.manufacturer = manufacturer;
+    stores.checklist.saveChanges({ confirmedStepIds });
+  };
+}
+
+function openChecklist(app: SceneApp): Promise<void> {
+  return app.pressControl('checklist.title');
+}
+
+function fixBattery(app: SceneApp): Promise<void> {
+  const title = app.services.i18n.t('checklist.rows.batteryExemption.title');
+  return app.pressControl('checklist.fixRow', { title });
+}
+
+async function openVendorGuide(app: SceneApp): Promise<void> {
+  await openChecklist(app);
+  await app.pressControl('common.fix');
+}
+
+async function openPowerOffGuide(app: SceneApp): Promise<void> {
+  await openChecklist(app);
+  await app.pressControl('powerOffGuide.title');
+}
+
+export const checklistScenes: Scene[] = [
+  {
+    name: 'two-fixes',
+    isInAllLanguages: true,
+    setUp: revokeRequirements(['batteryExemption', 'fullScreenIntent']),
+    runSteps: openChecklist,
+  },
+  {
+    name: 'fresh-install',
+    setUp: revokeRequirements(FRESH_INSTALL_FIXES),
+    runSteps: openChecklist,
+  },
+  {
+    name: 'all-rows-met',
+    isPro: true,
+    settings: { intruderPhoto: true },
+    setUp: setVendor('samsung', ['unrestrictedBattery', 'sleepingApps']),
+    async runSteps(app) {
+      addSampleContact(app.phone, app.stores);
+      await openChecklist(app);
+    },
+  },
+  {
+    name: 'exact-alarms-first',
+    setUp: revokeRequirements(['exactAlarms', 'batteryExemption']),
+    async runSteps(app) {
+      await openChecklist(app);
+      await fixBattery(app);
+    },
+  },
+  {
+    name: 'page-error',
+    setUp: revokeRequirements(['batteryExemption']),
+    async runSteps(app) {
+      await openChecklist(app);
+      app.phone.systemSettings.behavior = 'fail';
+      await fixBattery(app);
+    },
+  },
+  {
+    name: 'loading',
+    setUp(phone) {
+      phone.systemSettings.behavior = 'hang';
+    },
+    runSteps: openChecklist,
+  },
+  {
+    name: 'load-error',
+    setUp(phone) {
+      phone.systemSettings.behavior = 'fail';
+    },
+    runSteps: openChecklist,
+  },
+  { name: 'vendor-xiaomi', setUp: setVendor('Xiaomi', ['autostart']), runSteps: openVendorGuide },
+  { name: 'vendor-realme', setUp: setVendor('realme'), runSteps: openVendorGuide },
+  {
+    name: 'vendor-complete',
+    setUp: setVendor('samsung', ['sleepingApps']),
+    async runSteps(app) {
+      await openVendorGuide(app);
+      await app.pressControl('vendorGuide.done');
+    },
+  },
+  { name: 'power-off', setUp: setVendor('OnePlus'), runSteps: openPowerOffGuide },
+  { name: 'power-off-unavailable', setUp: revokeRequirements(['screenLock']), runSteps: openPowerOffGuide },
+];

@@ -1,0 +1,110 @@
+import { expect, test, type Page } from '@playwright/test';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { exposeInput } from './exposeInput';
+import {
+  isSceneSelected,
+  listAreas,
+  listLanguages,
+  listVariants,
+  type Variant,
+} from './variants';
+
+const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
+const MAX_PAGE_COUNT = 5;
+
+/** Writes one image per page of the scene, and returns its clipped texts. */
+async function captureVariant(
+  page: Page,
+  directory: string,
+  sceneLabel: string,
+  variant: Variant,
+): Promise<string[]> {
+  const baseName = `${sceneLabel}.${variant.size}.${variant.theme}`;
+  readdirSync(directory)
+    .filter(fileName => fileName.startsWith(`${baseName}.`))
+    .forEach(fileName => rmSync(join(directory, fileName)));
+
+  await page.setViewportSize(variant.viewport);
+  await page.emulateMedia({ colorScheme: variant.theme });
+  await page.evaluate(
+    fontScale => window.scenePage.updateLayout(fontScale),
+    variant.fontScale,
+  );
+
+  const maxPageCount = variant.isLayoutChecked ? MAX_PAGE_COUNT : 1;
+  for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex += 1) {
+    const hasPage = await page.evaluate(
+      index => window.scenePage.scrollToPage(index),
+      pageIndex,
+    );
+    if (!hasPage) {
+      break;
+    }
+    const suffix = pageIndex === 0 ? '' : `.scroll${pageIndex}`;
+    await page.screenshot({
+      path: join(directory, `${baseName}${suffix}.png`),
+    });
+  }
+
+  const clippedTexts = variant.isLayoutChecked
+    ? await page.evaluate(() => window.scenePage.findClippedText())
+    : [];
+  return clippedTexts.map(description => `${baseName}: ${description}\n`);
+}
+
+for (const area of listAreas()) {
+  test(`captures the ${area} scenes`, async ({ page }) => {
+    const directory = join(OUTPUT_DIRECTORY, area);
+    const clippedTexts: string[] = [];
+    let sceneLabel = 'page load';
+    let errorCount = 0;
+
+    function recordError(error: unknown): void {
+      errorCount += 1;
+      console.error(`${area}/${sceneLabel}: ${error}`);
+    }
+
+    mkdirSync(directory, { recursive: true });
+    page.on('pageerror', recordError);
+    page.on(
+      'console',
+      message => message.type() === 'error' && recordError(message.text()),
+    );
+    await exposeInput(page);
+    await page.goto('/scenes.html');
+    await page.waitForFunction(() => 'scenePage' in window);
+    const scenes = await page.evaluate(
+      name => window.scenePage.listScenes(name),
+      area,
+    );
+
+    for (const [sceneIndex, { name, isInAllLanguages }] of scenes.entries()) {
+      const languages = isSceneSelected(name)
+        ? listLanguages(isInAllLanguages)
+        : [];
+      for (const language of languages) {
+        sceneLabel = `${name}.${language}`;
+        try {
+          await page.evaluate(args => window.scenePage.showScene(...args), [
+            area,
+            sceneIndex,
+            language,
+          ] as const);
+        } catch (error) {
+          // The images below then show where the steps stopped.
+          recordError(error);
+        }
+        for (const variant of listVariants()) {
+          clippedTexts.push(
+            ...(await captureVariant(page, directory, sceneLabel, variant)),
+          );
+        }
+      }
+    }
+
+    writeFileSync(join(directory, 'clipped-text.txt'), clippedTexts.join(''));
+    process.stdout.write(clippedTexts.join(''));
+    expect(errorCount, 'errors printed above').toBe(0);
+  });
+}
