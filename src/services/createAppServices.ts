@@ -1,5 +1,9 @@
 import type { i18n as I18n } from 'i18next';
 import { createAlarmEngine, type AlarmEngine } from '../alarm/engine';
+import {
+  createPurchaseService,
+  type PurchaseService,
+} from '../billing/purchaseService';
 import { createI18n } from '../i18n/createI18n';
 import { findPreferredLanguage } from '../i18n/languages';
 import type { PlatformServices } from '../platform/PlatformServices';
@@ -11,6 +15,7 @@ export interface AppServices {
   stores: Stores;
   i18n: I18n;
   engine: AlarmEngine;
+  purchases: PurchaseService;
   /** Starts everything that runs without a screen. The entry point calls it once. */
   startServices(): void;
 }
@@ -27,14 +32,17 @@ export function createAppServices(platform: PlatformServices): AppServices {
     }
   });
   const engine = createAlarmEngine({ platform, stores, i18n });
+  const purchases = createPurchaseService(platform, stores);
 
   return {
     platform,
     stores,
     i18n,
     engine,
+    purchases,
     startServices() {
       engine.startEngine();
+      purchases.startService();
     },
   };
 }

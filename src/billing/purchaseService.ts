@@ -1,0 +1,123 @@
+import { startPeriodicTask } from '../alarm/periodicTask';
+import { createRetryingWriter } from '../alarm/retryingWriter';
+import { runIsolated } from '../alarm/runIsolated';
+import type { PurchaseResult } from '../platform/Billing';
+import type { CancelTimer } from '../platform/Clock';
+import type { PlatformServices } from '../platform/PlatformServices';
+import type { Stores } from '../store/createStores';
+import type { Entitlement } from '../store/entitlementStore';
+import { applyStoreTimeout } from './storeTimeout';
+
+export const ACKNOWLEDGEMENT_RETRY_INTERVAL_MS = 5 * 60_000;
+
+/**
+ * Keeps `stores.entitlement` in line with the store. A request rejects when the store fails
+ * or times out; a result that arrives after the timeout still reaches the entitlement.
+ */
+export interface PurchaseService {
+  /** Follows an unfinished purchase until it is acknowledged. Called once per process. */
+  startService(): void;
+  /** Resolves with the localized price. */
+  loadPrice(): Promise<string>;
+  /** Also resolves when the owner cancels or the payment is pending. */
+  buyPro(): Promise<void>;
+  /** The only request that can remove Pro. */
+  restorePurchase(): Promise<PurchaseResult>;
+}
+
+export function createPurchaseService(
+  platform: PlatformServices,
+  stores: Stores,
+): PurchaseService {
+  const { appVisibility, billing, clock, errorLog } = platform;
+  const writer = createRetryingWriter(platform, stores.events);
+  const getEntitlement = stores.entitlement.getState;
+  let cancelAcknowledgement: CancelTimer | undefined;
+
+  function updateEntitlement(changes: Partial<Entitlement>): void {
+    writer.updateRecord(stores.entitlement, changes);
+  }
+
+  /** Play refunds a purchase that is not acknowledged within three days. */
+  function acknowledgePurchase(): void {
+    cancelAcknowledgement?.();
+    const { pro, purchaseToken, isAcknowledged } = getEntitlement();
+    if (!pro || purchaseToken === null || isAcknowledged) {
+      return;
+    }
+    cancelAcknowledgement = startPeriodicTask(
+      platform,
+      'acknowledge purchase',
+      ACKNOWLEDGEMENT_RETRY_INTERVAL_MS,
+      async () => {
+        await billing.acknowledgePurchase(purchaseToken);
+        if (getEntitlement().purchaseToken === purchaseToken) {
+          cancelAcknowledgement?.();
+          updateEntitlement({ isAcknowledged: true });
+        }
+      },
+    );
+  }
+
+  function replaceEntitlement(result: PurchaseResult): void {
+    updateEntitlement({
+      ...result,
+      isPurchaseStarted: false,
+      verifiedAt: clock.getWallTimeMs(),
+    });
+    acknowledgePurchase();
+  }
+
+  /** Ignores a `result` that would remove Pro. */
+  function applyResult(result: PurchaseResult): void {
+    if (result.pro || !getEntitlement().pro) {
+      replaceEntitlement(result);
+    }
+  }
+
+  async function queryProduct(): Promise<string> {
+    const { price, ...result } = await billing.getProduct();
+    applyResult(result);
+    return price;
+  }
+
+  async function runPurchaseFlow(): Promise<void> {
+    updateEntitlement({ isPurchaseStarted: true });
+    applyResult(await billing.buy());
+  }
+
+  async function runRestore(): Promise<PurchaseResult> {
+    const hadPro = getEntitlement().pro;
+    const result = await billing.restore();
+    // Without hadPro, a slow, empty result would undo a purchase made in the meantime.
+    if (hadPro && result.purchaseToken === null) {
+      replaceEntitlement(result);
+    } else {
+      applyResult(result);
+    }
+    return result;
+  }
+
+  function resumeUnfinishedPurchase(): void {
+    const { isPending, isPurchaseStarted } = getEntitlement();
+    if (isPending || isPurchaseStarted) {
+      runIsolated(errorLog, 'check purchase', queryProduct);
+    }
+    acknowledgePurchase();
+  }
+
+  return {
+    startService() {
+      billing.subscribeToPurchases(applyResult);
+      appVisibility.subscribe(isForeground => {
+        if (isForeground) {
+          resumeUnfinishedPurchase();
+        }
+      });
+      resumeUnfinishedPurchase();
+    },
+    loadPrice: () => applyStoreTimeout(queryProduct(), platform),
+    buyPro: () => applyStoreTimeout(runPurchaseFlow(), platform),
+    restorePurchase: () => applyStoreTimeout(runRestore(), platform),
+  };
+}

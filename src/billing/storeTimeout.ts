@@ -1,0 +1,29 @@
+import { createDebouncer } from '../alarm/monitors/debouncer';
+import type { PlatformServices } from '../platform/PlatformServices';
+
+export const STORE_TIMEOUT_MS = 15_000;
+
+/**
+ * Settles as `request` does, or rejects after `STORE_TIMEOUT_MS` in the foreground.
+ * Play's purchase sheet pauses the activity, so the time spent paying does not count.
+ */
+export function applyStoreTimeout<Result>(
+  request: Promise<Result>,
+  { appVisibility, clock }: Pick<PlatformServices, 'appVisibility' | 'clock'>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const debouncer = createDebouncer(clock, STORE_TIMEOUT_MS, () => {
+      cancelTimeout();
+      reject(
+        new Error(`The store did not respond within ${STORE_TIMEOUT_MS} ms`),
+      );
+    });
+    const unsubscribe = appVisibility.subscribe(debouncer.setCondition);
+    function cancelTimeout(): void {
+      unsubscribe();
+      debouncer.setCondition(false);
+    }
+    debouncer.setCondition(appVisibility.isForeground());
+    request.finally(cancelTimeout).then(resolve, reject);
+  });
+}
