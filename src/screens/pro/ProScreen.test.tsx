@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import type { BillingBehavior } from '../../../dev/FakeBilling';
+import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import type { TestAppOptions } from '../../../dev/testing/TestApp';
+import { STORE_TIMEOUT_MS } from '../../billing/storeTimeout';
+
+const BUY_LABEL = 'Buy for ₹199.00';
+const OWNED_TEXT = 'Pro is yours. Thank you!';
+
+async function openPro(behavior: BillingBehavior, options?: TestAppOptions) {
+  const app = await renderApp(options);
+  app.phone.billing.behavior = behavior;
+  await pressButton(/StayPut Pro/);
+  return app;
+}
+
+it('disables the main button while the price loads', async () => {
+  await openPro('hang');
+  expect(
+    screen.getByRole('button', { name: 'Checking the price…' }),
+  ).toBeDisabled();
+});
+
+it('shows a toast when the price request times out', async () => {
+  const app = await openPro('hang');
+  await app.advanceTimeMs(STORE_TIMEOUT_MS);
+  expect(screen.getByText('Could not reach Google Play.')).toBeOnTheScreen();
+});
+
+it('shows no toast for a price request that fails after the screen closes', async () => {
+  const app = await openPro('hang');
+  await pressButton('Back');
+  await app.advanceTimeMs(STORE_TIMEOUT_MS);
+  expect(screen.queryByText('Could not reach Google Play.')).toBeNull();
+});
+
+it('loads the price on retry after a failure', async () => {
+  const app = await openPro('fail');
+  app.phone.billing.behavior = 'succeed';
+  await pressButton('Try again');
+  expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
+});
+
+it('shows the owned state after a purchase', async () => {
+  await openPro('succeed');
+  await pressButton(BUY_LABEL);
+  expect(screen.getByText(OWNED_TEXT)).toBeOnTheScreen();
+});
+
+it('offers the purchase again, with no error, after a cancel', async () => {
+  await openPro('cancel');
+  await pressButton(BUY_LABEL);
+  expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('shows a toast when the purchase fails', async () => {
+  const app = await openPro('succeed');
+  app.phone.billing.behavior = 'fail';
+  await pressButton(BUY_LABEL);
+  expect(screen.getByText(/did not confirm the purchase/)).toBeOnTheScreen();
+});
+
+it('replaces the Buy button while a payment is pending', async () => {
+  await openPro('pending');
+  await pressButton(BUY_LABEL);
+  expect(screen.getByText('Payment pending')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: BUY_LABEL })).toBeNull();
+});
+
+it('shows the owned state without a store call', async () => {
+  const app = await openPro('fail', { isPro: true });
+  expect(screen.getByText(OWNED_TEXT)).toBeOnTheScreen();
+  expect(app.phone.billing.calls).toEqual([]);
+});
+
+it('confirms a restored purchase', async () => {
+  const app = await openPro('succeed');
+  app.phone.billing.addEarlierPurchase();
+  await pressButton('Restore purchase');
+  expect(screen.getByText('Your purchase is restored.')).toBeOnTheScreen();
+});
+
+it('reports a restore that finds no purchase', async () => {
+  await openPro('succeed');
+  await pressButton('Restore purchase');
+  expect(screen.getByText(/No purchase found/)).toBeOnTheScreen();
+});
+
+it('warns before the purchase when the phone has no proximity sensor', async () => {
+  await openPro('succeed', {
+    setUp(phone) {
+      phone.proximitySensor.hardware = 'absent';
+    },
+  });
+  expect(screen.getByText(/lacks the sensor/)).toBeOnTheScreen();
+});
