@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { LinkRow } from '../../components/LinkRow';
+import type { RowContentProps } from '../../components/ListRow';
+import { useServices } from '../../services/ServicesContext';
+import { useEffectiveSettings } from '../../services/useEffectiveSettings';
+import { useRecord } from '../../services/useRecord';
+import {
+  DEFAULT_ALARM_SETTINGS,
+  type Settings,
+} from '../../store/settingsStore';
+import { radii, spacing } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import { useOpenPro } from '../pro/useOpenPro';
+import { useTrySave } from '../useTrySave';
+import { PreviewButton, type PreviewButtonProps } from './PreviewButton';
+
+interface SoundRowProps
+  extends
+    PreviewButtonProps,
+    Pick<RowContentProps, 'subtitle' | 'subtitleColor'> {
+  soundId: Settings['soundId'];
+}
+
+/** Choosing a sound is silent; only its preview button plays it, with or without Pro. */
+export function SoundRow({
+  soundId,
+  name,
+  source,
+  preview,
+  ...subtitleProps
+}: SoundRowProps): ReactElement {
+  const openPro = useOpenPro();
+  const { rowBackground } = usePalette();
+  const { stores } = useServices();
+  const trySave = useTrySave();
+  const isChosen = useEffectiveSettings().soundId === soundId;
+  const isLocked =
+    !useRecord('entitlement').pro && soundId !== DEFAULT_ALARM_SETTINGS.soundId;
+  return (
+    <View style={[styles.row, { backgroundColor: rowBackground }]}>
+      <PreviewButton name={name} source={source} preview={preview} />
+      <View style={styles.choice}>
+        {isLocked ? (
+          <LinkRow
+            {...subtitleProps}
+            title={name}
+            isProLocked
+            onPress={openPro}
+          />
+        ) : (
+          <ChoiceRow
+            {...subtitleProps}
+            title={name}
+            role="radio"
+            isChecked={isChosen}
+            onPress={() => {
+              // Without Pro the siren shows as chosen, and saving it would erase the stored choice.
+              if (!isChosen) {
+                trySave(() => stores.settings.saveChanges({ soundId }));
+              }
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.xs,
+    borderRadius: radii.row,
+  },
+  choice: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import { useIsScreenVisible } from '../../services/useIsScreenVisible';
+
+/** Test-loads the custom sound at `uri` each time the calling screen becomes visible. */
+export function useIsUnplayable(uri: string | null): boolean {
+  const { soundPlayer } = useServices().platform;
+  const isVisible = useIsScreenVisible();
+  const [unplayableUri, setUnplayableUri] = useState<string>();
+  useEffect(() => {
+    if (isVisible && uri !== null) {
+      soundPlayer
+        .canPlay({ kind: 'custom', uri })
+        .then(canPlay => setUnplayableUri(canPlay ? undefined : uri));
+    }
+  }, [isVisible, soundPlayer, uri]);
+  return uri === unplayableUri;
+}
