@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { hasWeekday } from '../../alarm/schedule/weekdays';
+import { LinkRow } from '../../components/LinkRow';
+import { SwitchIndicator } from '../../components/SwitchIndicator';
+import { showToast } from '../../components/Toast';
+import { Touchable } from '../../components/Touchable';
+import { useDateFormatter } from '../../services/useDateFormatter';
+import { useRecord } from '../../services/useRecord';
+import type { ScheduleRule } from '../../store/scheduleStore';
+import { radii, spacing } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import { useOpenPro } from '../pro/useOpenPro';
+import { useNextStartNote } from './useNextStartNote';
+import { useRuleActions } from './useRuleActions';
+import { useWeekdays } from './useWeekdays';
+
+/** A link to the rule's editor, and a separate switch that enables the rule. */
+export function RuleRow({ rule }: { rule: ScheduleRule }): ReactElement {
+  const { t } = useTranslation();
+  const openPro = useOpenPro();
+  const navigation = useNavigation();
+  const { border, rowBackground } = usePalette();
+  const { formatTimeOfDay } = useDateFormatter();
+  const { pro } = useRecord('entitlement');
+  const { saveRule } = useRuleActions();
+  const toggledRule = { ...rule, enabled: !rule.enabled };
+  const nextStartNote = useNextStartNote(toggledRule);
+  const dayNames = useWeekdays()
+    .filter(({ weekday }) => hasWeekday(rule.days, weekday))
+    .map(({ shortName }) => shortName);
+  const days =
+    dayNames.length === daysInWeek
+      ? t('schedule.everyDay')
+      : dayNames.join(' · ');
+  const timeRange = t('schedule.timeRange', {
+    start: formatTimeOfDay(rule.start),
+    end: formatTimeOfDay(rule.end),
+  });
+
+  function toggleRule(): void {
+    if (saveRule(toggledRule) && nextStartNote !== null) {
+      showToast(nextStartNote, 'warning');
+    }
+  }
+
+  return (
+    <View style={[styles.row, { backgroundColor: rowBackground }]}>
+      <View style={styles.link}>
+        <LinkRow
+          title={timeRange}
+          subtitle={
+            rule.chargingOnly ? `${days}\n${t('schedule.chargingOnly')}` : days
+          }
+          icon={rule.chargingOnly ? 'plug' : 'clock'}
+          iconColor={pro && rule.enabled ? 'accentText' : 'textSecondary'}
+          isProLocked={!pro}
+          onPress={() =>
+            pro
+              ? navigation.navigate('ScheduleRule', { ruleId: rule.id })
+              : openPro()
+          }
+        />
+      </View>
+      {pro && (
+        <Touchable
+          role="switch"
+          aria-label={`${timeRange}\n${days}`}
+          aria-checked={rule.enabled}
+          onPress={toggleRule}
+          style={styles.toggle}
+        >
+          <View style={[styles.divider, { backgroundColor: border }]} />
+          <SwitchIndicator isOn={rule.enabled} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderRadius: radii.row },
+  link: { flex: 1 },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingEnd: spacing.md,
+  },
+  divider: { width: 1, height: spacing.xxl },
+});
