@@ -1,0 +1,67 @@
+import type { SceneApp } from '../../dev/scenePage/SceneApp';
+import { PRACTICE_COUNTDOWN_MS } from '../../src/screens/practice/motionTest';
+import type { Scene } from './Scene';
+
+function openPractice(app: SceneApp): Promise<void> {
+  return app.pressControl('practice.title');
+}
+
+async function runTest(app: SceneApp, durationMs: number): Promise<void> {
+  await openPractice(app);
+  await app.pressControl('practice.start');
+  await app.advanceTimeMs(durationMs);
+}
+
+async function liftDuringTest(
+  app: SceneApp,
+  durationMs: number,
+): Promise<void> {
+  await runTest(app, 2 * PRACTICE_COUNTDOWN_MS);
+  app.phone.accelerometer.liftPhone();
+  await app.advanceTimeMs(durationMs);
+}
+
+export const practiceScenes: Scene[] = [
+  { name: 'idle', runSteps: openPractice },
+  {
+    name: 'countdown',
+    settings: { sensitivity: 8 },
+    runSteps: app => runTest(app, 0),
+  },
+  {
+    name: 'monitoring',
+    settings: { sensitivity: 2 },
+    runSteps: app => liftDuringTest(app, 100),
+  },
+  {
+    name: 'triggered',
+    isPro: true,
+    settings: { sensitivity: 6 },
+    runSteps: app => liftDuringTest(app, 1000),
+  },
+  {
+    name: 'sensor-silent',
+    setUp(phone) {
+      phone.accelerometer.stall = 'permanent';
+    },
+    runSteps: app => runTest(app, 2 * PRACTICE_COUNTDOWN_MS),
+  },
+  {
+    name: 'no-sensors',
+    setUp(phone) {
+      phone.accelerometer.hasSensor = false;
+      phone.proximitySensor.hardware = 'absent';
+    },
+    runSteps: openPractice,
+  },
+  {
+    name: 'siren-and-pocket',
+    async runSteps(app) {
+      await openPractice(app);
+      app.phone.proximitySensor.setCovered(true);
+      await app.pressControl('sound.play', {
+        name: app.services.i18n.t('sound.names.siren'),
+      });
+    },
+  },
+];

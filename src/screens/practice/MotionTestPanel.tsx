@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getMotionThresholdG } from '../../alarm/motionDetector';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon, type IconName } from '../../components/Icon';
+import { useEffectiveSettings } from '../../services/useEffectiveSettings';
+import { spacing } from '../../theme/metrics';
+import type { Tone } from '../../theme/palettes';
+import { MotionMeter } from './MotionMeter';
+import { useMotionTest, type PracticePhase } from './useMotionTest';
+
+const PHASE_APPEARANCES: Record<
+  PracticePhase,
+  { tone: Tone; icon?: IconName }
+> = {
+  idle: { tone: 'accent', icon: 'volume-xmark' },
+  countdown: { tone: 'accent' },
+  monitoring: { tone: 'accent', icon: 'mobile-screen' },
+  triggered: { tone: 'danger', icon: 'bell' },
+  sensorSilent: { tone: 'warning', icon: 'triangle-exclamation' },
+};
+
+export function MotionTestPanel(): ReactElement {
+  const { t } = useTranslation();
+  const { sensitivity } = useEffectiveSettings();
+  const { phase, countdownSeconds, startTest, stopTest, ...reading } =
+    useMotionTest(sensitivity);
+  const { tone, icon } = PHASE_APPEARANCES[phase];
+  return (
+    <>
+      <MotionMeter
+        {...reading}
+        thresholdG={getMotionThresholdG(sensitivity)}
+        tone={tone}
+      >
+        {icon ? (
+          <Icon name={icon} size={38} color={`${tone}Text`} />
+        ) : (
+          <AppText variant="display" allowFontScaling={false} fontLanguage="en">
+            {countdownSeconds}
+          </AppText>
+        )}
+      </MotionMeter>
+      <View accessible aria-live="polite" style={styles.status}>
+        <AppText
+          variant="title"
+          color={phase === 'triggered' ? 'dangerText' : 'textPrimary'}
+          isCentered
+        >
+          {t(`practice.phases.${phase}.title`)}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {t(`practice.phases.${phase}.message`)}
+        </AppText>
+      </View>
+      {phase === 'countdown' || phase === 'monitoring' ? (
+        <Button
+          label={t('practice.stop')}
+          variant="secondary"
+          onPress={stopTest}
+        />
+      ) : (
+        <Button
+          label={t(phase === 'idle' ? 'practice.start' : 'common.tryAgain')}
+          onPress={startTest}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ status: { paddingBottom: spacing.xs } });

@@ -1,0 +1,171 @@
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import type { TestApp, TestAppOptions } from '../../../dev/testing/TestApp';
+import { PREVIEW_VOLUME } from '../sound/useSoundPreview';
+import { PRACTICE_COUNTDOWN_MS, SAMPLE_TIMEOUT_MS } from './motionTest';
+
+const FIRST_SAMPLE_DELAY_MS = 20;
+
+async function openPractice(setUp?: TestAppOptions['setUp']) {
+  const app = await renderApp({ setUp });
+  await pressButton('Try it');
+  return app;
+}
+
+async function startMonitoring() {
+  const app = await openPractice();
+  await pressButton('Start test');
+  await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS + FIRST_SAMPLE_DELAY_MS);
+  return app;
+}
+
+async function liftPhone(app: TestApp) {
+  app.phone.accelerometer.liftPhone();
+  await app.advanceTimeMs(1000);
+}
+
+describe('motion test', () => {
+  it('leaves the accelerometer off until the test starts', async () => {
+    const app = await openPractice();
+    await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS);
+    expect(app.phone.accelerometer.listeners.size).toBe(0);
+  });
+
+  it('ignores movement before the baseline', async () => {
+    const app = await openPractice();
+    await pressButton('Start test');
+    await liftPhone(app);
+    app.phone.accelerometer.putPhoneDown();
+    await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS);
+    expect(screen.getByText('Now pick it up')).toBeOnTheScreen();
+  });
+
+  it('shows that a lift would have fired the alarm', async () => {
+    await liftPhone(await startMonitoring());
+    expect(
+      screen.getByText('The alarm would have gone off.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('neither sounds nor logs an alarm', async () => {
+    const app = await startMonitoring();
+    await liftPhone(app);
+    await app.advanceTimeMs(10_000);
+    expect(app.phone.soundPlayer.requestedSources).toEqual([]);
+    expect(app.readEvents()).toEqual([]);
+  });
+
+  it('does not render for a sample', async () => {
+    const app = await startMonitoring();
+    const { props } = screen.getByText('Now pick it up');
+    app.phone.accelerometer.liftPhone();
+    await app.advanceTimeMs(100);
+    // Every render creates a new props object.
+    expect(screen.getByText('Now pick it up').props).toBe(props);
+  });
+
+  it('restarts the countdown when the sensitivity changes', async () => {
+    await startMonitoring();
+    await pressControl('radio', 'High');
+    expect(screen.getByText('Put the phone down')).toBeOnTheScreen();
+  });
+
+  it('restarts the countdown on Try again', async () => {
+    await liftPhone(await startMonitoring());
+    await pressButton('Try again');
+    expect(screen.getByText('Put the phone down')).toBeOnTheScreen();
+  });
+
+  it.each<[string, (app: TestApp) => Promise<void>]>([
+    ['on Stop', () => pressButton('Stop test')],
+    ['on Back', () => pressButton('Back')],
+    ['under another screen', () => pressButton('Sensitivity from 1 to 9')],
+    ['in the background', app => app.runAction(() => app.phone.leaveApp())],
+    ['after a detection', liftPhone],
+  ])('stops the accelerometer %s', async (_occasion, endTest) => {
+    const app = await startMonitoring();
+    await endTest(app);
+    expect(app.phone.accelerometer.listeners.size).toBe(0);
+  });
+
+  it('does not resume when the app returns to the foreground', async () => {
+    const app = await startMonitoring();
+    await app.runAction(() => app.phone.leaveApp());
+    await app.runAction(() => app.phone.launchApp());
+    expect(
+      screen.getByRole('button', { name: 'Start test' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports a sensor that delivers no first sample', async () => {
+    const app = await openPractice();
+    app.phone.accelerometer.stall = 'permanent';
+    await pressButton('Start test');
+    await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS + SAMPLE_TIMEOUT_MS);
+    expect(screen.getByText(/sensor is not responding/)).toBeOnTheScreen();
+  });
+
+  it('reports a sensor that stops during the test', async () => {
+    const app = await startMonitoring();
+    app.phone.accelerometer.stall = 'permanent';
+    await app.advanceTimeMs(2 * SAMPLE_TIMEOUT_MS);
+    expect(screen.getByText(/sensor is not responding/)).toBeOnTheScreen();
+  });
+
+  it('reports a phone without an accelerometer', async () => {
+    await openPractice(phone => {
+      phone.accelerometer.hasSensor = false;
+    });
+    expect(screen.getByText('No motion sensor')).toBeOnTheScreen();
+  });
+});
+
+describe('proximity reading', () => {
+  it('confirms pocket mode, without Pro, once the sensor is covered', async () => {
+    const app = await openPractice();
+    await app.runAction(() => app.phone.proximitySensor.setCovered(true));
+    expect(screen.getByText('Covered')).toBeOnTheScreen();
+    expect(screen.getByText(/Pocket mode works/)).toBeOnTheScreen();
+  });
+
+  it.each([true, false])(
+    'does not confirm pocket mode while isNear stays %s',
+    async isNear => {
+      await openPractice(phone => phone.proximitySensor.setCovered(isNear));
+      expect(screen.queryByText(/Pocket mode works/)).toBeNull();
+    },
+  );
+
+  it('stops the sensor in the background', async () => {
+    const app = await openPractice();
+    await app.runAction(() => app.phone.leaveApp());
+    expect(app.phone.proximitySensor.listeners.size).toBe(0);
+  });
+
+  it('reports a phone without the sensor', async () => {
+    await openPractice(phone => {
+      phone.proximitySensor.hardware = 'absent';
+    });
+    expect(screen.getByText(/lacks the sensor/)).toBeOnTheScreen();
+  });
+});
+
+describe('siren test', () => {
+  it('plays at PREVIEW_VOLUME without the volume lock', async () => {
+    const app = await openPractice();
+    await pressButton('Play Classic siren');
+    expect(app.phone.soundPlayer.audibleSound?.volume).toBe(PREVIEW_VOLUME);
+    expect(app.phone.volumeLock.isLocked).toBe(false);
+  });
+
+  it('says when Do Not Disturb mutes it', async () => {
+    await openPractice(phone =>
+      phone.systemSettings.setRequirement('audibleAlarms', false),
+    );
+    expect(screen.getByText(/is muting the siren/)).toBeOnTheScreen();
+  });
+});

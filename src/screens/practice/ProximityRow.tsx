@@ -1,0 +1,60 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { useServices } from '../../services/ServicesContext';
+import { useIsScreenVisible } from '../../services/useIsScreenVisible';
+import { NoPocketSensorRow } from '../pro/NoPocketSensorRow';
+
+interface ProximityState {
+  reading: 'unknown' | 'near' | 'far';
+  /** A virtual or faulty sensor reports only one of the two readings. */
+  hasChanged: boolean;
+}
+
+export function ProximityRow(): ReactElement {
+  const { t } = useTranslation();
+  const { proximitySensor } = useServices().platform;
+  const isVisible = useIsScreenVisible();
+  const hasSensor = proximitySensor.isAvailable();
+  const [{ reading, hasChanged }, setState] = useState<ProximityState>({
+    reading: 'unknown',
+    hasChanged: false,
+  });
+
+  useEffect(() => {
+    if (hasSensor && isVisible) {
+      return proximitySensor.subscribe(isNear =>
+        setState(previous => ({
+          reading: isNear ? 'near' : 'far',
+          hasChanged:
+            previous.hasChanged ||
+            previous.reading === (isNear ? 'far' : 'near'),
+        })),
+      );
+    }
+  }, [hasSensor, isVisible, proximitySensor]);
+
+  if (!hasSensor) {
+    return <NoPocketSensorRow />;
+  }
+  return (
+    <ListRow
+      icon="person-walking"
+      title={t('practice.proximity.title')}
+      subtitle={t(
+        hasChanged ? 'practice.proximity.works' : 'practice.proximity.hint',
+      )}
+      subtitleColor={hasChanged ? 'accentText' : 'textSecondary'}
+      trailing={
+        <AppText
+          aria-live="polite"
+          variant="label"
+          color={reading === 'near' ? 'accentText' : 'textSecondary'}
+        >
+          {t(`practice.proximity.${reading}`)}
+        </AppText>
+      }
+    />
+  );
+}

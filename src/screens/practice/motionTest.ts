@@ -1,0 +1,76 @@
+import {
+  createMotionDetector,
+  MOTION_BASELINE_MS,
+} from '../../alarm/motionDetector';
+import type { AccelerometerSample } from '../../platform/Accelerometer';
+import type { PlatformServices } from '../../platform/PlatformServices';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+
+export const PRACTICE_COUNTDOWN_MS = 3000;
+export const SAMPLE_TIMEOUT_MS = 2000;
+
+export type MotionTestPhase =
+  'countdown' | 'monitoring' | 'triggered' | 'sensorSilent';
+
+interface MotionTestOptions {
+  sensitivity: number;
+  onPhaseChange(phase: MotionTestPhase): void;
+  /** Called for every sample, with its distance from rest and the largest one so far. */
+  onReading(deviationG: number, peakG: number): void;
+}
+
+/**
+ * Arms the motion detector alone, with no output. As in a real arming, the last second of the
+ * countdown is the baseline. The sensor stops at `triggered` and at `sensorSilent`.
+ */
+export function startMotionTest(
+  { accelerometer, clock }: Pick<PlatformServices, 'accelerometer' | 'clock'>,
+  { sensitivity, onPhaseChange, onReading }: MotionTestOptions,
+): () => void {
+  const detector = createMotionDetector(sensitivity);
+  let unsubscribe: Unsubscribe | undefined;
+  let hasNewSample = false;
+  let peakG = 0;
+  let cancelTimer = clock.startTimer(
+    PRACTICE_COUNTDOWN_MS - MOTION_BASELINE_MS,
+    () => {
+      unsubscribe = accelerometer.subscribe(handleSample);
+      startSampleTimeout();
+    },
+  );
+
+  function startSampleTimeout(): void {
+    hasNewSample = false;
+    cancelTimer = clock.startTimer(SAMPLE_TIMEOUT_MS, () =>
+      hasNewSample ? startSampleTimeout() : finishTest('sensorSilent'),
+    );
+  }
+
+  function handleSample(sample: AccelerometerSample): void {
+    hasNewSample = true;
+    const hadBaseline = detector.hasBaseline();
+    const isMotionDetected = detector.addSample(sample);
+    const deviationG = detector.getDeviationG();
+    peakG = Math.max(peakG, deviationG);
+    onReading(deviationG, peakG);
+    if (isMotionDetected) {
+      finishTest('triggered');
+    } else if (detector.hasBaseline() && !hadBaseline) {
+      onPhaseChange('monitoring');
+    }
+  }
+
+  function finishTest(phase: MotionTestPhase): void {
+    stopTest();
+    onPhaseChange(phase);
+  }
+
+  function stopTest(): void {
+    cancelTimer();
+    unsubscribe?.();
+    unsubscribe = undefined;
+  }
+
+  onPhaseChange('countdown');
+  return stopTest;
+}
