@@ -1,1 +1,109 @@
-export const OwnerContactScreen = (): null => null;
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { formatPhoneNumber } from '../../alarm/finderText';
+import { Button } from '../../components/Button';
+import { useShowDialog } from '../../components/DialogProvider';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { showToast } from '../../components/Toast';
+import { useServices } from '../../services/ServicesContext';
+import { useRecord } from '../../services/useRecord';
+import type { OwnerContact } from '../../store/ownerContactStore';
+import {
+  parseContactForm,
+  type ContactDraft,
+} from '../../validation/contactForm';
+import { useTrySave } from '../useTrySave';
+import { ContactFields, type ContactFieldsHandle } from './ContactFields';
+import { getPhoneError } from './fieldMessages';
+import { FinderPreview } from './FinderPreview';
+import { useCallPermission } from './useCallPermission';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+
+function createDraft(contact: OwnerContact): ContactDraft {
+  return { ...contact, phone: formatPhoneNumber(contact.phone) };
+}
+
+export function OwnerContactScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { platform, stores } = useServices();
+  const savedContact = useRecord('ownerContact');
+  const callPermission = useCallPermission();
+  const showDialog = useShowDialog();
+  const trySave = useTrySave();
+  const fieldsRef = useRef<ContactFieldsHandle>(null);
+  const [draft, setDraft] = useState(() => createDraft(savedContact));
+  const result = parseContactForm(draft, platform.deviceInfo.getRegionCode());
+  const { contact, firstInvalidField } = result;
+  const hasChanges =
+    firstInvalidField !== undefined || !shallow(contact, savedContact);
+  useDiscardConfirmation(hasChanges);
+
+  function saveContact(): void {
+    if (!trySave(() => stores.ownerContact.saveChanges(contact))) {
+      return;
+    }
+    setDraft(createDraft(contact));
+    Keyboard.dismiss();
+    showToast(t('contact.saved'), 'accent');
+    if (contact.phone !== '') {
+      callPermission.requestPermission();
+    }
+  }
+
+  function submitDraft(): void {
+    const isUnknownNewNumber =
+      result.phone.phoneNumber?.isInNumberingPlan === false &&
+      contact.phone !== savedContact.phone;
+    if (firstInvalidField !== undefined) {
+      fieldsRef.current?.revealError(firstInvalidField);
+    } else if (isUnknownNewNumber) {
+      showDialog({
+        icon: 'phone',
+        tone: 'warning',
+        title: t('contact.unknownNumber.title'),
+        message: getPhoneError(result.phone, t),
+        actions: [
+          { label: t('contact.unknownNumber.confirm'), onPress: saveContact },
+        ],
+        dismissLabel: t('discard.keepEditing'),
+      });
+    } else {
+      saveContact();
+    }
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('contact.title')} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={!hasChanges}
+          onPress={submitDraft}
+        />
+      }
+    >
+      {savedContact.phone !== '' && callPermission.isDenied && (
+        <NoticeBanner
+          icon="phone-slash"
+          title={t('contact.callPermission.title')}
+          message={t('contact.callPermission.message')}
+          onPress={callPermission.fixPermission}
+        />
+      )}
+      <ContactFields
+        ref={fieldsRef}
+        draft={draft}
+        result={result}
+        onChange={changes =>
+          setDraft(previous => ({ ...previous, ...changes }))
+        }
+      />
+      <FinderPreview contact={contact} />
+    </Screen>
+  );
+}

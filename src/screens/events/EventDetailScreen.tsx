@@ -1,1 +1,83 @@
-export const EventDetailScreen = (): null => null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import { useDateFormatter } from '../../services/useDateFormatter';
+import { useRecord } from '../../services/useRecord';
+import { createEventReport } from './createEventReport';
+import { getEventPhotos } from './eventPresentation';
+import { EventSummary } from './EventSummary';
+import { useConfirmDeletion } from './useConfirmDeletion';
+import { useEvent } from './useEvents';
+import { useShareSheet } from './useShareSheet';
+
+export function EventDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'EventDetail'>): ReactElement | null {
+  const { eventId } = route.params;
+  const { t } = useTranslation();
+  const { stores } = useServices();
+  const event = useEvent(eventId);
+  const theftKit = useRecord('theftKit');
+  const dateFormatter = useDateFormatter();
+  const confirmDeletion = useConfirmDeletion();
+  const { isSharing, shareContent } = useShareSheet();
+  if (!event) {
+    return null;
+  }
+  const photoCount = getEventPhotos(event).length;
+
+  function requestDeletion(): void {
+    confirmDeletion({
+      title: t('events.confirmDelete'),
+      message:
+        photoCount > 0
+          ? t('events.deletesPhotos', { count: photoCount })
+          : undefined,
+      async onConfirm() {
+        await stores.events.deleteEvent(eventId);
+        navigation.popTo('Events');
+      },
+    });
+  }
+
+  const deleteButton = (
+    <IconButton
+      icon="trash-can"
+      color="dangerText"
+      label={t('events.delete')}
+      onPress={requestDeletion}
+    />
+  );
+  return (
+    <Screen
+      header={<ScreenHeader action={deleteButton} />}
+      footer={
+        <Button
+          icon="share-nodes"
+          label={t('events.share')}
+          isLoading={isSharing}
+          onPress={() =>
+            shareContent(createEventReport(event, theftKit, t, dateFormatter))
+          }
+        />
+      }
+    >
+      <EventSummary event={event} />
+      {theftKit.imei1 === null && theftKit.imei2 === null && (
+        <NoticeBanner
+          icon="barcode"
+          title={t('events.addImei.title')}
+          message={t('events.addImei.message')}
+          onPress={() => navigation.navigate('TheftKit')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { addSampleContact, addSampleTheftKit } from '../../dev/sampleData';
+import type { SceneApp } from '../../dev/scenePage/SceneApp';
+import type { Scene } from './Scene';
+
+async function fillContact(app: SceneApp, phone: string): Promise<void> {
+  await app.pressControl('contact.title');
+  await app.typeText('contact.name', 'Asha Rao');
+  await app.typeText('contact.phone', phone);
+  await app.typeText('contact.message', 'My brother will answer. Thank you!');
+}
+
+function openKit(app: SceneApp): Promise<void> {
+  return app.pressControl('theftKit.title');
+}
+
+async function openBill(app: SceneApp): Promise<void> {
+  await openKit(app);
+  await app.pressControl('theftKit.bill.view');
+}
+
+export const ownerScenes: Scene[] = [
+  { name: 'contact-empty', runSteps: app => app.pressControl('contact.title') },
+  { name: 'contact-filled', runSteps: app => fillContact(app, '098765 43210') },
+  {
+    name: 'contact-lock-screen',
+    async runSteps(app) {
+      await fillContact(app, '+91 98765-43210');
+      await app.pressControl('contact.preview.lockScreen');
+      await app.pressControl('common.save');
+    },
+  },
+  {
+    name: 'contact-errors',
+    async runSteps(app) {
+      await fillContact(app, '98765');
+      await app.typeText(
+        'contact.name',
+        'Venkatanarasimharajuvaripeta Subrahmanyam Rao',
+      );
+    },
+  },
+  {
+    name: 'contact-unknown-number',
+    async runSteps(app) {
+      await fillContact(app, '98765 4321');
+      await app.pressControl('common.save');
+    },
+  },
+  {
+    name: 'contact-discard',
+    async runSteps(app) {
+      await fillContact(app, '');
+      await app.pressControl('common.back');
+    },
+  },
+  {
+    name: 'contact-calls-denied',
+    setUp: addSampleContact,
+    async runSteps(app) {
+      app.phone.systemSettings.setRequirement('phoneCalls', false);
+      await app.pressControl('contact.title');
+    },
+  },
+  { name: 'kit-empty', runSteps: openKit },
+  {
+    name: 'kit-unsent',
+    async runSteps(app) {
+      await openKit(app);
+      await app.typeText('theftKit.imei.imei1', '49-015420-323751-8');
+      await app.pressControl('theftKit.bill.pick');
+      await app.pressControl('theftKit.steps.enableRemoteLock.title');
+    },
+  },
+  {
+    name: 'kit-errors',
+    async runSteps(app) {
+      await openKit(app);
+      await app.typeText('theftKit.imei.imei1', '490154203237519');
+      await app.typeText('theftKit.imei.imei2', '35693803564380');
+    },
+  },
+  {
+    name: 'kit-camera-denied',
+    async runSteps(app) {
+      app.phone.systemSettings.setRequirement('camera', false);
+      app.phone.systemSettings.promptResults.camera = 'blocked';
+      await openKit(app);
+      await app.pressControl('theftKit.bill.capture');
+    },
+  },
+  {
+    name: 'kit-disk-full',
+    async runSteps(app) {
+      app.phone.fileStorage.isDiskFull = true;
+      await openKit(app);
+      await app.pressControl('theftKit.bill.pick');
+    },
+  },
+  { name: 'bill', setUp: addSampleTheftKit, runSteps: openBill },
+  {
+    name: 'bill-replace',
+    setUp: addSampleTheftKit,
+    async runSteps(app) {
+      await openBill(app);
+      await app.pressControl('theftKit.bill.replace');
+    },
+  },
+  {
+    name: 'bill-missing',
+    setUp: addSampleTheftKit,
+    async runSteps(app) {
+      app.phone.fileStorage.files = {};
+      await openBill(app);
+    },
+  },
+];

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { createAlarmSnapshot } from '../../alarm/outputs/alarmSnapshot';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import { useRecord } from '../../services/useRecord';
+import type { OwnerContact } from '../../store/ownerContactStore';
+import { radii, spacing } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+
+interface NotificationPreviewProps {
+  contact: OwnerContact;
+}
+
+/** Draws the lock-screen notification with the text that the engine posts while Armed. */
+export function NotificationPreview({
+  contact,
+}: NotificationPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const backgroundColor = usePalette().rowBackground;
+  const armState = useRecord('armState');
+  const { text } = createAlarmSnapshot(
+    {
+      armState: { ...armState, state: 'Armed' },
+      contact,
+      isSetUp: true,
+      hasSchedule: false,
+      isWaitingForCharger: false,
+    },
+    t,
+  );
+  return (
+    <View style={styles.lockScreen}>
+      <Icon name="lock" color="textSecondary" />
+      <View accessible style={[styles.notification, { backgroundColor }]}>
+        <View style={styles.appRow}>
+          <IconBadge icon="shield-halved" size={28} />
+          <AppText variant="caption" color="textSecondary">
+            {t('common.appName')}
+          </AppText>
+        </View>
+        <AppText variant="label">{text.notificationTitle}</AppText>
+        <AppText color="textSecondary">{text.notificationBody}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lockScreen: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+  notification: {
+    alignSelf: 'stretch',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.card,
+  },
+  appRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

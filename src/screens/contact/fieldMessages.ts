@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next';
+import { formatPhoneNumber, isolateLeftToRight } from '../../alarm/finderText';
+import type { LimitedText } from '../../validation/limitedText';
+import type {
+  PhoneNumber,
+  PhoneNumberResult,
+} from '../../validation/phoneNumber';
+
+function getPlaceholders({ e164 }: PhoneNumber): { phoneNumber: string } {
+  return { phoneNumber: isolateLeftToRight(formatPhoneNumber(e164)) };
+}
+
+export function getLengthError(
+  { excessLength }: LimitedText,
+  t: TFunction,
+): string | undefined {
+  return excessLength > 0
+    ? t('contact.tooLong', { count: excessLength })
+    : undefined;
+}
+
+/** Says how a complete number was understood. */
+export function getPhoneHint(
+  { phoneNumber }: PhoneNumberResult,
+  t: TFunction,
+): string {
+  if (!phoneNumber?.isInNumberingPlan) {
+    return t('contact.phoneHint');
+  }
+  return t(
+    phoneNumber.isCountryAssumed
+      ? 'contact.phoneCountryAssumed'
+      : 'contact.phoneUnderstood',
+    getPlaceholders(phoneNumber),
+  );
+}
+
+export function getPhoneError(
+  { phoneNumber, error }: PhoneNumberResult,
+  t: TFunction,
+): string | undefined {
+  if (error !== null) {
+    return t(`contact.phoneErrors.${error}`);
+  }
+  return phoneNumber?.isInNumberingPlan === false
+    ? t('contact.unknownNumber.message', getPlaceholders(phoneNumber))
+    : undefined;
+}

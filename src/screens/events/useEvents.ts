@@ -1,0 +1,23 @@
+import { useDeferredValue, useEffect } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import { useRecord } from '../../services/useRecord';
+import type { LoggedEvent } from '../../store/eventSchema';
+
+/** The event list, newest first, or null while it loads. */
+export function useEvents(): LoggedEvent[] | null {
+  const { loadEvents } = useServices().stores.events;
+  const { events } = useRecord('events');
+  // loadEvents blocks the thread, so it waits until the loading state is on screen.
+  const isFirstRender = useDeferredValue(false, true);
+  useEffect(() => {
+    if (events === null && !isFirstRender) {
+      loadEvents();
+    }
+  }, [events, isFirstRender, loadEvents]);
+  return events;
+}
+
+/** Undefined once the event is deleted, while its screen is still closing. */
+export function useEvent(eventId: string): LoggedEvent | undefined {
+  return useEvents()?.find(event => event.id === eventId);
+}

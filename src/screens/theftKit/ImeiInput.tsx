@@ -1,0 +1,58 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isolateLeftToRight } from '../../alarm/finderText';
+import { TextField } from '../../components/TextField';
+import { IMEI_LENGTH } from '../../validation/imei';
+import type { ImeiField } from './imeiFields';
+import type { ImeiFieldState, ImeiForm } from './useImeiForm';
+
+const IMEI_DIAL_CODE = '*#06#';
+
+interface ImeiInputProps {
+  field: ImeiField;
+  form: ImeiForm;
+}
+
+function getErrorMessage(
+  { result, isBeingTyped }: ImeiFieldState,
+  t: TFunction,
+): string | undefined {
+  if (result.error === null) {
+    return undefined;
+  }
+  if (result.error !== 'length') {
+    return t(`theftKit.imei.errors.${result.error}`);
+  }
+  const { digitCount } = result;
+  return isBeingTyped && digitCount < IMEI_LENGTH
+    ? undefined
+    : t('theftKit.imei.errors.length', { digitCount });
+}
+
+export function ImeiInput({ field, form }: ImeiInputProps): ReactElement {
+  const { t } = useTranslation();
+  const fieldState = form.getFieldState(field);
+  const { text, result, isStored } = fieldState;
+  const hasStoredImei =
+    isStored && result.error === null && result.imei !== null;
+  const dialCode = isolateLeftToRight(IMEI_DIAL_CODE);
+  return (
+    <TextField
+      label={t(`theftKit.imei.${field}`)}
+      value={text}
+      hint={
+        hasStoredImei
+          ? t('theftKit.imei.saved')
+          : t(`theftKit.imei.hints.${field}`, { dialCode })
+      }
+      hintColor={hasStoredImei ? 'accentText' : 'textSecondary'}
+      error={getErrorMessage(fieldState, t)}
+      inputMode="numeric"
+      autoComplete="off"
+      isLeftToRight
+      onChangeText={nextText => form.changeText(field, nextText)}
+      onBlur={form.finishEditing}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import type { IconName } from '../../components/Icon';
+import { useServices } from '../../services/ServicesContext';
+import { useRecord } from '../../services/useRecord';
+import { radii } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import { useTrySave } from '../useTrySave';
+import type { RecoverySection, RecoveryStep } from './recoverySteps';
+import { StepLink } from './StepLink';
+
+const STEP_ICONS: Record<RecoveryStep['id'], IconName> = {
+  enableRemoteLock: 'toggle-on',
+  lockPhone: 'lock',
+  findPhone: 'location-dot',
+  blockSim: 'ban',
+  reportToPolice: 'building-shield',
+  replaceSim: 'sim-card',
+  blockImei: 'tower-cell',
+  reportFraud: 'indian-rupee-sign',
+};
+
+interface RecoveryCardProps {
+  section: RecoverySection;
+}
+
+export function RecoveryCard({ section }: RecoveryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { stores } = useServices();
+  const { stepsDone } = useRecord('theftKit');
+  const backgroundColor = usePalette().rowBackground;
+  const trySave = useTrySave();
+
+  function toggleStep(stepId: RecoveryStep['id']): void {
+    const nextStepsDone = stepsDone.includes(stepId)
+      ? stepsDone.filter(id => id !== stepId)
+      : [...stepsDone, stepId];
+    trySave(() => stores.theftKit.saveChanges({ stepsDone: nextStepsDone }));
+  }
+
+  return (
+    <Card title={t(`theftKit.sections.${section.id}`)}>
+      {section.steps.map(({ id, url }) => (
+        <View key={id} style={[styles.step, { backgroundColor }]}>
+          <ChoiceRow
+            role="checkbox"
+            icon={STEP_ICONS[id]}
+            title={t(`theftKit.steps.${id}.title`)}
+            subtitle={t(`theftKit.steps.${id}.detail`)}
+            isChecked={stepsDone.includes(id)}
+            onPress={() => toggleStep(id)}
+          />
+          {url !== null && <StepLink url={url} />}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ step: { borderRadius: radii.row } });

@@ -1,0 +1,35 @@
+import type { TFunction } from 'i18next';
+import type { SharedContent } from '../../platform/ExternalApps';
+import type { TheftKit } from '../../store/theftKitStore';
+import { joinParagraphs } from '../events/joinParagraphs';
+import { listImeiLines } from './imeiFields';
+import { AFTER_THEFT_SECTIONS, type RecoveryStep } from './recoverySteps';
+
+function listStepLines({ id, url }: RecoveryStep, t: TFunction): string[] {
+  return [
+    `• ${t(`theftKit.steps.${id}.title`)}`,
+    t(`theftKit.steps.${id}.detail`),
+    ...(url === null ? [] : [url]),
+  ];
+}
+
+/** What the owner needs on another device once this phone is gone. */
+export function createKitMessage(
+  theftKit: TheftKit,
+  t: TFunction,
+): SharedContent {
+  const subject = t('theftKit.subject');
+  const stepParagraphs = AFTER_THEFT_SECTIONS.flatMap(({ id, steps }) => [
+    [t(`theftKit.sections.${id}`)],
+    ...steps.map(step => listStepLines(step, t)),
+  ]);
+  return {
+    subject,
+    text: joinParagraphs([
+      [subject],
+      listImeiLines(theftKit, t),
+      ...stepParagraphs,
+    ]),
+    imagePaths: theftKit.billPhotoPath === null ? [] : [theftKit.billPhotoPath],
+  };
+}

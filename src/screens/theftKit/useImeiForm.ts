@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import { useRecord } from '../../services/useRecord';
+import type { TheftKit } from '../../store/theftKitStore';
+import { parseImei, type ImeiResult } from '../../validation/imei';
+import { useTrySave } from '../useTrySave';
+import { IMEI_FIELDS, type ImeiField } from './imeiFields';
+
+export interface ImeiFieldState {
+  text: string;
+  result: ImeiResult;
+  /** True when `text` denotes the stored value, which may be none. */
+  isStored: boolean;
+  isBeingTyped: boolean;
+}
+
+export interface ImeiForm {
+  hasUnsavedText: boolean;
+  getFieldState(field: ImeiField): ImeiFieldState;
+  /** Stores `text` as soon as it is a valid IMEI. */
+  changeText(field: ImeiField, text: string): void;
+  /** Also removes the IMEI of an emptied field. Returns false when any text stays unsaved. */
+  finishEditing(): boolean;
+}
+
+function parseField(field: ImeiField, text: string, kit: TheftKit): ImeiResult {
+  return parseImei(text, field === 'imei1' ? kit.imei2 : kit.imei1);
+}
+
+export function useImeiForm(): ImeiForm {
+  const store = useServices().stores.theftKit;
+  const kit = useRecord('theftKit');
+  const trySave = useTrySave();
+  const [typedField, setTypedField] = useState<ImeiField | null>(null);
+  const [texts, setTexts] = useState({
+    imei1: kit.imei1 ?? '',
+    imei2: kit.imei2 ?? '',
+  });
+
+  function getFieldState(field: ImeiField): ImeiFieldState {
+    const result = parseField(field, texts[field], kit);
+    return {
+      text: texts[field],
+      result,
+      isStored: result.error === null && result.imei === kit[field],
+      isBeingTyped: typedField === field,
+    };
+  }
+
+  function storeImei(field: ImeiField, imei: string | null): boolean {
+    return (
+      imei === store.getState()[field] ||
+      trySave(() =>
+        store.saveChanges({ [field]: imei, hasUnsentChanges: true }),
+      )
+    );
+  }
+
+  function changeText(field: ImeiField, text: string): void {
+    setTypedField(field);
+    setTexts(previous => ({ ...previous, [field]: text }));
+    const result = parseField(field, text, store.getState());
+    if (result.error === null && result.imei !== null) {
+      storeImei(field, result.imei);
+    }
+  }
+
+  function finishEditing(): boolean {
+    setTypedField(null);
+    const storeResults = IMEI_FIELDS.map(field => {
+      const result = parseField(field, texts[field], store.getState());
+      return result.error === null && storeImei(field, result.imei);
+    });
+    return !storeResults.includes(false);
+  }
+
+  return {
+    hasUnsavedText: IMEI_FIELDS.some(field => !getFieldState(field).isStored),
+    getFieldState,
+    changeText,
+    finishEditing,
+  };
+}
