@@ -1,0 +1,62 @@
+import { ListenerSet } from '../../../../dev/fakes/ListenerSet';
+import type { NativeAudioOutput, Spec } from '../specs/NativeDeviceMonitor';
+import { createAndroidDeviceMonitor } from './createAndroidDeviceMonitor';
+
+const earbuds: NativeAudioOutput = {
+  connection: 'bluetooth',
+  address: 'XX:XX:XX:XX:4F:A0',
+};
+
+function createFixture(audioOutputs: NativeAudioOutput[]) {
+  const stateChanges = new ListenerSet<object>();
+  const nativeModule = {
+    getState: () => ({ audioOutputs }),
+    startObserving: jest.fn(),
+    onStateChange: (listener: (state: object) => void) => ({
+      remove: stateChanges.addListener(listener),
+    }),
+  };
+  const monitor = createAndroidDeviceMonitor(nativeModule as unknown as Spec);
+  return { monitor, stateChanges };
+}
+
+test('reports the profiles of one Bluetooth device as one pair of earphones', () => {
+  const { monitor } = createFixture([earbuds, earbuds]);
+  expect(monitor.getState().earphones).toEqual([
+    { id: earbuds.address, connection: 'bluetooth' },
+  ]);
+});
+
+test('reports two Bluetooth devices separately', () => {
+  const { monitor } = createFixture([
+    earbuds,
+    { ...earbuds, address: 'XX:XX:XX:XX:00:01' },
+  ]);
+  expect(monitor.getState().earphones).toHaveLength(2);
+});
+
+test.each(['', '00:00:00:00:00:00'])(
+  'ignores a Bluetooth output with address "%s"',
+  address => {
+    const { monitor } = createFixture([{ connection: 'bluetooth', address }]);
+    expect(monitor.getState().earphones).toEqual([]);
+  },
+);
+
+test.each(['', 'card=2;device=0'])(
+  'gives a wired output with address "%s" a fixed ID',
+  address => {
+    const { monitor } = createFixture([{ connection: 'wired', address }]);
+    expect(monitor.getState().earphones).toEqual([
+      { id: 'wired', connection: 'wired' },
+    ]);
+  },
+);
+
+test('delivers a converted state to a subscriber', () => {
+  const { monitor, stateChanges } = createFixture([earbuds]);
+  const listener = jest.fn();
+  monitor.subscribe(listener);
+  stateChanges.emitValue({ isPluggedIn: true, audioOutputs: [] });
+  expect(listener).toHaveBeenCalledWith({ isPluggedIn: true, earphones: [] });
+});
