@@ -4,7 +4,12 @@ import type { SystemRequirement } from '../../src/platform/SystemSettings';
 import type { Scene } from './Scene';
 
 const FRESH_INSTALL_FIXES: SystemRequirement[] = [
-  'notifications', 'fullScreenIntent', 'overlay', 'exactAlarms', 'batteryExemption', 'hibernationExemption',
+  'notifications',
+  'fullScreenIntent',
+  'overlay',
+  'exactAlarms',
+  'batteryExemption',
+  'hibernationExemption',
 ];
 
 function revokeRequirements(requirements: SystemRequirement[]): Scene['setUp'] {
@@ -15,7 +20,10 @@ function revokeRequirements(requirements: SystemRequirement[]): Scene['setUp'] {
   };
 }
 
-function setVendor(manufacturer: string, confirmedStepIds: string[] = []): Scene['setUp'] {
+function setVendor(
+  manufacturer: string,
+  confirmedStepIds: string[] = [],
+): Scene['setUp'] {
   return (phone, stores) => {
     phone.deviceInfo.manufacturer = manufacturer;
     stores.checklist.saveChanges({ confirmedStepIds });
@@ -94,8 +102,16 @@ export const checklistScenes: Scene[] = [
     },
     runSteps: openChecklist,
   },
-  { name: 'vendor-xiaomi', setUp: setVendor('Xiaomi', ['autostart']), runSteps: openVendorGuide },
-  { name: 'vendor-realme', setUp: setVendor('realme'), runSteps: openVendorGuide },
+  {
+    name: 'vendor-xiaomi',
+    setUp: setVendor('Xiaomi', ['autostart']),
+    runSteps: openVendorGuide,
+  },
+  {
+    name: 'vendor-realme',
+    setUp: setVendor('realme'),
+    runSteps: openVendorGuide,
+  },
   {
     name: 'vendor-complete',
     setUp: setVendor('samsung', ['sleepingApps']),
@@ -104,6 +120,14 @@ export const checklistScenes: Scene[] = [
       await app.pressControl('vendorGuide.done');
     },
   },
-  { name: 'power-off', setUp: setVendor('OnePlus'), runSteps: openPowerOffGuide },
-  { name: 'power-off-unavailable', setUp: revokeRequirements(['screenLock']), runSteps: openPowerOffGuide },
+  {
+    name: 'power-off',
+    setUp: setVendor('OnePlus'),
+    runSteps: openPowerOffGuide,
+  },
+  {
+    name: 'power-off-unavailable',
+    setUp: revokeRequirements(['screenLock']),
+    runSteps: openPowerOffGuide,
+  },
 ];

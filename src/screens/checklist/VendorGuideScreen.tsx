@@ -1,1 +1,59 @@
-export const VendorGuideScreen = (): null => null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getVendorSteps, type VendorStep } from '../../checklist/vendorSteps';
+import { AppText } from '../../components/AppText';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useServices } from '../../services/ServicesContext';
+import { useRecord } from '../../services/useRecord';
+import { useTrySave } from '../useTrySave';
+import { ProgressSummary } from './ProgressSummary';
+import { useBrand } from './useBrand';
+import { VendorStepCard } from './VendorStepCard';
+
+export function VendorGuideScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { checklist } = useServices().stores;
+  const { confirmedStepIds } = useRecord('checklist');
+  const { vendor, displayName } = useBrand();
+  const trySave = useTrySave();
+  const steps = getVendorSteps(vendor, confirmedStepIds);
+  const remainingCount = steps.filter(step => !step.isConfirmed).length;
+  const isComplete = remainingCount === 0;
+  const title = t('checklist.rows.vendorSteps.title', { brand: displayName });
+
+  function toggleStep(step: VendorStep): void {
+    const nextStepIds = step.isConfirmed
+      ? confirmedStepIds.filter(stepId => stepId !== step.id)
+      : [...confirmedStepIds, step.id];
+    trySave(() => checklist.saveChanges({ confirmedStepIds: nextStepIds }));
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      <ProgressSummary
+        doneCount={steps.length - remainingCount}
+        totalCount={steps.length}
+        title={
+          isComplete
+            ? t('checklist.allSet')
+            : t('vendorGuide.remainingCount', { count: remainingCount })
+        }
+        message={t(
+          isComplete ? 'vendorGuide.completeMessage' : 'vendorGuide.message',
+        )}
+      />
+      {steps.map((step, stepIndex) => (
+        <VendorStepCard
+          key={step.id}
+          step={step}
+          stepNumber={stepIndex + 1}
+          onToggle={() => toggleStep(step)}
+        />
+      ))}
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('vendorGuide.namesVary')}
+      </AppText>
+    </Screen>
+  );
+}

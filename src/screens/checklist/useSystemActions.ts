@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { fixRequirement } from '../../checklist/fixRequirement';
 import { showToast } from '../../components/Toast';
 import type {
+  RuntimePermission,
   SystemPage,
   SystemRequirement,
 } from '../../platform/SystemSettings';
@@ -10,6 +11,8 @@ import { useServices } from '../../services/ServicesContext';
 /** Each action shows a toast instead of rejecting. */
 interface SystemActions {
   fixRequirement(requirement: SystemRequirement): Promise<void>;
+  /** Unlike `fixRequirement`, it never leaves the app. */
+  requestPermission(permission: RuntimePermission): Promise<unknown>;
   openPage(page: SystemPage): Promise<void>;
 }
 
@@ -25,6 +28,8 @@ export function useSystemActions(): SystemActions {
   return {
     fixRequirement: requirement =>
       fixRequirement(systemSettings, requirement).catch(reportFailure),
+    requestPermission: permission =>
+      systemSettings.requestPermission(permission).catch(reportFailure),
     openPage: page => systemSettings.openPage(page).catch(reportFailure),
   };
 }

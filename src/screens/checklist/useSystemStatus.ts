@@ -1,13 +1,18 @@
 import { useCallback } from 'react';
+import { rejectAfterTimeout } from '../../platform/rejectAfterTimeout';
 import type { SystemStatus } from '../../platform/SystemSettings';
 import { useServices } from '../../services/ServicesContext';
 import { useDeviceQuery, type DeviceQuery } from './useDeviceQuery';
 
+/** Arming waits for the status, so a read that never settles must not block it. */
+export const STATUS_TIMEOUT_MS = 3000;
+
 export function useSystemStatus(): DeviceQuery<SystemStatus> {
-  const { systemSettings } = useServices().platform;
+  const { systemSettings, clock } = useServices().platform;
   const readStatus = useCallback(
-    () => systemSettings.getStatus(),
-    [systemSettings],
+    () =>
+      rejectAfterTimeout(systemSettings.getStatus(), STATUS_TIMEOUT_MS, clock),
+    [clock, systemSettings],
   );
   return useDeviceQuery('read system status', readStatus);
 }

@@ -1,0 +1,41 @@
+import { FakePhone } from '../../dev/fakes/FakePhone';
+import type { PromptResult } from '../../dev/fakes/FakeSystemSettings';
+import type { RuntimePermission } from '../platform/SystemSettings';
+import { fixRequirement } from './fixRequirement';
+
+async function fixPermission(
+  permission: RuntimePermission,
+  promptResult: PromptResult,
+) {
+  const { systemSettings } = new FakePhone();
+  systemSettings.setRequirement(permission, false);
+  systemSettings.promptResults[permission] = promptResult;
+  await fixRequirement(systemSettings, permission);
+  return systemSettings;
+}
+
+describe('fixRequirement', () => {
+  it.each(['notifications', 'camera', 'phoneCalls'] as const)(
+    'prompts for %s',
+    async permission => {
+      const { requestedPermissions } = await fixPermission(
+        permission,
+        'granted',
+      );
+
+      expect(requestedPermissions).toEqual([permission]);
+    },
+  );
+
+  it('opens no page after the owner denies the prompt', async () => {
+    const { openedPages } = await fixPermission('camera', 'denied');
+
+    expect(openedPages).toEqual([]);
+  });
+
+  it('opens the page of a blocked permission', async () => {
+    const { openedPages } = await fixPermission('notifications', 'blocked');
+
+    expect(openedPages).toEqual(['notifications']);
+  });
+});
