@@ -4,7 +4,10 @@ import { LANGUAGE_CODES } from '../../src/types/languages';
 import type { Scene } from './Scene';
 
 /** Opens Settings, then presses each of `targets`. */
-async function openSettings(app: SceneApp, ...targets: Target[]): Promise<void> {
+async function openSettings(
+  app: SceneApp,
+  ...targets: Target[]
+): Promise<void> {
   await app.pressControl('settings.title');
   for (const target of targets) {
     await app.pressControl(target);
@@ -30,7 +33,8 @@ export const settingsScenes: Scene[] = [
       countdownSeconds: 12,
     },
     triggers: { pocket: true },
-    runSteps: app => openSettings(app, 'settings.gracePeriod', 'settings.countdown'),
+    runSteps: app =>
+      openSettings(app, 'settings.gracePeriod', 'settings.countdown'),
   },
   {
     name: 'unavailable',
@@ -54,8 +58,14 @@ export const settingsScenes: Scene[] = [
     },
   },
   { name: 'language', runSteps: app => openSettings(app, 'settings.language') },
-  { name: 'change-pin', runSteps: app => submitCurrentPin(app, TEST_PIN.slice(0, 2)) },
-  { name: 'change-pin-wrong', runSteps: app => submitCurrentPin(app, WRONG_PIN) },
+  {
+    name: 'change-pin',
+    runSteps: app => submitCurrentPin(app, TEST_PIN.slice(0, 2)),
+  },
+  {
+    name: 'change-pin-wrong',
+    runSteps: app => submitCurrentPin(app, WRONG_PIN),
+  },
   {
     name: 'change-pin-lockout',
     setUp: (_phone, stores) => stores.pinAttempts.saveChanges({ failCount: 3 }),
@@ -72,9 +82,13 @@ export const settingsScenes: Scene[] = [
     },
   },
   { name: 'about', runSteps: app => openSettings(app, 'about.title') },
-  { name: 'licenses', runSteps: app => openSettings(app, 'about.title', 'licenses.title') },
+  {
+    name: 'licenses',
+    runSteps: app => openSettings(app, 'about.title', 'licenses.title'),
+  },
   {
     name: 'license-notice',
-    runSteps: app => openSettings(app, 'about.title', 'licenses.title', { text: 'Poppins' }),
+    runSteps: app =>
+      openSettings(app, 'about.title', 'licenses.title', { text: 'Poppins' }),
   },
 ];

@@ -1,1 +1,80 @@
-export const AboutScreen = (): null => null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Headline } from '../../components/Headline';
+import { IconBadge } from '../../components/IconBadge';
+import { LinkRow } from '../../components/LinkRow';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../theme/metrics';
+
+const PRIVACY_FACTS = [
+  { id: 'offline', icon: 'eye-slash' },
+  { id: 'localData', icon: 'mobile-screen' },
+  { id: 'removable', icon: 'trash-can' },
+] as const;
+
+const LIMITS = [
+  { id: 'powerOff', icon: 'power-off' },
+  { id: 'restart', icon: 'rotate-right' },
+  { id: 'unlockedPhone', icon: 'lock-open' },
+  { id: 'silence', icon: 'volume-xmark' },
+] as const;
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const version = useServices().platform.deviceInfo.getAppVersion();
+  return (
+    <Screen header={<ScreenHeader title={t('about.title')} />}>
+      <View style={styles.identity}>
+        <IconBadge icon="shield-halved" />
+        <Headline
+          title={t('common.appName')}
+          subtitle={t('about.version', { version })}
+        />
+      </View>
+      <Card title={t('about.privacyTitle')}>
+        {PRIVACY_FACTS.map(({ id, icon }) => (
+          <ListRow
+            key={id}
+            icon={icon}
+            title={t(`about.privacy.${id}.title`)}
+            subtitle={t(`about.privacy.${id}.description`)}
+          />
+        ))}
+      </Card>
+      <Card title={t('about.limitsTitle')}>
+        {LIMITS.map(({ id, icon }) => (
+          <ListRow
+            key={id}
+            icon={icon}
+            iconColor="warningText"
+            title={t(`about.limits.${id}.title`)}
+            subtitle={t(`about.limits.${id}.description`)}
+          />
+        ))}
+      </Card>
+      <Card>
+        <ListRow
+          icon="globe"
+          title={t('about.translations')}
+          subtitle={t('about.translationsNote')}
+        />
+        <LinkRow
+          icon="scale-balanced"
+          title={t('licenses.title')}
+          onPress={() => navigate('Licenses')}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { gap: spacing.md, paddingVertical: spacing.sm },
+});

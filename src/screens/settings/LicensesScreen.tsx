@@ -1,1 +1,52 @@
-export const LicensesScreen = (): null => null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import licenses from '../../assets/licenses.json';
+import type { LicenseNotice } from '../../assets/LicenseNotice';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { spacing } from '../../theme/metrics';
+import { ExpandableRow } from './ExpandableRow';
+
+/** Keeps the "@" of a scoped package name on its left in a right-to-left layout. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+function renderNotice({ name, license, text }: LicenseNotice): ReactElement {
+  return (
+    <ExpandableRow
+      key={name}
+      title={LEFT_TO_RIGHT_MARK + name}
+      subtitle={license}
+    >
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        fontLanguage="en"
+        isLeftToRight
+        style={styles.notice}
+      >
+        {text}
+      </AppText>
+    </ExpandableRow>
+  );
+}
+
+export function LicensesScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('licenses.title')} />}>
+      <Card title={t('licenses.fonts')}>
+        {licenses.fonts.map(renderNotice)}
+      </Card>
+      <Card title={t('licenses.libraries')}>
+        {licenses.libraries.map(renderNotice)}
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.md, paddingTop: spacing.xs },
+});

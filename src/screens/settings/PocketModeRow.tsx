@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TRIGGER_ICONS } from '../../components/triggerIcons';
+import { useServices } from '../../services/ServicesContext';
+import { useEffectiveSettings } from '../../services/useEffectiveSettings';
+import { useTrySave } from '../useTrySave';
+import { ProSwitchRow } from './ProSwitchRow';
+
+/** Renders nothing on a phone without a proximity sensor. */
+export function PocketModeRow(): ReactElement | null {
+  const { t } = useTranslation();
+  const { platform, stores } = useServices();
+  const isOn = useEffectiveSettings().triggers.pocket;
+  const trySave = useTrySave();
+  if (!platform.proximitySensor.isAvailable()) {
+    return null;
+  }
+  return (
+    <ProSwitchRow
+      icon={TRIGGER_ICONS.pocket}
+      title={t('triggers.names.pocket')}
+      subtitle={t(isOn ? 'home.pocketOn' : 'home.pocketOff')}
+      isOn={isOn}
+      onChange={pocket =>
+        trySave(() => stores.triggers.saveChanges({ pocket }))
+      }
+    />
+  );
+}

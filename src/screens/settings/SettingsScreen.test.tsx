@@ -1,0 +1,142 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import type { TestAppOptions } from '../../../dev/testing/TestApp';
+
+async function openSettings(options?: TestAppOptions) {
+  const app = await renderApp(options);
+  await pressButton('Settings');
+  return app;
+}
+
+describe('free settings', () => {
+  it.each([
+    ['switch', /Flashlight/, { flashlight: false }],
+    ['switch', /Vibration/, { vibration: false }],
+    ['switch', /Stop when I unlock/, { stopOnUnlock: true }],
+    ['switch', /Fingerprint/, { biometricEnabled: true }],
+    ['radio', '3 min', { autoStopMinutes: 3 }],
+    ['radio', 'High', { sensitivity: 8 }],
+    ['radio', 'Light', { theme: 'light' }],
+  ])('the %s %s saves %j', async (role, name, expectedSettings) => {
+    const { stores } = await openSettings();
+
+    await pressControl(role, name);
+
+    expect(stores.settings.getState()).toMatchObject(expectedSettings);
+  });
+
+  it('saves the grace period from its slider', async () => {
+    const { stores } = await openSettings();
+    await pressButton(/Grace period/);
+
+    fireEvent(screen.getByLabelText('Grace period'), 'valueChange', 8);
+
+    expect(stores.settings.getState().graceSeconds).toBe(8);
+  });
+
+  it('shows a grace period of 0 seconds as "Off"', async () => {
+    await openSettings({ settings: { graceSeconds: 0 } });
+
+    expect(
+      screen.getByRole('button', { name: /Grace period/ }),
+    ).toHaveTextContent(/Off/);
+  });
+
+  it('reports a failed write and keeps the previous value', async () => {
+    const { phone } = await openSettings();
+    phone.storage.failsWrites = true;
+
+    await pressControl('switch', /Flashlight/);
+
+    expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: /Flashlight/ })).toBeChecked();
+  });
+});
+
+describe('unavailable security settings', () => {
+  function openWithoutFingerprint() {
+    return openSettings({
+      setUp(phone) {
+        phone.biometrics.isEnrolled = false;
+      },
+    });
+  }
+
+  it('leads to the screen lock page when stop on unlock has no secure lock', async () => {
+    const app = await openSettings({
+      setUp: phone => phone.deviceMonitor.setSecureLock(false),
+    });
+
+    await pressButton(/Set a screen lock first/);
+
+    expect(app.phone.systemSettings.openedPages).toEqual(['screenLock']);
+  });
+
+  it('leads to the security page when no fingerprint is enrolled', async () => {
+    const { phone } = await openWithoutFingerprint();
+
+    await pressButton(/No fingerprint saved/);
+
+    expect(phone.systemSettings.openedPages).toEqual(['security']);
+  });
+
+  it('offers the fingerprint switch on return from enrolling one', async () => {
+    const app = await openWithoutFingerprint();
+    await pressButton(/No fingerprint saved/);
+
+    app.phone.biometrics.isEnrolled = true;
+    await app.runAction(() => app.phone.launchApp());
+
+    expect(
+      await screen.findByRole('switch', { name: /Fingerprint/ }),
+    ).toBeVisible();
+  });
+});
+
+describe('language', () => {
+  it('applies the chosen language', async () => {
+    const app = await openSettings();
+    await pressButton(/^Language/);
+
+    await pressControl('radio', 'Deutsch');
+
+    expect(app.services.i18n.language).toBe('de');
+  });
+
+  it('returns to the language of the phone', async () => {
+    const app = await openSettings({ settings: { language: 'en' } });
+    app.phone.deviceInfo.languageTags = ['fr-FR'];
+    await pressButton(/^Language/);
+
+    await pressControl('switch', /Use the phone’s language/);
+
+    expect(app.services.i18n.language).toBe('fr');
+  });
+});
+
+describe('About', () => {
+  beforeEach(async () => {
+    await openSettings();
+    await pressButton(/^About/);
+  });
+
+  it('shows the app version', () => {
+    expect(screen.getByText('Version 1.0.0')).toBeVisible();
+  });
+
+  it('states that a model made the translations', () => {
+    expect(screen.getByText(/made by an AI model/)).toBeVisible();
+  });
+
+  it('shows the notice of a license when its row is pressed', async () => {
+    await pressButton(/Licenses/);
+
+    await pressButton(/Poppins/);
+
+    expect(screen.getByText(/The Poppins Project Authors/)).toBeVisible();
+  });
+});

@@ -1,0 +1,45 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { useLanguage } from '../../i18n/LanguageContext';
+import { useServices } from '../../services/ServicesContext';
+import { useEffectiveSettings } from '../../services/useEffectiveSettings';
+import { useDeviceQuery } from '../checklist/useDeviceQuery';
+import { ProSwitchRow } from './ProSwitchRow';
+import { useSaveSettings } from './useSaveSettings';
+
+export function SpokenWarningRow(): ReactElement {
+  const { t } = useTranslation();
+  const { speech } = useServices().platform;
+  const language = useLanguage();
+  const isOn = useEffectiveSettings().spokenWarning;
+  const saveSettings = useSaveSettings();
+  const checkVoice = useCallback(
+    () => speech.hasOfflineVoice(language),
+    [language, speech],
+  );
+  // Checked without Pro too, so that the owner knows before paying.
+  const isVoiceMissing =
+    useDeviceQuery('check offline voice', checkVoice).value === false;
+  return (
+    <>
+      <ProSwitchRow
+        icon="comment"
+        title={t('pro.features.speech.title')}
+        subtitle={t(
+          isVoiceMissing
+            ? 'settings.noVoice'
+            : 'pro.features.speech.description',
+        )}
+        isOn={isOn}
+        onChange={spokenWarning => saveSettings({ spokenWarning })}
+      />
+      {isOn && isVoiceMissing && (
+        <NoticeBanner
+          title={t('settings.noVoiceTitle')}
+          message={t('settings.noVoiceMessage')}
+        />
+      )}
+    </>
+  );
+}
