@@ -50,7 +50,11 @@ export const alarmScenes: Scene[] = [
       await app.advanceTimeMs(2000);
     },
   },
-  { name: 'countdown-pocket', ...POCKET_MODE, runSteps: app => app.pressControl('home.arm') },
+  {
+    name: 'countdown-pocket',
+    ...POCKET_MODE,
+    runSteps: app => app.pressControl('home.arm'),
+  },
   {
     name: 'waiting-for-pocket',
     ...POCKET_MODE,
@@ -107,7 +111,12 @@ export const alarmScenes: Scene[] = [
   },
   { name: 'grace', ...TYPICAL_OWNER, runSteps: startGrace },
   { name: 'grace-unlock', ...MAXIMUM_CONTENT, runSteps: startGrace },
-  { name: 'ringing', isInAllLanguages: true, ...TYPICAL_OWNER, runSteps: startRinging },
+  {
+    name: 'ringing',
+    isInAllLanguages: true,
+    ...TYPICAL_OWNER,
+    runSteps: startRinging,
+  },
   { name: 'ringing-maximum', ...MAXIMUM_CONTENT, runSteps: startRinging },
   {
     name: 'ringing-wrong-pin',
@@ -145,5 +154,9 @@ export const alarmScenes: Scene[] = [
   { name: 'stolen', ...TYPICAL_OWNER, runSteps: showStolenNotice },
   { name: 'stolen-maximum', ...MAXIMUM_CONTENT, runSteps: showStolenNotice },
   { name: 'recovery', setUp: injectRenderError },
-  { name: 'recovery-armed', setUp: injectRenderError, runSteps: app => app.armPhone() },
+  {
+    name: 'recovery-armed',
+    setUp: injectRenderError,
+    runSteps: app => app.armPhone(),
+  },
 ];

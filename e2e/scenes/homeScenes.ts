@@ -1,5 +1,9 @@
 import type { FakePhone } from '../../dev/fakes/FakePhone';
-import { addSampleContact, addSampleTheftKit, SAMPLE_RULES } from '../../dev/sampleData';
+import {
+  addSampleContact,
+  addSampleTheftKit,
+  SAMPLE_RULES,
+} from '../../dev/sampleData';
 import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import type { Scene } from './Scene';
 
@@ -48,7 +52,11 @@ export const homeScenes: Scene[] = [
     },
     runSteps: pressArm,
   },
-  { name: 'no-usable-trigger', triggers: { motion: false }, runSteps: pressArm },
+  {
+    name: 'no-usable-trigger',
+    triggers: { motion: false },
+    runSteps: pressArm,
+  },
   {
     name: 'service-refused',
     setUp(phone) {

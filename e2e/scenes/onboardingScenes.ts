@@ -23,7 +23,11 @@ export const onboardingScenes: Scene[] = [
       await app.enterPin(TEST_PIN.slice(0, 2));
     },
   },
-  { name: 'pin-confirmation', isOnboarded: false, runSteps: openPinConfirmation },
+  {
+    name: 'pin-confirmation',
+    isOnboarded: false,
+    runSteps: openPinConfirmation,
+  },
   {
     name: 'pin-mismatch',
     isOnboarded: false,

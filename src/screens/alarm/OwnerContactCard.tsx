@@ -22,7 +22,7 @@ export function OwnerContactCard({
     try {
       await callOwner(dialer, contact.phone);
     } catch (error) {
-      errorLog.logError('callOwner', error);
+      errorLog.logError('call owner', error);
       setErrorMessage(t('alarm.callFailed'));
     }
   }

@@ -13,7 +13,7 @@ export function useIsFingerprintAvailable(): boolean {
         .isAvailable()
         .then(setIsAvailable)
         .catch(error =>
-          errorLog.logError('readFingerprintAvailability', error),
+          errorLog.logError('read fingerprint availability', error),
         );
     }
   }, [biometrics, errorLog, isForeground]);

@@ -56,6 +56,10 @@ export function LinksCard({ checklist }: LinksCardProps): ReactElement {
   const { phone } = useRecord('ownerContact');
   const theftKit = useRecord('theftKit');
   const entitlement = useRecord('entitlement');
+  const { rules } = useRecord('schedule');
+  // Without Pro, the Schedule screen explains that existing rules are kept.
+  const scheduleRoute =
+    entitlement.pro || rules.length > 0 ? 'Schedule' : 'Pro';
   const scheduleSummary = useScheduleSummary();
   return (
     <Card title={t('home.links.title')}>
@@ -70,7 +74,7 @@ export function LinksCard({ checklist }: LinksCardProps): ReactElement {
         title={t('schedule.title')}
         subtitle={scheduleSummary}
         isProLocked={!entitlement.pro}
-        onPress={() => navigate(entitlement.pro ? 'Schedule' : 'Pro')}
+        onPress={() => navigate(scheduleRoute)}
       />
       <LinkRow
         icon="address-card"

@@ -23,7 +23,7 @@ export class ErrorBoundary extends Component<
   }
 
   componentDidCatch(error: unknown): void {
-    this.props.errorLog.logError('renderScreen', error);
+    this.props.errorLog.logError('render screen', error);
   }
 
   render(): ReactNode {

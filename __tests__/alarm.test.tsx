@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+import { MAX_VOLUME_INDEX } from '../dev/fakes/FakeVolumeLock';
+import { addSampleContact } from '../dev/sampleData';
+import { enterPin, pressButton, renderApp } from '../dev/testing/renderApp';
+import { TEST_PIN, WRONG_PIN } from '../dev/testPins';
+
+it('acceptance 1: after onboarding, Home shows Disarmed with no events', async () => {
+  await renderApp({ isOnboarded: false });
+
+  await pressButton('Continue');
+  await enterPin(TEST_PIN);
+  await pressButton('Continue');
+  await enterPin(TEST_PIN);
+  await pressButton('Not now');
+  await pressButton('Finish');
+
+  expect(screen.getByText('Disarmed')).toBeVisible();
+  await pressButton('Events');
+  expect(screen.getByText('No alarms yet')).toBeVisible();
+});
+
+it('acceptance 2: a lift shows the silent PIN screen, and the siren starts after 5 s', async () => {
+  const app = await renderApp();
+  await pressButton('Arm');
+  await app.advanceTimeMs(5000);
+
+  await app.liftPhone();
+  await app.advanceTimeMs(4900);
+  expect(screen.getByRole('heading', { name: 'Enter your PIN' })).toBeVisible();
+  expect(app.phone.isSirenAudible).toBe(false);
+
+  await app.advanceTimeMs(100);
+  expect(
+    screen.getByRole('heading', { name: 'Put this phone down' }),
+  ).toBeVisible();
+  expect(app.phone.isSirenAudible).toBe(true);
+});
+
+it('acceptance 3: the volume stays at maximum when volume down is pressed', async () => {
+  const app = await renderApp();
+  await app.startRinging();
+
+  for (let pressCount = 0; pressCount < 10; pressCount += 1) {
+    await app.runAction(() => app.phone.pressVolumeKey('down'));
+  }
+
+  expect(app.phone.volumeLock).toMatchObject({
+    isLocked: true,
+    volumeIndex: MAX_VOLUME_INDEX,
+  });
+});
+
+it('acceptance 4: the 4th wrong PIN locks the keypad for 30 s and the 5th for 60 s', async () => {
+  const app = await renderApp();
+  await app.startRinging();
+
+  await enterPin(WRONG_PIN.repeat(4));
+  expect(
+    screen.getByRole('timer', { name: 'Try again in 0:30' }),
+  ).toBeVisible();
+  expect(screen.getByRole('button', { name: '5' })).toBeDisabled();
+
+  await app.advanceTimeMs(30_000);
+  await enterPin(WRONG_PIN);
+  expect(
+    screen.getByRole('timer', { name: 'Try again in 1:00' }),
+  ).toBeVisible();
+});
+
+it('acceptance 5: the siren requests the speaker while wired earphones are connected', async () => {
+  const app = await renderApp({
+    setUp: phone => phone.deviceMonitor.setEarphonesConnected('wired', true),
+  });
+
+  await app.startRinging();
+
+  expect(app.phone.soundPlayer.audibleSound?.route).toBe('speaker');
+});
+
+it('acceptance 6: unplugging fires the alarm and logs a charger event', async () => {
+  const app = await renderApp({
+    setUp: phone => phone.deviceMonitor.setPluggedIn(true),
+  });
+  await app.armPhone();
+
+  await app.runAction(() => app.phone.deviceMonitor.setPluggedIn(false));
+  await app.advanceTimeMs(6000);
+  expect(app.phone.isSirenAudible).toBe(true);
+
+  await enterPin(TEST_PIN);
+  await pressButton('Events');
+  expect(screen.getByText('Charger unplugged')).toBeVisible();
+});
+
+it('acceptance 7: after 60 s the stolen notice shows the owner’s number at full brightness', async () => {
+  const app = await renderApp({ setUp: addSampleContact });
+  await app.startRinging();
+
+  await app.advanceTimeMs(60_000);
+
+  expect(
+    screen.getByRole('heading', { name: 'This phone is stolen' }),
+  ).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Call the owner' })).toBeVisible();
+  expect(screen.getByText('+91 98765 43210')).toBeVisible();
+  expect(app.phone.isFullBrightness).toBe(true);
+});
+
+it('acceptance 9: the sensitivity slider opens the Pro screen for a free user', async () => {
+  await renderApp();
+
+  await pressButton('Sensitivity from 1 to 9');
+
+  expect(screen.getByRole('heading', { name: 'StayPut Pro' })).toBeVisible();
+});
+
+it('acceptance 11: with auto-stop at 1 min, the phone is silent and Armed after 60 s', async () => {
+  const app = await renderApp({ settings: { autoStopMinutes: 1 } });
+  await app.startRinging();
+  expect(app.phone.isSirenAudible).toBe(true);
+
+  await app.advanceTimeMs(60_000);
+
+  expect(app.phone.isSirenAudible).toBe(false);
+  expect(screen.getByRole('heading', { name: 'Armed' })).toBeVisible();
+});

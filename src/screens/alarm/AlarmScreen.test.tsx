@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import { addSampleContact } from '../../../dev/sampleData';
+import {
+  enterPin,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import type { TestApp, TestAppOptions } from '../../../dev/testing/TestApp';
+import { TEST_PIN, WRONG_PIN } from '../../../dev/testPins';
+
+async function renderArmed(options?: TestAppOptions): Promise<TestApp> {
+  const app = await renderApp(options);
+  await app.armPhone();
+  return app;
+}
+
+describe('Countdown', () => {
+  it('shows the remaining seconds', async () => {
+    const app = await renderApp();
+    await pressButton('Arm');
+
+    await app.advanceTimeMs(2000);
+
+    expect(screen.getByRole('timer', { name: 'Countdown 3s' })).toBeVisible();
+  });
+
+  it('is canceled without a PIN', async () => {
+    await renderApp();
+    await pressButton('Arm');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Disarmed')).toBeVisible();
+  });
+
+  it('waits for the pocket while the sensor is uncovered', async () => {
+    await renderArmed({ isPro: true, triggers: { pocket: true } });
+
+    expect(
+      screen.getByRole('timer', { name: 'Waiting for your pocket' }),
+    ).toHaveTextContent('15');
+  });
+});
+
+describe('Armed', () => {
+  it('lists only the triggers that were usable at arming', async () => {
+    await renderArmed();
+
+    expect(screen.getByText('The phone is moved')).toBeVisible();
+    expect(screen.queryByText('The charger is unplugged')).toBeNull();
+  });
+
+  it("shows the owner's number to a finder", async () => {
+    await renderArmed({ setUp: addSampleContact });
+
+    expect(screen.getByText('+91 98765 43210')).toBeVisible();
+  });
+
+  it('shows a deferred start after a reboot', async () => {
+    const app = await renderArmed();
+
+    await app.runAction(() => app.phone.rebootPhone());
+    await app.runAction(() => app.phone.deviceMonitor.unlockPhone());
+
+    expect(
+      screen.getByText('Starts when you put the phone down'),
+    ).toBeVisible();
+  });
+
+  it('shows that motion is not working when the sensor stalls', async () => {
+    const app = await renderArmed();
+
+    app.phone.accelerometer.stall = 'permanent';
+    await app.advanceTimeMs(20_000);
+
+    expect(screen.getByRole('alert', { name: /motion sensor/ })).toBeVisible();
+  });
+});
+
+describe('Disarm', () => {
+  async function renderDisarming(options?: TestAppOptions): Promise<TestApp> {
+    const app = await renderArmed(options);
+    await pressButton('Disarm');
+    return app;
+  }
+
+  it('returns to Home after the correct PIN', async () => {
+    await renderDisarming();
+
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByText('Disarmed')).toBeVisible();
+  });
+
+  it('starts ringing after a wrong PIN', async () => {
+    await renderDisarming();
+
+    await enterPin(WRONG_PIN);
+
+    expect(screen.getByText('Put this phone down')).toBeVisible();
+  });
+
+  it('returns to the overview on Back', async () => {
+    const app = await renderDisarming();
+
+    await app.runAction(() => app.phone.backButton.pressBack());
+
+    expect(screen.getByRole('heading', { name: 'Armed' })).toBeVisible();
+  });
+
+  it('returns to the overview when the screen turns off', async () => {
+    const app = await renderDisarming();
+
+    await app.runAction(() => app.phone.deviceMonitor.lockPhone());
+
+    expect(screen.getByRole('heading', { name: 'Armed' })).toBeVisible();
+  });
+
+  it('shows a lockout that outlived the auto-stop', async () => {
+    const app = await renderDisarming({ settings: { autoStopMinutes: 1 } });
+    await enterPin(WRONG_PIN.repeat(3));
+    await app.advanceTimeMs(50_000);
+    await enterPin(WRONG_PIN);
+    await app.advanceTimeMs(10_000);
+
+    await pressButton('Disarm');
+
+    expect(screen.getByText('Try again in 0:20')).toBeVisible();
+  });
+});

@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import {
+  addSampleContact,
+  addSampleTheftKit,
+  SAMPLE_RULES,
+} from '../../../dev/sampleData';
+import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import type { TestApp } from '../../../dev/testing/TestApp';
+import type { SystemRequirement } from '../../platform/SystemSettings';
+
+const MUTED_WARNING = 'Do Not Disturb would mute the siren.';
+
+function renderWithout(...requirements: SystemRequirement[]): Promise<TestApp> {
+  return renderApp({
+    setUp: phone =>
+      requirements.forEach(requirement =>
+        phone.systemSettings.setRequirement(requirement, false),
+      ),
+  });
+}
+
+describe('warnings', () => {
+  it('says before arming that Do Not Disturb would mute the siren', async () => {
+    await renderWithout('audibleAlarms');
+
+    expect(screen.getByRole('button', { name: MUTED_WARNING })).toBeVisible();
+  });
+
+  it('counts the checklist rows to fix in the banner and in the link', async () => {
+    await renderWithout('notifications', 'batteryExemption');
+
+    expect(
+      screen.getAllByRole('button', { name: '2 things to fix' }),
+    ).toHaveLength(2);
+  });
+
+  it('removes the warning when the owner returns with the setting fixed', async () => {
+    const app = await renderWithout('audibleAlarms');
+    await app.runAction(() => app.phone.leaveApp());
+
+    app.phone.systemSettings.setRequirement('audibleAlarms', true);
+    await app.runAction(() => app.phone.launchApp());
+
+    expect(screen.queryByText(MUTED_WARNING)).toBeNull();
+  });
+});
+
+describe('Arm', () => {
+  it('asks for confirmation when Do Not Disturb was switched on with Home open', async () => {
+    const app = await renderApp();
+    app.phone.systemSettings.setRequirement('audibleAlarms', false);
+
+    await pressButton('Arm');
+
+    expect(screen.getByText(MUTED_WARNING)).toBeVisible();
+    expect(app.armState.state).toBe('Disarmed');
+  });
+
+  it('asks for confirmation when the PIN screen could not appear', async () => {
+    await renderWithout('fullScreenIntent', 'overlay');
+
+    await pressButton('Arm');
+
+    expect(screen.getByText(/PIN screen cannot appear/)).toBeVisible();
+  });
+
+  it('starts the countdown after "Arm anyway"', async () => {
+    const app = await renderWithout('audibleAlarms');
+    await pressButton('Arm');
+
+    await pressButton('Arm anyway');
+
+    expect(app.armState.state).toBe('Countdown');
+  });
+
+  it('closes the confirmation on Back', async () => {
+    const app = await renderWithout('audibleAlarms');
+    await pressButton('Arm');
+
+    await app.runAction(() => app.phone.backButton.pressBack());
+
+    expect(screen.getByRole('button', { name: 'Arm' })).toBeVisible();
+  });
+
+  it('starts the countdown when the system settings cannot be read', async () => {
+    const app = await renderApp();
+    app.phone.systemSettings.behavior = 'fail';
+
+    await pressButton('Arm');
+
+    expect(app.armState.state).toBe('Countdown');
+  });
+
+  it('explains that no trigger is usable', async () => {
+    await renderApp({ triggers: { motion: false } });
+
+    await pressButton('Arm');
+
+    expect(screen.getByText(/None of the alarms/)).toBeVisible();
+  });
+
+  it('explains that Android refused the service', async () => {
+    const app = await renderApp();
+    app.phone.alarmService.refusesStart = true;
+
+    await pressButton('Arm');
+
+    expect(screen.getByText(/Android did not let StayPut run/)).toBeVisible();
+  });
+});
+
+describe('links', () => {
+  it("shows the owner's number", async () => {
+    await renderApp({ setUp: addSampleContact });
+
+    expect(
+      screen.getByRole('button', { name: 'Owner contact' }),
+    ).toHaveTextContent(/\+91 98765 43210/);
+  });
+
+  it('shows the next start of the schedule', async () => {
+    await renderApp({ isPro: true, rules: SAMPLE_RULES });
+
+    expect(screen.getByRole('button', { name: 'Schedule' })).toHaveTextContent(
+      /Next: Mon/,
+    );
+  });
+
+  it('shows that the theft kit is complete', async () => {
+    await renderApp({ setUp: addSampleTheftKit });
+
+    expect(screen.getByRole('button', { name: 'Theft kit' })).toHaveTextContent(
+      /Saved and sent/,
+    );
+  });
+});
