@@ -1,0 +1,44 @@
+import { createMotionDetector } from '../../src/alarm/motionDetector';
+import type { AccelerometerSample } from '../../src/platform/Accelerometer';
+import { createPulse, createRestSamples, createTilt } from './basicSignals';
+import { addSignal, findFirstTriggerMs, type Signal } from './signal';
+
+export const LOW = 2;
+export const MEDIUM = 5;
+export const HIGH = 8;
+export const REST_SAMPLES = createRestSamples();
+export const PICKUP = createTilt({
+  startMs: 3000,
+  durationMs: 600,
+  angleDegrees: 50,
+});
+
+export function findTriggerMs(
+  samples: AccelerometerSample[],
+  sensitivity = MEDIUM,
+): number {
+  return findFirstTriggerMs(createMotionDetector(sensitivity), samples);
+}
+
+export function detectsMotion(
+  samples: AccelerometerSample[],
+  sensitivity = MEDIUM,
+): boolean {
+  return findTriggerMs(samples, sensitivity) < Infinity;
+}
+
+export function addToRest(...signals: Signal[]): AccelerometerSample[] {
+  return signals.reduce(addSignal, REST_SAMPLES);
+}
+
+export function createPush(
+  overrides: Partial<Parameters<typeof createPulse>[0]> = {},
+): Signal {
+  return createPulse({
+    startMs: 2000,
+    durationMs: 1000,
+    axis: 'x',
+    amplitudeG: 0.4,
+    ...overrides,
+  });
+}
