@@ -65,13 +65,25 @@
             </intent-filter>
         </activity>
 
+        <!-- Exported because an automation app starts it under its own user ID. It only arms. -->
         <activity
             android:name=".arming.ArmActivity"
             android:excludeFromRecents="true"
-            android:exported="false"
+            android:exported="true"
             android:showWhenLocked="true"
             android:taskAffinity=""
             android:theme="@android:style/Theme.Translucent.NoTitleBar" />
+
+        <activity
+            android:name=".arming.CreateShortcutActivity"
+            android:exported="true"
+            android:icon="@mipmap/ic_shortcut_arm"
+            android:theme="@android:style/Theme.Translucent.NoTitleBar">
+            <intent-filter>
+                <action android:name="android.intent.action.CREATE_SHORTCUT" />
+                <category android:name="android.intent.category.DEFAULT" />
+            </intent-filter>
+        </activity>
 
         <service
             android:name=".alarm.AlarmService"
@@ -119,7 +131,7 @@
                 android:resource="@xml/arm_widget_info" />
         </receiver>
 
-        <!-- Notifee posts one plain notification, which needs only this activity. -->
+        <!-- Notifee posts one plain notification, which needs no exported component. -->
         <activity
             android:name="app.notifee.core.NotificationReceiverActivity"
             android:exported="false"
