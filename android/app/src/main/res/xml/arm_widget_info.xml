@@ -1,6 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
 <appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
-    android:description="@string/widget_description"
     android:initialLayout="@layout/arm_widget"
     android:minWidth="180dp"
     android:minHeight="40dp"
