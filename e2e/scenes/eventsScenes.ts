@@ -32,7 +32,12 @@ export const eventsScenes: Scene[] = [
     },
   },
   { name: 'empty', runSteps: openEvents },
-  { name: 'list', setUp: addSampleEvents, runSteps: openEvents },
+  {
+    name: 'list',
+    isInAllLanguages: true,
+    setUp: addSampleEvents,
+    runSteps: openEvents,
+  },
   {
     name: 'alarm',
     setUp(phone, stores) {

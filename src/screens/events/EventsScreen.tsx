@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -23,12 +23,13 @@ export function EventsScreen({
       isScrollable={isEmpty}
     >
       {events === null && (
-        <ActivityIndicator
+        <View
+          accessible
           aria-label={t('events.loading')}
-          size="large"
-          color={palette.accentText}
-          style={styles.spinner}
-        />
+          style={styles.loading}
+        >
+          <ActivityIndicator size="large" color={palette.accentText} />
+        </View>
       )}
       {isEmpty && (
         <EmptyState
@@ -49,4 +50,6 @@ export function EventsScreen({
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flex: 1 } });
+const styles = StyleSheet.create({
+  loading: { flex: 1, justifyContent: 'center' },
+});

@@ -11,7 +11,15 @@ import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { Thumbnail } from './Thumbnail';
 
+/** For one, two and three columns. */
+const CELL_LAYOUTS = [
+  { width: '100%', aspectRatio: 4 / 3 },
+  { width: '50%', aspectRatio: 1 },
+  { width: '33.33%', aspectRatio: 1 },
+] as const;
+
 interface PhotoGridProps {
+  /** At least one. */
   photos: IntruderPhoto[];
 }
 
@@ -21,7 +29,8 @@ export function PhotoGrid({ photos }: PhotoGridProps): ReactElement {
   const { formatTime } = useDateFormatter();
   const backgroundColor = usePalette().rowBackground;
   const { isNarrow } = useWindowClass();
-  const width = isNarrow || photos.length < 3 ? '50%' : '33.33%';
+  const columnCount = Math.min(photos.length, isNarrow ? 2 : 3);
+  const { width, aspectRatio } = CELL_LAYOUTS[columnCount - 1];
   return (
     <View style={styles.grid}>
       {photos.map(
@@ -37,7 +46,7 @@ export function PhotoGrid({ photos }: PhotoGridProps): ReactElement {
               }
               style={[styles.tile, { backgroundColor }]}
             >
-              <Thumbnail filePath={filePath} style={styles.thumbnail} />
+              <Thumbnail filePath={filePath} style={{ aspectRatio }} />
               <View style={styles.caption}>
                 <AppText variant="badge" isCentered>
                   {t(`photos.reasons.${reason}`)}
@@ -58,6 +67,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
   tile: { flexGrow: 1, borderRadius: radii.row, overflow: 'hidden' },
-  thumbnail: { width: '100%', aspectRatio: 1 },
   caption: { padding: spacing.sm },
 });

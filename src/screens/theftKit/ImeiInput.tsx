@@ -9,6 +9,8 @@ import type { ImeiFieldState, ImeiForm } from './useImeiForm';
 
 const IMEI_DIAL_CODE = '*#06#';
 
+const STATUS_COLORS = { stored: 'accentText', unsaved: 'warningText' } as const;
+
 interface ImeiInputProps {
   field: ImeiField;
   form: ImeiForm;
@@ -33,20 +35,19 @@ function getErrorMessage(
 export function ImeiInput({ field, form }: ImeiInputProps): ReactElement {
   const { t } = useTranslation();
   const fieldState = form.getFieldState(field);
-  const { text, result, isStored } = fieldState;
-  const hasStoredImei =
-    isStored && result.error === null && result.imei !== null;
+  const { text, result, status } = fieldState;
+  const showsStatus = status !== 'empty' && result.error === null;
   const dialCode = isolateLeftToRight(IMEI_DIAL_CODE);
   return (
     <TextField
       label={t(`theftKit.imei.${field}`)}
       value={text}
       hint={
-        hasStoredImei
-          ? t('theftKit.imei.saved')
+        showsStatus
+          ? t(`theftKit.imei.statuses.${status}`)
           : t(`theftKit.imei.hints.${field}`, { dialCode })
       }
-      hintColor={hasStoredImei ? 'accentText' : 'textSecondary'}
+      hintColor={showsStatus ? STATUS_COLORS[status] : 'textSecondary'}
       error={getErrorMessage(fieldState, t)}
       inputMode="numeric"
       autoComplete="off"

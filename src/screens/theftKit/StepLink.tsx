@@ -14,7 +14,7 @@ export function StepLink({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const { externalApps, errorLog } = useServices().platform;
   const borderColor = usePalette().border;
-  const address = url.replace(/^https:\/\/(www\.)?|\/$/g, '');
+  const address = url.replace('https://', '');
 
   function reportFailure(error: unknown): void {
     errorLog.logError('open recovery link', error);
@@ -47,7 +47,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginHorizontal: spacing.md,
+    // Aligns with the text of a ListRow that has an icon.
+    marginStart: 48,
+    marginEnd: spacing.md,
     borderTopWidth: 1,
   },
   address: { flexShrink: 1 },

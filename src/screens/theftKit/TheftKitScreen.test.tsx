@@ -65,12 +65,19 @@ describe('IMEI', () => {
     expect(app.stores.theftKit.getState().imei1).toBeNull();
   });
 
-  test('is not shown as saved after a failed write', async () => {
+  test('is removed when the screen closes with its field emptied and focused', async () => {
+    const app = await openKit(addSampleTheftKit);
+    fireEvent.changeText(screen.getByLabelText('IMEI 1'), '');
+    await pressButton('Back');
+    expect(app.stores.theftKit.getState().imei1).toBeNull();
+  });
+
+  test('is marked as unsaved after a failed write', async () => {
     const app = await openKit();
     app.phone.storage.failsWrites = true;
     enterImei(IMEI);
     expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
-    expect(screen.queryByText('Saved')).toBeNull();
+    expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
   });
 
   test('asks before Back drops an incomplete IMEI', async () => {

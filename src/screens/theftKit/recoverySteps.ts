@@ -1,6 +1,8 @@
+const FIND_HUB_URL = 'https://android.com/find';
+
 const PREPARATION_SECTION = {
   id: 'preparation',
-  steps: [{ id: 'enableRemoteLock', url: 'https://android.com/find' }],
+  steps: [{ id: 'enableRemoteLock', url: FIND_HUB_URL }],
 } as const;
 
 /** In order. Locking and locating precede the SIM block, which ends the phone's mobile data. */
@@ -9,7 +11,7 @@ export const AFTER_THEFT_SECTIONS = [
     id: 'afterTheft',
     steps: [
       { id: 'lockPhone', url: 'https://android.com/lock' },
-      { id: 'findPhone', url: 'https://www.google.com/android/find/' },
+      { id: 'findPhone', url: FIND_HUB_URL },
       { id: 'blockSim', url: null },
       { id: 'reportToPolice', url: null },
       { id: 'replaceSim', url: null },

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useRecord } from '../../services/useRecord';
 import type { TheftKit } from '../../store/theftKitStore';
@@ -9,8 +10,7 @@ import { IMEI_FIELDS, type ImeiField } from './imeiFields';
 export interface ImeiFieldState {
   text: string;
   result: ImeiResult;
-  /** True when `text` denotes the stored value, which may be none. */
-  isStored: boolean;
+  status: 'empty' | 'stored' | 'unsaved';
   isBeingTyped: boolean;
 }
 
@@ -27,7 +27,21 @@ function parseField(field: ImeiField, text: string, kit: TheftKit): ImeiResult {
   return parseImei(text, field === 'imei1' ? kit.imei2 : kit.imei1);
 }
 
+function getFieldStatus(
+  result: ImeiResult,
+  storedImei: string | null,
+): ImeiFieldState['status'] {
+  if (result.error !== null) {
+    return 'unsaved';
+  }
+  if (result.imei === null) {
+    return 'empty';
+  }
+  return result.imei === storedImei ? 'stored' : 'unsaved';
+}
+
 export function useImeiForm(): ImeiForm {
+  const navigation = useNavigation();
   const store = useServices().stores.theftKit;
   const kit = useRecord('theftKit');
   const trySave = useTrySave();
@@ -42,7 +56,7 @@ export function useImeiForm(): ImeiForm {
     return {
       text: texts[field],
       result,
-      isStored: result.error === null && result.imei === kit[field],
+      status: getFieldStatus(result, kit[field]),
       isBeingTyped: typedField === field,
     };
   }
@@ -74,8 +88,13 @@ export function useImeiForm(): ImeiForm {
     return !storeResults.includes(false);
   }
 
+  // A focused field gets no blur event when its screen closes.
+  useEffect(() => navigation.addListener('beforeRemove', finishEditing));
+
   return {
-    hasUnsavedText: IMEI_FIELDS.some(field => !getFieldState(field).isStored),
+    hasUnsavedText: IMEI_FIELDS.some(
+      field => getFieldState(field).status === 'unsaved',
+    ),
     getFieldState,
     changeText,
     finishEditing,
