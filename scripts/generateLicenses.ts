@@ -52,13 +52,13 @@ const fonts: LicenseNotice[] = [
   },
 ];
 const libraries: LicenseNotice[] = [
+  ...readLibraryNotices(sourceMapArgument),
   {
     // The Apache-licensed Maven dependencies that the Gradle files name directly.
     name: 'AndroidX, Kotlin, Material Components, OkHttp, Okio, Guava, EventBus, Commons Lang, Time4A',
     license: 'Apache-2.0',
     text: readNoticeText('node_modules/libphonenumber-js/LICENSE.Apache'),
   },
-  ...readLibraryNotices(sourceMapArgument),
 ];
 
 writeFileSync(

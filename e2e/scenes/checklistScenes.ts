@@ -46,7 +46,7 @@ async function openVendorGuide(app: SceneApp): Promise<void> {
 
 async function openPowerOffGuide(app: SceneApp): Promise<void> {
   await openChecklist(app);
-  await app.pressControl('powerOffGuide.title');
+  await app.pressControl('powerOffGuide.link');
 }
 
 export const checklistScenes: Scene[] = [

@@ -87,4 +87,18 @@ describe('buildChecklist', () => {
   ])('sets isPinScreenBlocked to %s for %j', (isBlocked, status) => {
     expect(buildTestChecklist(status).isPinScreenBlocked).toBe(isBlocked);
   });
+
+  it.each([
+    [true, []],
+    [false, ['lockScreenWindows']],
+  ])(
+    'sets isPinScreenBlocked to %s on Xiaomi with confirmed steps %j',
+    (isBlocked, confirmedStepIds) => {
+      const vendorSteps = getVendorSteps('xiaomi', confirmedStepIds);
+
+      expect(buildTestChecklist({}, { vendorSteps }).isPinScreenBlocked).toBe(
+        isBlocked,
+      );
+    },
+  );
 });

@@ -58,11 +58,16 @@ export function buildChecklist(
   // A full-screen intent is part of a notification, so it needs both permissions.
   const canUseFullScreenIntent =
     status.notifications && status.fullScreenIntent;
+  // Xiaomi blocks windows over the lock screen by default, despite Android's permissions.
+  const isBlockedByVendor = vendorSteps.some(
+    step => step.id === 'lockScreenWindows' && !step.isConfirmed,
+  );
   return {
     rows,
     fixCount: rows.filter(row => !row.isMet).length,
     isSirenMuted: !status.audibleAlarms,
-    isPinScreenBlocked: !canUseFullScreenIntent && !status.overlay,
+    isPinScreenBlocked:
+      isBlockedByVendor || (!canUseFullScreenIntent && !status.overlay),
   };
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   requiresExactAlarmsFirst,
   type ChecklistRow,
@@ -26,6 +26,13 @@ export function ChecklistContent(): ReactElement {
   const { fixRequirement } = useSystemActions();
   const { isLoaded, hasFailed, rows, fixCount, refreshChecklist } =
     useChecklist();
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function retryLoading(): Promise<void> {
+    setIsRetrying(true);
+    await refreshChecklist();
+    setIsRetrying(false);
+  }
 
   async function fixRow(rowId: ChecklistRow['id']): Promise<void> {
     if (rowId === 'vendorSteps') {
@@ -72,19 +79,24 @@ export function ChecklistContent(): ReactElement {
         title={t('checklist.loadFailed.title')}
         message={t('checklist.loadFailed.message')}
         action={
-          <Button label={t('common.tryAgain')} onPress={refreshChecklist} />
+          <Button
+            label={t('common.tryAgain')}
+            isLoading={isRetrying}
+            onPress={retryLoading}
+          />
         }
       />
     );
   }
   if (!isLoaded) {
     return (
-      <ActivityIndicator
+      <View
+        accessible
         aria-label={t('checklist.loading')}
-        size="large"
-        color={palette.accentText}
         style={styles.loading}
-      />
+      >
+        <ActivityIndicator size="large" color={palette.accentText} />
+      </View>
     );
   }
   const isComplete = fixCount === 0;
@@ -113,7 +125,7 @@ export function ChecklistContent(): ReactElement {
       <Card>
         <LinkRow
           icon="power-off"
-          title={t('powerOffGuide.title')}
+          title={t('powerOffGuide.link')}
           subtitle={t('powerOffGuide.summary')}
           onPress={() => navigation.navigate('PowerOffGuide')}
         />
@@ -122,4 +134,6 @@ export function ChecklistContent(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ loading: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  loading: { flexGrow: 1, justifyContent: 'center' },
+});

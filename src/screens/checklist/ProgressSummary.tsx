@@ -38,8 +38,11 @@ export function ProgressSummary({
           </AppText>
         )}
       </ProgressRing>
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        <AppText role="heading" aria-live="polite" variant="title">
+      <View
+        aria-live="polite"
+        style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
+        <AppText role="heading" variant="title">
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>

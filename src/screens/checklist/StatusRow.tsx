@@ -62,20 +62,20 @@ export function StatusRow({
     );
   }
   // The guide stays reachable so that the owner can undo a confirmation.
-  const opensGuide = id === 'vendorSteps';
+  const isOwnerConfirmed = id === 'vendorSteps';
   return (
     <ListRow
       {...content}
       onPress={
-        opensGuide ? () => navigation.navigate('VendorGuide') : undefined
+        isOwnerConfirmed ? () => navigation.navigate('VendorGuide') : undefined
       }
       trailing={
         <View style={styles.status}>
           <Icon name="check" size={14} color="accentText" />
           <AppText variant="label" color="accentText">
-            {t('checklist.rowMet')}
+            {t(isOwnerConfirmed ? 'vendorGuide.done' : 'checklist.rowMet')}
           </AppText>
-          {opensGuide && (
+          {isOwnerConfirmed && (
             <Icon name="chevron-right" size={12} color="textSecondary" />
           )}
         </View>
