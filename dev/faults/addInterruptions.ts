@@ -1,0 +1,14 @@
+import type { Stores } from '../../src/store/createStores';
+
+/** Fills the event list, so that the next event lands at a chosen index of a page. */
+export function addInterruptions({ events }: Stores, eventCount: number): void {
+  for (let index = 0; index < eventCount; index += 1) {
+    events.saveEvent({
+      kind: 'interruption',
+      id: `earlier-${index}`,
+      cause: 'appStopped',
+      startedAt: index,
+      durationMs: 0,
+    });
+  }
+}

@@ -1,0 +1,281 @@
+import {
+  isRinging,
+  isTriggered,
+  requiresAuthentication,
+} from '../../src/alarm/statePredicates';
+import {
+  DEFAULT_VOLUME_INDEX,
+  MAX_VOLUME_INDEX,
+} from '../fakes/FakeVolumeLock';
+import type { StepRecord, Trace } from './observation';
+import { getStep } from './sequence';
+
+// A process that dies while storage refuses its writes takes those records with it.
+// From then on (`hasLostWrites`), the checks that span a restart do not apply.
+
+const MAXIMUM_CALL_PAUSE_MS = 60_000;
+
+function checkCondition(
+  isMet: boolean,
+  message: string,
+  record?: StepRecord,
+): void {
+  if (!isMet) {
+    throw new Error(record ? `${message}, at ${record.stepName}` : message);
+  }
+}
+
+function ranInOneProcess({ before, after }: StepRecord): boolean {
+  return before.processId !== null && before.processId === after.processId;
+}
+
+function isCorrectPinAllowed({ stepName, before }: StepRecord): boolean {
+  return stepName === 'submitCorrectPin' && before.lockoutRemainingMs === 0;
+}
+
+function isPermittedWithoutPin(
+  { stepName, before }: StepRecord,
+  { sequence: { settings } }: Trace,
+): boolean {
+  return (
+    (stepName === 'scanOwnerFingerprint' && settings.biometricEnabled) ||
+    (stepName === 'unlockPhone' &&
+      settings.stopOnUnlock &&
+      before.device.isDeviceLocked)
+  );
+}
+
+function checkAlarmEndsOnlyAsPermitted(trace: Trace): void {
+  const autoStopMs = trace.sequence.settings.autoStopMinutes * 60_000;
+  let sirenStartMs = 0;
+  for (const record of trace.records) {
+    for (const { elapsedMs, previous, next } of record.transitions) {
+      if (isRinging(next) && !isRinging(previous)) {
+        sirenStartMs = elapsedMs;
+      }
+      const hasEnded = isRinging(previous)
+        ? !isRinging(next)
+        : isTriggered(previous) && !isTriggered(next);
+      const isAutoStop =
+        autoStopMs > 0 &&
+        isRinging(previous) &&
+        next.state === 'Armed' &&
+        elapsedMs - sirenStartMs >= autoStopMs;
+      checkCondition(
+        !hasEnded ||
+          isAutoStop ||
+          isCorrectPinAllowed(record) ||
+          isPermittedWithoutPin(record, trace) ||
+          record.after.hasLostWrites,
+        `${previous.state} became ${next.state} without authentication or auto-stop`,
+        record,
+      );
+    }
+  }
+}
+
+function checkCorrectPinDisarms({ records }: Trace): void {
+  for (const record of records.filter(isCorrectPinAllowed)) {
+    const { state } = record.after.armState;
+    checkCondition(
+      state === 'Disarmed' || !ranInOneProcess(record),
+      `state is ${state} after the correct PIN`,
+      record,
+    );
+  }
+}
+
+function checkLockoutNeverShortens(trace: Trace): void {
+  let deadlineMs = 0;
+  for (const record of trace.records) {
+    const { before, after } = record;
+    if (
+      after.bootCount !== before.bootCount ||
+      isPermittedWithoutPin(record, trace) ||
+      (after.hasLostWrites && !ranInOneProcess(record))
+    ) {
+      deadlineMs = 0;
+    }
+    if (after.processId !== null) {
+      const expectedMs = deadlineMs - after.elapsedMs;
+      checkCondition(
+        after.lockoutRemainingMs >= expectedMs,
+        `lockoutRemainingMs is ${after.lockoutRemainingMs}, expected ${expectedMs}`,
+        record,
+      );
+      deadlineMs = after.elapsedMs + after.lockoutRemainingMs;
+    }
+  }
+}
+
+function checkDisarmedReleasesResources({ records }: Trace): void {
+  for (const record of records) {
+    const { processId, armState, activeResources, volumeIndex, hasLostWrites } =
+      record.after;
+    if (processId !== null && armState.state === 'Disarmed') {
+      checkCondition(
+        activeResources.length === 0,
+        `Disarmed holds ${activeResources.join(', ')}`,
+        record,
+      );
+      checkCondition(
+        volumeIndex === DEFAULT_VOLUME_INDEX || hasLostWrites,
+        `Disarmed leaves volumeIndex at ${volumeIndex}`,
+        record,
+      );
+    }
+  }
+}
+
+function checkOneEventPerAlarm(trace: Trace): void {
+  const { records, loggedEvents, deletedEventIds } = trace;
+  const hasLostWrites = records.some(({ after }) => after.hasLostWrites);
+  const openedIds = records
+    .flatMap(({ transitions }) => transitions)
+    .filter(({ previous, next }) => isTriggered(next) && !isTriggered(previous))
+    .map(({ next }) => next.event?.id ?? 'missing');
+  const loggedIds = loggedEvents
+    .filter(({ kind }) => kind === 'alarm')
+    .map(({ id }) => id);
+  checkCondition(
+    new Set(loggedIds).size === loggedIds.length,
+    'an alarm is logged twice',
+  );
+  checkCondition(
+    loggedIds.every(id => openedIds.includes(id)),
+    'an event is logged without an alarm',
+  );
+  checkCondition(
+    hasLostWrites ||
+      openedIds.every(id => [...loggedIds, ...deletedEventIds].includes(id)),
+    'an alarm is not logged',
+  );
+}
+
+function checkDeletionLeavesNoPhoto(trace: Trace): void {
+  checkCondition(
+    trace.remainingFilePaths.length === 0 ||
+      trace.records.some(({ after }) => after.hasLostWrites),
+    `${trace.remainingFilePaths.length} photo files outlive their events`,
+  );
+}
+
+/** Returns how long a call paused the siren during `record`. */
+function getCallPauseMs({ before, transitions, after }: StepRecord): number {
+  const intervalEnds = [
+    ...transitions,
+    { elapsedMs: after.elapsedMs, previous: after.armState },
+  ];
+  return intervalEnds.reduce((totalMs, { elapsedMs, previous }, index) => {
+    const startMs = (intervalEnds[index - 1] ?? before).elapsedMs;
+    return previous.callPauseStartMs === null
+      ? totalMs
+      : totalMs + elapsedMs - startMs;
+  }, 0);
+}
+
+function checkSirenIsAudible({ records, sequence }: Trace): void {
+  const pauseLimitMs = MAXIMUM_CALL_PAUSE_MS + Math.abs(sequence.timerSkewMs);
+  let eventPauseMs = 0;
+  for (const record of records) {
+    const { before, after } = record;
+    if (
+      before.armState.event?.id !== after.armState.event?.id ||
+      after.hasLostWrites
+    ) {
+      eventPauseMs = 0;
+    } else if (ranInOneProcess(record)) {
+      eventPauseMs += getCallPauseMs(record);
+    }
+    if (after.processId !== null && isRinging(after.armState)) {
+      const isCallPause =
+        after.device.callState === 'active' && eventPauseMs <= pauseLimitMs;
+      const isAudible = after.isSirenAudible || after.isSpeaking;
+      checkCondition(
+        isCallPause || (isAudible && after.volumeIndex === MAX_VOLUME_INDEX),
+        `the siren is silent or below full volume in ${after.armState.state}`,
+        record,
+      );
+    }
+  }
+}
+
+function checkUndisturbedPhoneIsSilent({ records }: Trace): void {
+  // The triggers that were disturbed since the triggers last started.
+  const disturbedTriggers = new Set<string | undefined>();
+  for (const record of records.filter(({ after }) => !after.hasLostWrites)) {
+    const addDisturbances = (): void => {
+      disturbedTriggers.add(getStep(record.stepName).trigger);
+      if (record.after.isMoving) {
+        disturbedTriggers.add('motion');
+      }
+    };
+    if (record.before.armState.state !== 'Disarmed') {
+      addDisturbances();
+    }
+    for (const { previous, next } of record.transitions) {
+      if (isTriggered(next) && !isTriggered(previous)) {
+        checkCondition(
+          requiresAuthentication(previous) &&
+            disturbedTriggers.has(next.event?.trigger),
+          `trigger ${next.event?.trigger} fired without a disturbance`,
+          record,
+        );
+      } else if (next.state === 'Disarmed' || isTriggered(previous)) {
+        disturbedTriggers.clear();
+      }
+      if (next.state !== 'Disarmed') {
+        addDisturbances();
+      }
+    }
+  }
+}
+
+/** Lists each lift that follows a `settlePhone` step spent Armed, with motion expected to work. */
+export function listLiftsOfSettledPhone(trace: Trace): StepRecord[] {
+  return trace.records.filter((record, index) => {
+    const settling = trace.records[index - 1];
+    const { activeTriggers } = record.before.armState;
+    return (
+      record.stepName === 'liftPhone' &&
+      settling.stepName === 'settlePhone' &&
+      ranInOneProcess(settling) &&
+      ranInOneProcess(record) &&
+      settling.before.armState.state === 'Armed' &&
+      settling.transitions.every(({ next }) => next.state === 'Armed') &&
+      !record.before.isAccelerometerStalled &&
+      (activeTriggers.includes('motion') ||
+        (trace.sequence.triggers.motion && !activeTriggers.includes('pocket')))
+    );
+  });
+}
+
+function checkLiftOpensEvent(trace: Trace): void {
+  for (const record of listLiftsOfSettledPhone(trace)) {
+    const { before, after } = record;
+    const hasScheduleEnded =
+      before.armState.isScheduled && after.armState.state === 'Disarmed';
+    checkCondition(
+      after.armState.event !== null || hasScheduleEnded,
+      `state is ${after.armState.state} with no event after a lift`,
+      record,
+    );
+  }
+}
+
+/** Each check throws when a trace violates the invariant that its key states. */
+export const INVARIANTS: Record<string, (trace: Trace) => void> = {
+  'an alarm ends only by PIN, fingerprint, permitted unlock or auto-stop':
+    checkAlarmEndsOnlyAsPermitted,
+  'the correct PIN always disarms outside a lockout': checkCorrectPinDisarms,
+  'within one boot, no clock change or process restart shortens a lockout':
+    checkLockoutNeverShortens,
+  'Disarmed leaves no siren, torch, vibration, sensor, wake lock or changed volume':
+    checkDisarmedReleasesResources,
+  'each alarm has exactly one event': checkOneEventPerAlarm,
+  'deleting an event leaves no photo file': checkDeletionLeavesNoPhoto,
+  'the siren is audible while Ringing, outside a call pause or an utterance':
+    checkSirenIsAudible,
+  'an undisturbed phone never rings': checkUndisturbedPhoneIsSilent,
+  'a lift of a settled Armed phone always opens an event': checkLiftOpensEvent,
+};
