@@ -88,3 +88,11 @@ it('keeps the other photos when one is deleted', async () => {
   await fixture.store.deletePhoto(first);
   expect(readStoredEvents(fixture.phone)[0].photos).toEqual([second]);
 });
+
+it('deletes a photo that is attached while its event is being deleted', async () => {
+  const fixture = createFilledStore(1);
+  const deletion = fixture.store.deleteEvent('event-0');
+  addPhoto(fixture, 'late');
+  await deletion;
+  expect(fixture.phone.fileStorage.listFilePaths()).toEqual([]);
+});

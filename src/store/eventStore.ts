@@ -18,7 +18,7 @@ export interface EventList {
 /** A method that fails to write throws or rejects. */
 export interface EventStore extends StoreApi<EventList> {
   loadEvents(): void;
-  /** Appends `event`, or replaces it when it is the one that was logged last. */
+  /** Appends `event`, or replaces it when it was logged recently. */
   saveEvent(event: LoggedEvent): void;
   /** Returns false when the photo's event is not in the list. */
   addPhoto(photo: IntruderPhoto): boolean;
@@ -50,10 +50,11 @@ export function createEventStore(services: EventStoreServices): EventStore {
 
   function findEvent(
     eventId: string,
+    firstPageIndex = 0,
   ): { pageIndex: number; event: LoggedEvent } | null {
     for (
       let pageIndex = pages.findLastPageIndex();
-      pageIndex >= 0;
+      pageIndex >= firstPageIndex;
       pageIndex -= 1
     ) {
       const event = pages.readPage(pageIndex).find(({ id }) => id === eventId);
@@ -93,36 +94,46 @@ export function createEventStore(services: EventStoreServices): EventStore {
     return true;
   }
 
+  function saveEvent(event: LoggedEvent): void {
+    const lastPageIndex = pages.findLastPageIndex();
+    const lastPage = pages.readPage(lastPageIndex);
+    // The interruption logged after a process death can start a new page between two saves.
+    const match = findEvent(event.id, Math.max(0, lastPageIndex - 1));
+    if (match) {
+      replaceEvent(match.pageIndex, event.id, [event]);
+    } else if (lastPage.length < EVENT_PAGE_SIZE) {
+      pages.writePage(lastPageIndex, [...lastPage, event]);
+    } else {
+      pages.appendPage([event]);
+    }
+    refreshLoadedEvents();
+  }
+
+  async function deleteEvent(eventId: string): Promise<void> {
+    const match = findEvent(eventId);
+    if (!match) {
+      return;
+    }
+    // Files go first: a failure then leaves a record to retry from, not an orphaned photo.
+    const photos = match.event.kind === 'alarm' ? match.event.photos : [];
+    await Promise.all(
+      photos.map(photo => fileStorage.deleteFile(photo.filePath)),
+    );
+    // A capture may have attached another photo meanwhile.
+    if (findEvent(eventId)?.event !== match.event) {
+      return deleteEvent(eventId);
+    }
+    replaceEvent(match.pageIndex, eventId, []);
+    refreshLoadedEvents();
+  }
+
   return {
     ...store,
     loadEvents,
-    saveEvent(event) {
-      const pageIndex = pages.findLastPageIndex();
-      const page = pages.readPage(pageIndex);
-      if (page.some(({ id }) => id === event.id)) {
-        replaceEvent(pageIndex, event.id, [event]);
-      } else if (page.length < EVENT_PAGE_SIZE) {
-        pages.writePage(pageIndex, [...page, event]);
-      } else {
-        pages.appendPage([event]);
-      }
-      refreshLoadedEvents();
-    },
+    saveEvent,
     addPhoto: photo =>
       updatePhotos(photo.eventId, photos => [...photos, photo]),
-    async deleteEvent(eventId) {
-      // Files go first: a failure then leaves a record to retry from, not an orphaned photo.
-      const match = findEvent(eventId);
-      if (!match) {
-        return;
-      }
-      const photos = match.event.kind === 'alarm' ? match.event.photos : [];
-      await Promise.all(
-        photos.map(photo => fileStorage.deleteFile(photo.filePath)),
-      );
-      replaceEvent(match.pageIndex, eventId, []);
-      refreshLoadedEvents();
-    },
+    deleteEvent,
     async deletePhoto(photo) {
       await fileStorage.deleteFile(photo.filePath);
       updatePhotos(photo.eventId, photos =>

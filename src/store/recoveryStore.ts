@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { wallTimeSchema } from './eventSchema';
 import { createRecordStore, type RecordStore } from './recordStore';
 import type { StorageServices } from './storedRecord';
 
@@ -6,7 +7,7 @@ import type { StorageServices } from './storedRecord';
 const recoverySchema = z.object({
   heartbeat: z
     .object({
-      wallTimeMs: z.number(),
+      wallTimeMs: wallTimeSchema,
       monotonicTimeMs: z.number(),
       bootCount: z.int(),
     })

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { PlatformServices } from '../platform/PlatformServices';
+import { repairRecord } from './repairRecord';
 
 const FORMAT_VERSION = 1;
 
@@ -42,25 +43,6 @@ function backUpRecord(
   }
 }
 
-/** Keeps each valid field and list item of `data`, and takes the rest from the defaults. */
-function recoverValidFields<Schema extends z.ZodObject>(
-  { schema, defaults }: RecordDefinition<Schema>,
-  data: Record<string, unknown>,
-): z.infer<Schema> {
-  const record: Record<string, unknown> = { ...defaults };
-  for (const [fieldName, fieldSchema] of Object.entries(schema.shape)) {
-    const value = data[fieldName];
-    if (z.safeParse(fieldSchema, value).success) {
-      record[fieldName] = value;
-    } else if (fieldSchema instanceof z.ZodArray && Array.isArray(value)) {
-      record[fieldName] = value.filter(
-        item => z.safeParse(fieldSchema.element, item).success,
-      );
-    }
-  }
-  return schema.parse(record);
-}
-
 /** Reads and validates a record. A damaged one, or one of another version, is backed up first. */
 export function readRecord<Schema extends z.ZodObject>(
   services: StorageServices,
@@ -76,7 +58,7 @@ export function readRecord<Schema extends z.ZodObject>(
     return result.data;
   }
   backUpRecord(services, definition.key, json);
-  return recoverValidFields(definition, envelope?.data ?? {});
+  return repairRecord(definition.schema, definition.defaults, envelope?.data);
 }
 
 export function writeRecord(
