@@ -149,7 +149,7 @@ describe('widget, tile and shortcut', () => {
 describe('failed arming', () => {
   async function failBackgroundArming() {
     const app = await startApp();
-    app.phone.leaveApp();
+    app.phone.deviceMonitor.lockPhone();
     app.phone.alarmService.refusesStart = true;
     await app.runAction(() => app.phone.tapWidget());
     return app;

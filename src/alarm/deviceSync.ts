@@ -31,12 +31,13 @@ export interface DeviceSync {
 export function createDeviceSync(
   context: EngineContext,
   scheduler: Scheduler,
+  requestRefresh: () => void,
 ): DeviceSync {
   const { platform, stores } = context;
   const photoQueue = createPhotoQueue(context);
   const pocketMonitor = createPocketMonitor(context);
   const snapshotPublisher = createSnapshotPublisher(context, scheduler);
-  const deviceEffects = createEffectRunner(platform, [
+  const deviceEffects = createEffectRunner(platform, requestRefresh, [
     createSirenOutput(context),
     createVolumeOutput(context),
     createVibrationOutput(context),
@@ -52,7 +53,7 @@ export function createDeviceSync(
     createHeartbeatEffect(context),
     photoQueue,
   ]);
-  const screenEffects = createEffectRunner(platform, [
+  const screenEffects = createEffectRunner(platform, requestRefresh, [
     createAlarmScreenOutput(context, ({ state }) => state === 'Grace'),
     createAlarmScreenOutput(context, isRinging),
   ]);

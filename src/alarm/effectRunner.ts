@@ -19,9 +19,13 @@ export interface EffectRunner {
   syncEffects(armState: ArmState): void;
 }
 
-/** Each effect fails alone, and one that fails to start is retried. */
+/**
+ * Each effect fails alone, and one that fails to start is retried. The retry goes through
+ * `requestRefresh`, so that an input dispatched by a starting effect waits for the sync.
+ */
 export function createEffectRunner(
   { clock, errorLog }: Pick<PlatformServices, 'clock' | 'errorLog'>,
+  requestRefresh: () => void,
   effects: Effect[],
 ): EffectRunner {
   const runningEffects = new Map<Effect, StopEffect>();
@@ -43,9 +47,7 @@ export function createEffectRunner(
       );
     }
     if (effects.some(isMissing)) {
-      cancelRetry = clock.startTimer(START_RETRY_DELAY_MS, () =>
-        syncEffects(armState),
-      );
+      cancelRetry = clock.startTimer(START_RETRY_DELAY_MS, requestRefresh);
     }
   }
 

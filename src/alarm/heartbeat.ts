@@ -38,12 +38,19 @@ export function getInterruption(
   };
 }
 
-/** Records that the process is alive, and postpones the alarm that restarts a dead one. */
-export function createHeartbeatEffect({
+export function recordHeartbeat({
   platform,
   stores,
   writer,
-}: EngineContext): Effect {
+}: EngineContext): void {
+  writer.updateRecord(stores.recovery, {
+    heartbeat: readHeartbeat(platform.clock),
+  });
+}
+
+/** Records that the process is alive, and postpones the alarm that restarts a dead one. */
+export function createHeartbeatEffect(context: EngineContext): Effect {
+  const { platform, stores } = context;
   return {
     name: 'heartbeat',
     isNeeded: ({ state }) => state !== 'Disarmed',
@@ -53,9 +60,7 @@ export function createHeartbeatEffect({
         'record heartbeat',
         HEARTBEAT_INTERVAL_MS,
         () => {
-          writer.updateRecord(stores.recovery, {
-            heartbeat: readHeartbeat(platform.clock),
-          });
+          recordHeartbeat(context);
           // An exact alarm may start a service that Android refused in the background.
           platform.systemAlarms.setWatchdogAlarm(
             isServiceDown(stores.armState.getState()) ? 0 : WATCHDOG_DELAY_MS,

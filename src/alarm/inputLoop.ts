@@ -2,7 +2,9 @@ import { v4 as createUuid } from 'uuid';
 import type { CancelTimer } from '../platform/Clock';
 import { createDeviceSync } from './deviceSync';
 import type { EngineContext } from './EngineContext';
+import { recordHeartbeat } from './heartbeat';
 import { getLockoutRemainingMs } from './pin/lockout';
+import { readDeviceState } from './readDeviceState';
 import { runIsolated } from './runIsolated';
 import { createScheduler, type Scheduler } from './schedule/scheduler';
 import type { AlarmInput, Environment } from './stateMachine/AlarmInput';
@@ -29,7 +31,7 @@ export function createInputLoop(
   const { clock, errorLog } = platform;
   const context: EngineContext = { ...services, dispatch };
   const scheduler = createScheduler(context, refreshEngine);
-  const deviceSync = createDeviceSync(context, scheduler);
+  const deviceSync = createDeviceSync(context, scheduler, refreshEngine);
   const inputQueue: AlarmInput[] = [];
   let isProcessing = false;
   let cancelDeadlineTimer: CancelTimer | undefined;
@@ -37,7 +39,7 @@ export function createInputLoop(
   function readEnvironment(): Environment {
     return {
       ...readSensorAvailability(platform),
-      device: platform.deviceMonitor.getState(),
+      device: readDeviceState(platform),
       wallTimeMs: clock.getWallTimeMs(),
       monotonicTimeMs: clock.getMonotonicTimeMs(),
       isProximityNear: deviceSync.isProximityNear(),
@@ -64,6 +66,10 @@ export function createInputLoop(
       (input.type === 'scheduleStarted' || input.type === 'serviceRefused');
     if (input.type === 'authenticated' || hasStartFailed) {
       scheduler.skipUntilNextStart();
+    }
+    // A restored arming must not be judged by the heartbeat of an earlier one.
+    if (previous.state === 'Disarmed' && next.state !== 'Disarmed') {
+      recordHeartbeat(context);
     }
     writer.updateRecord(stores.armState, next);
   }

@@ -36,15 +36,19 @@ export function createRetryingWriter(
     }
   }
 
+  function queueWrite(key: string, write: () => void): void {
+    // Deleting moves `key` last, so that a retry keeps the order of the engine's writes.
+    pendingWrites.delete(key);
+    pendingWrites.set(key, write);
+    flushWrites();
+  }
+
   return {
     updateRecord(store, changes) {
       store.setState(changes);
-      pendingWrites.set(store.key, store.writeState);
-      flushWrites();
+      queueWrite(store.key, store.writeState);
     },
-    saveEvent(event) {
-      pendingWrites.set(`event ${event.id}`, () => eventStore.saveEvent(event));
-      flushWrites();
-    },
+    saveEvent: event =>
+      queueWrite(`event ${event.id}`, () => eventStore.saveEvent(event)),
   };
 }

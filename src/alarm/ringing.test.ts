@@ -1,5 +1,5 @@
 import { DEFAULT_VOLUME_INDEX } from '../../dev/fakes/FakeVolumeLock';
-import { TEST_PIN } from '../../dev/testPins';
+import { TEST_PIN, WRONG_PIN } from '../../dev/testPins';
 import { startApp } from '../../dev/testing/TestApp';
 
 async function startRingingApp(settings = {}) {
@@ -130,7 +130,7 @@ describe('auto-stop', () => {
     expect(app.armState.state).toBe('Grace');
   });
 
-  it('adds motion when the trigger that fired is no longer usable', async () => {
+  async function autoStopAfterUnplugging() {
     const app = await startApp({
       settings: { autoStopMinutes: 1 },
       triggers: { motion: false, sim: true },
@@ -139,6 +139,18 @@ describe('auto-stop', () => {
     await app.armPhone();
     app.phone.deviceMonitor.setPluggedIn(false);
     await app.advanceTimeMs(70_000);
+    return app;
+  }
+
+  it('adds motion when the trigger that fired is no longer usable', async () => {
+    const app = await autoStopAfterUnplugging();
+    expect(app.armState.activeTriggers).toEqual(['motion', 'sim']);
+  });
+
+  it('keeps the added motion trigger after a second auto-stop', async () => {
+    const app = await autoStopAfterUnplugging();
+    app.engine.submitPin(WRONG_PIN);
+    await app.advanceTimeMs(60_000);
     expect(app.armState.activeTriggers).toEqual(['motion', 'sim']);
   });
 });
@@ -175,6 +187,14 @@ describe('calls', () => {
     await app.advanceTimeMs(19_999);
     expect(app.phone.isSirenAudible).toBe(false);
     await app.advanceTimeMs(1);
+    expect(app.phone.isSirenAudible).toBe(true);
+  });
+
+  it('grants no new pause after a process death during a call', async () => {
+    const app = await startRingingApp();
+    app.phone.deviceMonitor.setCallState('active');
+    await app.advanceTimeMs(59_000);
+    await app.restartApp(1000);
     expect(app.phone.isSirenAudible).toBe(true);
   });
 

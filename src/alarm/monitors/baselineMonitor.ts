@@ -5,6 +5,7 @@ import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
 import { isMonitoring } from '../statePredicates';
 import { createDebouncer } from './debouncer';
+import { subscribeIsolated } from './subscribeIsolated';
 
 interface BaselineRule {
   trigger: Trigger;
@@ -62,7 +63,7 @@ export function createBaselineMonitor({
   platform,
   dispatch,
 }: EngineContext): Effect {
-  const { clock, deviceMonitor } = platform;
+  const { clock, deviceMonitor, errorLog } = platform;
   return {
     name: 'baseline monitor',
     isNeeded: armState => isMonitoring(armState) || armState.state === 'Grace',
@@ -82,7 +83,11 @@ export function createBaselineMonitor({
       }
       // The device may have changed while the process was dead.
       compareWithBaseline(deviceMonitor.getState());
-      const unsubscribe = deviceMonitor.subscribe(compareWithBaseline);
+      const unsubscribe = subscribeIsolated(
+        errorLog,
+        deviceMonitor,
+        compareWithBaseline,
+      );
       return () => {
         unsubscribe();
         // Emptying `checks` also ends a comparison whose own trigger stopped this effect.

@@ -11,7 +11,7 @@ export function createCallMonitor({
     name: 'call monitor',
     isNeeded: isRinging,
     startEffect: () =>
-      subscribeToDeviceChanges(platform.deviceMonitor, (previous, current) => {
+      subscribeToDeviceChanges(platform, (previous, current) => {
         if (previous.callState !== current.callState) {
           dispatch({ type: 'callStateChanged' });
         }

@@ -1,8 +1,12 @@
+import type { AccelerometerSample } from '../../platform/Accelerometer';
 import type { DeviceState } from '../../platform/DeviceMonitor';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
 import { isPhoneInUse } from '../devicePredicates';
 import type { Effect, StopEffect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
 import { createMotionDetector, getMotionThresholdG } from '../motionDetector';
+import { runIsolated } from '../runIsolated';
+import { subscribeIsolated } from './subscribeIsolated';
 
 export const REST_DURATION_MS = 5000;
 
@@ -17,7 +21,9 @@ function waitForRest(
   const thresholdG = getMotionThresholdG(sensitivity);
   let detector = createMotionDetector(sensitivity);
   let cancelRestTimer = startRestTimer();
-  const unsubscribe = platform.accelerometer.subscribe(sample => {
+  let unsubscribe: Unsubscribe | undefined;
+
+  function handleSample(sample: AccelerometerSample): void {
     detector.addSample(sample);
     // The detector's own result discounts periodic motion, but a phone on a walk is not at rest.
     if (detector.getDeviationG() > thresholdG) {
@@ -25,16 +31,21 @@ function waitForRest(
       cancelRestTimer();
       cancelRestTimer = startRestTimer();
     }
+  }
+
+  // Without samples the timer runs out, so that the other triggers still start.
+  runIsolated(platform.errorLog, 'subscribe to accelerometer', () => {
+    unsubscribe = platform.accelerometer.subscribe(handleSample);
   });
   return () => {
     cancelRestTimer();
-    unsubscribe();
+    unsubscribe?.();
   };
 }
 
 /** Ends a deferred start once the phone is out of use and at rest. */
 export function createDeferredStartMonitor(context: EngineContext): Effect {
-  const { deviceMonitor } = context.platform;
+  const { deviceMonitor, errorLog } = context.platform;
   return {
     name: 'deferred start monitor',
     isNeeded: armState => armState.isStartDeferred,
@@ -49,7 +60,11 @@ export function createDeferredStartMonitor(context: EngineContext): Effect {
         }
       }
       handleDeviceState(deviceMonitor.getState());
-      const unsubscribe = deviceMonitor.subscribe(handleDeviceState);
+      const unsubscribe = subscribeIsolated(
+        errorLog,
+        deviceMonitor,
+        handleDeviceState,
+      );
       return () => {
         unsubscribe();
         stopWaiting?.();

@@ -1,12 +1,17 @@
-import type { DeviceMonitor, DeviceState } from '../../platform/DeviceMonitor';
+import type { DeviceState } from '../../platform/DeviceMonitor';
+import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
+import { subscribeIsolated } from './subscribeIsolated';
 
 export function subscribeToDeviceChanges(
-  deviceMonitor: DeviceMonitor,
+  {
+    deviceMonitor,
+    errorLog,
+  }: Pick<PlatformServices, 'deviceMonitor' | 'errorLog'>,
   listener: (previous: DeviceState, current: DeviceState) => void,
 ): Unsubscribe {
   let latest = deviceMonitor.getState();
-  return deviceMonitor.subscribe(current => {
+  return subscribeIsolated<DeviceState>(errorLog, deviceMonitor, current => {
     const previous = latest;
     latest = current;
     listener(previous, current);

@@ -55,3 +55,14 @@ it('arms without pocket mode after 15000 ms with no near reading', async () => {
     problems: ['pocketNotDetected'],
   });
 });
+
+it('arms pocket mode when a slow process start delays the first reading', async () => {
+  const app = await startApp({ isPro: true, triggers: { pocket: true } });
+  app.phone.proximitySensor.setCovered(true);
+  app.engine.requestArming();
+  app.phone.updateApp();
+  // The synchronous variant holds back the reading, as a busy JavaScript thread does.
+  app.phone.clock.advanceTimeMs(1500);
+  await app.advanceTimeMs(0);
+  expect(app.armState.activeTriggers).toEqual(['pocket']);
+});

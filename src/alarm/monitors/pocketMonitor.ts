@@ -1,6 +1,7 @@
 import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
 import { createDebouncer } from './debouncer';
+import { subscribeIsolated } from './subscribeIsolated';
 
 const FAR_DURATION_MS = 1000;
 
@@ -15,31 +16,39 @@ export function createPocketMonitor({
   stores,
   dispatch,
 }: EngineContext): PocketMonitor {
-  let isProximityNear = false;
+  let latestReading: boolean | null = null;
   const farDebouncer = createDebouncer(platform.clock, FAR_DURATION_MS, () => {
     if (stores.armState.getState().activeTriggers.includes('pocket')) {
       dispatch({ type: 'triggerFired', trigger: 'pocket' });
     }
   });
+
+  function handleReading(isNear: boolean): void {
+    const isFirstReading = latestReading === null;
+    latestReading = isNear;
+    farDebouncer.setCondition(!isNear);
+    if (isNear) {
+      dispatch({ type: 'pocketEntered', isFirstReading });
+    }
+  }
+
   return {
     name: 'pocket monitor',
-    isProximityNear: () => isProximityNear,
+    isProximityNear: () => latestReading === true,
     isNeeded: ({ state, settings }) =>
       state !== 'Disarmed' &&
       settings.triggers.pocket &&
       platform.proximitySensor.isAvailable(),
     startEffect() {
-      const unsubscribe = platform.proximitySensor.subscribe(isNear => {
-        isProximityNear = isNear;
-        farDebouncer.setCondition(!isNear);
-        if (isNear) {
-          dispatch({ type: 'pocketEntered' });
-        }
-      });
+      const unsubscribe = subscribeIsolated(
+        platform.errorLog,
+        platform.proximitySensor,
+        handleReading,
+      );
       return () => {
         unsubscribe();
         farDebouncer.setCondition(false);
-        isProximityNear = false;
+        latestReading = null;
       };
     },
   };

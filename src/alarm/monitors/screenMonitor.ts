@@ -3,6 +3,7 @@ import type { DeviceState } from '../../platform/DeviceMonitor';
 import { isSecureUnlock } from '../devicePredicates';
 import type { Effect, StopEffect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
+import { readDeviceState } from '../readDeviceState';
 import { isMonitoring } from '../statePredicates';
 import { subscribeToDeviceChanges } from './deviceChanges';
 import { handleDeviceUnlock } from './unlockMonitor';
@@ -12,7 +13,8 @@ const WAKE_REASON_DELAY_MS = 1000;
 const CLOCK_ALARM_TOLERANCE_MS = 10_000;
 
 function startScreenMonitor(context: EngineContext): StopEffect {
-  const { clock, deviceMonitor } = context.platform;
+  const { platform } = context;
+  const { clock } = platform;
   let cancelPendingCheck: CancelTimer | undefined;
   // A clock alarm that goes off is at once replaced by the following one in `nextClockAlarmMs`.
   let replacedClockAlarmMs: number | null = null;
@@ -35,13 +37,13 @@ function startScreenMonitor(context: EngineContext): StopEffect {
 
   function checkWakeReason(): void {
     cancelPendingCheck = undefined;
-    if (!hasWakeReason(deviceMonitor.getState())) {
+    if (!hasWakeReason(readDeviceState(platform))) {
       context.dispatch({ type: 'triggerFired', trigger: 'screen' });
     }
   }
 
   const unsubscribe = subscribeToDeviceChanges(
-    deviceMonitor,
+    platform,
     (previous, current) => {
       if (
         previous.nextClockAlarmMs !== null &&

@@ -1,3 +1,4 @@
+import { FaultInjector } from '../../../dev/faults/FaultInjector';
 import { startApp } from '../../../dev/testing/TestApp';
 
 async function stallAfterLocking(stall) {
@@ -47,4 +48,32 @@ describe('accelerometer that stops delivering once the phone is locked', () => {
       { cause: 'sensorStalled', durationMs: expect.closeTo(60_000, -4) },
     ]);
   });
+});
+
+it('reports an accelerometer that refuses the subscription', async () => {
+  const app = await startApp();
+  new FaultInjector(app.phone).refuseAccelerometer();
+  await app.armPhone();
+  await app.advanceTimeMs(10_000);
+  expect(app.armState.problems).toEqual(['motionNotWorking']);
+});
+
+it('keeps reporting a stalled accelerometer after a process restart', async () => {
+  const app = await stallAfterLocking('permanent');
+  await app.advanceTimeMs(11_000);
+  await app.restartApp();
+  await app.advanceTimeMs(2000);
+  expect(app.armState.problems).toEqual(['motionNotWorking']);
+});
+
+it('stops reporting a stall once pocket mode replaces motion', async () => {
+  const app = await startApp({ isPro: true, triggers: { pocket: true } });
+  app.phone.accelerometer.stall = 'permanent';
+  await app.armPhone();
+  await app.advanceTimeMs(30_000);
+  app.phone.rebootPhone();
+  app.phone.deviceMonitor.unlockPhone();
+  app.phone.proximitySensor.setCovered(true);
+  await app.settlePhone();
+  expect(app.armState.problems).toEqual([]);
 });

@@ -3,7 +3,7 @@ import type { AccelerometerSample } from '../../platform/Accelerometer';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { Interruption } from '../../store/eventSchema';
 import type { EngineContext } from '../EngineContext';
-import { startPeriodicTask } from '../periodicTask';
+import { runIsolated } from '../runIsolated';
 import { reportProblem } from './reportProblem';
 
 const CHECK_INTERVAL_MS = 1000;
@@ -33,15 +33,21 @@ export function subscribeWithSupervision(
   context: EngineContext,
   listener: (sample: AccelerometerSample) => void,
 ): Unsubscribe {
-  const { accelerometer } = context.platform;
-  // Starts true because the first check runs before any sample can arrive.
-  let hasNewSample = true;
+  const { accelerometer, clock, errorLog } = context.platform;
+  let hasNewSample = false;
   let silenceMs = 0;
   let logStallEnd: (() => void) | undefined;
+  let unsubscribe: Unsubscribe | undefined;
+  let cancelCheck = clock.startTimer(CHECK_INTERVAL_MS, checkSamples);
 
-  function handleSample(sample: AccelerometerSample): void {
-    hasNewSample = true;
-    listener(sample);
+  function renewSubscription(): void {
+    runIsolated(errorLog, 'subscribe to accelerometer', () => {
+      unsubscribe?.();
+      unsubscribe = accelerometer.subscribe(sample => {
+        hasNewSample = true;
+        listener(sample);
+      });
+    });
   }
 
   function setStalled(isStalled: boolean): void {
@@ -50,32 +56,27 @@ export function subscribeWithSupervision(
     reportProblem(context, 'motionNotWorking', isStalled);
   }
 
-  let unsubscribe = accelerometer.subscribe(handleSample);
-  const cancelChecks = startPeriodicTask(
-    context.platform,
-    'check accelerometer',
-    CHECK_INTERVAL_MS,
-    () => {
-      if (hasNewSample) {
-        hasNewSample = false;
-        silenceMs = 0;
-        setStalled(false);
-        return;
-      }
-      silenceMs += CHECK_INTERVAL_MS;
-      if (silenceMs % RESUBSCRIBE_INTERVAL_MS === 0) {
-        unsubscribe();
-        unsubscribe = accelerometer.subscribe(handleSample);
-      }
-      if (silenceMs === STALL_TIMEOUT_MS) {
-        setStalled(true);
-      }
-    },
-  );
+  function checkSamples(): void {
+    cancelCheck = clock.startTimer(CHECK_INTERVAL_MS, checkSamples);
+    if (hasNewSample) {
+      hasNewSample = false;
+      silenceMs = 0;
+      setStalled(false);
+      return;
+    }
+    silenceMs += CHECK_INTERVAL_MS;
+    if (silenceMs % RESUBSCRIBE_INTERVAL_MS === 0) {
+      renewSubscription();
+    }
+    if (silenceMs === STALL_TIMEOUT_MS) {
+      setStalled(true);
+    }
+  }
 
+  renewSubscription();
   return () => {
-    cancelChecks();
-    unsubscribe();
+    cancelCheck();
+    unsubscribe?.();
     logStallEnd?.();
   };
 }

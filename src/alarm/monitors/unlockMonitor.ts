@@ -21,13 +21,10 @@ export function createUnlockMonitor(context: EngineContext): Effect {
     name: 'unlock monitor',
     isNeeded: canStopOnUnlock,
     startEffect: () =>
-      subscribeToDeviceChanges(
-        context.platform.deviceMonitor,
-        (previous, current) => {
-          if (isSecureUnlock(previous, current)) {
-            handleDeviceUnlock(context);
-          }
-        },
-      ),
+      subscribeToDeviceChanges(context.platform, (previous, current) => {
+        if (isSecureUnlock(previous, current)) {
+          handleDeviceUnlock(context);
+        }
+      }),
   };
 }

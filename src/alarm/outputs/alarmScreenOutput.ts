@@ -26,7 +26,7 @@ export function createAlarmScreenOutput(
     isNeeded,
     startEffect() {
       showAlarmScreen();
-      return subscribeToDeviceChanges(deviceMonitor, (previous, current) => {
+      return subscribeToDeviceChanges(platform, (previous, current) => {
         if (
           (!previous.isScreenOn && current.isScreenOn) ||
           previous.callState !== current.callState

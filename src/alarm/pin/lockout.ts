@@ -55,7 +55,11 @@ export function restoreAttempts(
   clock: Clock,
 ): PinAttempts {
   const { failCount, lockout } = attempts;
-  if (lockout === null || lockout.bootCount === clock.getBootCount()) {
+  // A longer remainder means a damaged record, or a phone that does not count its boots.
+  const isDeadlineValid =
+    lockout?.bootCount === clock.getBootCount() &&
+    getLockoutRemainingMs(attempts, clock) <= MAXIMUM_LOCKOUT_DURATION_MS;
+  if (lockout === null || isDeadlineValid) {
     return attempts;
   }
   const remainingMs = Math.min(

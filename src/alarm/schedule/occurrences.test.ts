@@ -1,10 +1,11 @@
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import {
   createRule,
+  EVERY_DAY,
   SATURDAY,
   SUNDAY,
 } from '../../../dev/testing/scheduleRules';
-import { listOccurrences } from './occurrences';
+import { hasCoverageGap, listOccurrences } from './occurrences';
 
 function getFirstRange(ruleFields, now, timeZone = 'UTC') {
   const clock = new FakeClock();
@@ -77,4 +78,22 @@ describe('daylight saving in Europe/Berlin', () => {
       '2027-10-31T00:30',
     );
   });
+});
+
+it('examines only the first weeks of a long range for a coverage gap', () => {
+  const clock = new FakeClock();
+  const getUtcOffsetMs = jest.spyOn(clock, 'getUtcOffsetMs');
+  const rules = [
+    createRule({ days: EVERY_DAY }),
+    createRule({ id: 'day', days: EVERY_DAY, start: '06:00', end: '22:00' }),
+  ];
+  hasCoverageGap(
+    rules,
+    Date.parse('2026-09-01'),
+    Date.parse('2027-01-11'),
+    clock,
+  );
+  expect(Math.max(...getUtcOffsetMs.mock.calls.flat())).toBeLessThan(
+    Date.parse('2026-10-01'),
+  );
 });

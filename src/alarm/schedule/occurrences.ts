@@ -1,5 +1,6 @@
 import type { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
 import type { Clock } from '../../platform/Clock';
@@ -98,7 +99,9 @@ export function hasCoverageGap(
   clock: Clock,
 ): boolean {
   let coveredUntilMs = Math.min(fromMs, toMs);
-  while (coveredUntilMs <= toMs) {
+  // The rules repeat weekly, and a clock that a reboot has reset can be decades off.
+  const limitMs = Math.min(toMs, coveredUntilMs + millisecondsInWeek);
+  while (coveredUntilMs <= limitMs) {
     const occurrences = findActiveOccurrences(rules, coveredUntilMs, clock);
     if (occurrences.length === 0) {
       return true;

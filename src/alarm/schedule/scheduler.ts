@@ -1,6 +1,7 @@
 import type { CancelTimer } from '../../platform/Clock';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { EngineContext } from '../EngineContext';
+import { readDeviceState } from '../readDeviceState';
 import { runIsolated } from '../runIsolated';
 import { isSetUp, readEffectiveSettings } from '../storedSettings';
 import { listOccurrences, type Occurrence } from './occurrences';
@@ -93,15 +94,12 @@ export function createScheduler(
       ({ startMs }) => startMs <= wallTimeMs,
     );
     const isStartDue = state === 'Disarmed' && activeOccurrences.length > 0;
+    const isPluggedIn =
+      isStartDue && readDeviceState(context.platform).isPluggedIn;
     const canStart =
       isStartDue &&
-      activeOccurrences.some(
-        ({ rule }) =>
-          !rule.chargingOnly || deviceMonitor.getState().isPluggedIn,
-      );
-    const wasJustPluggedIn =
-      stopWaitingForCharger !== undefined &&
-      deviceMonitor.getState().isPluggedIn;
+      activeOccurrences.some(({ rule }) => !rule.chargingOnly || isPluggedIn);
+    const wasJustPluggedIn = stopWaitingForCharger !== undefined && isPluggedIn;
 
     setWaitingForCharger(isStartDue && !canStart);
     runIsolated(errorLog, 'set schedule alarm', () =>

@@ -25,7 +25,7 @@ export type AlarmInput =
   | { type: 'armingFailureDismissed' }
   | { type: 'serviceRefused'; isArming: boolean }
   | { type: 'deadlineReached' }
-  | { type: 'pocketEntered' }
+  | { type: 'pocketEntered'; isFirstReading: boolean }
   | { type: 'phoneSettled' }
   | { type: 'triggerFired'; trigger: Trigger }
   | { type: 'callStateChanged' }

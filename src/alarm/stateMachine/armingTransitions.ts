@@ -78,7 +78,8 @@ function armUsableTriggers(
     armedAt,
     isScheduled,
     settings,
-    problems,
+    // A new motion monitor, if there is one, reports the sensor again.
+    problems: problems.filter(problem => problem !== 'motionNotWorking'),
     activeTriggers: getUsableTriggers(toggles, environment),
     baseline: captureBaseline(environment.device),
     motionStartMs: environment.monotonicTimeMs,
@@ -168,17 +169,18 @@ export function startScheduledArming(
 
 export function enterPocket(
   armState: ArmState,
+  isFirstReading: boolean,
   environment: Environment,
 ): ArmState {
   if (armState.isWaitingForPocket) {
     return finishCountdown(armState, environment);
   }
   // An arming without a countdown gets the sensor's first reading only after it entered Armed.
-  const isFirstReading =
+  const wasInPocketAtArming =
+    isFirstReading &&
     armState.state === 'Armed' &&
-    armState.problems.includes('pocketNotDetected') &&
-    environment.monotonicTimeMs < armState.motionStartMs + MOTION_BASELINE_MS;
-  if (!isFirstReading) {
+    armState.problems.includes('pocketNotDetected');
+  if (!wasInPocketAtArming) {
     return armState;
   }
   const keptTriggers = armState.activeTriggers.filter(

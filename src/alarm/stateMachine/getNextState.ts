@@ -70,7 +70,7 @@ export function getNextState(
     case 'deadlineReached':
       return applyDeadline(armState, environment);
     case 'pocketEntered':
-      return enterPocket(armState, environment);
+      return enterPocket(armState, input.isFirstReading, environment);
     case 'phoneSettled':
       return armState.isStartDeferred
         ? enterArmed(armState, environment)

@@ -3,7 +3,7 @@ import { isRinging, isTriggered } from '../statePredicates';
 import type { Environment, ProcessStart } from './AlarmInput';
 import { enterArmed, enterDeferredStart } from './armingTransitions';
 import { openEvent } from './eventTransitions';
-import { startRinging } from './ringingTransitions';
+import { MAXIMUM_CALL_PAUSE_MS, startRinging } from './ringingTransitions';
 
 /** Auto-stop starts over, so that time spent silent never ends the alarm. */
 function restoreRinging(stored: ArmState, environment: Environment): ArmState {
@@ -11,7 +11,15 @@ function restoreRinging(stored: ArmState, environment: Environment): ArmState {
   const event =
     stored.event ??
     openEvent(stored.activeTriggers[0] ?? 'motion', environment);
-  const ringing = startRinging({ ...stored, event }, environment);
+  // The length of an interrupted call pause is unknown, so it counts as the whole allowance.
+  const callPauseUsedMs =
+    stored.callPauseStartMs === null
+      ? stored.callPauseUsedMs
+      : MAXIMUM_CALL_PAUSE_MS;
+  const ringing = startRinging(
+    { ...stored, event, callPauseUsedMs },
+    environment,
+  );
   return isRinging(stored) &&
     stored.stolenNoticeDeadlineMs < ringing.stolenNoticeDeadlineMs
     ? { ...ringing, stolenNoticeDeadlineMs: stored.stolenNoticeDeadlineMs }
@@ -24,15 +32,15 @@ export function restoreState(
   start: ProcessStart,
   environment: Environment,
 ): ArmState {
-  if (stored.state === 'Disarmed') {
-    // A record whose `state` was unreadable keeps the other fields of its arming.
-    return stored.armedAt === null ? stored : DISARMED_STATE;
+  // An unreadable `state` reads as Disarmed; `armedAt` and `event` then tell what it was.
+  if (stored.state === 'Disarmed' && stored.armedAt === null) {
+    return stored;
   }
   // Without a readable PIN, nobody could stop the siren.
   if (!start.hasPin) {
     return DISARMED_STATE;
   }
-  if (isTriggered(stored)) {
+  if (isTriggered(stored) || stored.event !== null) {
     return restoreRinging(stored, environment);
   }
   if (stored.isScheduled && start.hasScheduleEnded) {
@@ -42,7 +50,7 @@ export function restoreState(
   if (start.hasRebooted && environment.device.isDeviceSecure) {
     return enterDeferredStart(stored, environment);
   }
-  if (stored.state === 'Countdown' || stored.activeTriggers.length === 0) {
+  if (stored.state !== 'Armed' || stored.activeTriggers.length === 0) {
     return enterArmed(stored, environment);
   }
   return { ...stored, motionStartMs: environment.monotonicTimeMs };

@@ -93,11 +93,11 @@ function rearmAfterAutoStop(
     ...enterArmed(armState, environment),
     motionStartMs: environment.monotonicTimeMs + OUTPUT_DECAY_MS,
   };
-  const firedTrigger = armState.event?.trigger;
-  const canFireAgain =
-    firedTrigger === 'wrongPin' ||
-    armed.activeTriggers.some(trigger => trigger === firedTrigger);
-  return canFireAgain ? armed : addMotionTrigger(armed);
+  // Motion replaces a trigger that is gone, such as a removed charger, and then stays.
+  const keepsEveryTrigger = armState.activeTriggers.every(trigger =>
+    armed.activeTriggers.includes(trigger),
+  );
+  return keepsEveryTrigger ? armed : addMotionTrigger(armed);
 }
 
 /** Applies the call pause, auto-stop, the stolen notice and the end of a lockout, in that order. */
