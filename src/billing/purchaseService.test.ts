@@ -170,6 +170,19 @@ describe('acknowledgement', () => {
 });
 
 describe('loadPrice', () => {
+  it('keeps a pending purchase made before an outdated empty result arrives', async () => {
+    const app = await startApp();
+    const emptyResult = await app.phone.billing.getProduct();
+    app.phone.billing.behavior = 'pending';
+    jest
+      .spyOn(app.phone.billing, 'getProduct')
+      .mockImplementation(() =>
+        app.services.purchases.buyPro().then(() => emptyResult),
+      );
+    await app.services.purchases.loadPrice();
+    expect(getEntitlement(app).isPending).toBe(true);
+  });
+
   it('keeps Pro when the store lists no purchase', async () => {
     const app = await startApp({ isPro: true });
     await app.services.purchases.loadPrice();

@@ -75,9 +75,22 @@ export function createPurchaseService(
     }
   }
 
+  /** A slow query that finds no purchase must not undo one that began after it was sent. */
+  function isOutdated(
+    result: PurchaseResult,
+    entitlementAtQuery: Entitlement,
+  ): boolean {
+    return (
+      result.purchaseToken === null && getEntitlement() !== entitlementAtQuery
+    );
+  }
+
   async function queryProduct(): Promise<string> {
+    const entitlementAtQuery = getEntitlement();
     const { price, ...result } = await billing.getProduct();
-    applyResult(result);
+    if (!isOutdated(result, entitlementAtQuery)) {
+      applyResult(result);
+    }
     return price;
   }
 
@@ -87,13 +100,12 @@ export function createPurchaseService(
   }
 
   async function runRestore(): Promise<PurchaseResult> {
-    const hadPro = getEntitlement().pro;
+    const entitlementAtQuery = getEntitlement();
     const result = await billing.restore();
-    // Without hadPro, a slow, empty result would undo a purchase made in the meantime.
-    if (hadPro && result.purchaseToken === null) {
-      replaceEntitlement(result);
-    } else {
+    if (result.purchaseToken !== null) {
       applyResult(result);
+    } else if (!isOutdated(result, entitlementAtQuery)) {
+      replaceEntitlement(result);
     }
     return result;
   }
