@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  Easing,
   useAnimatedStyle,
   useDerivedValue,
   useReducedMotion,
-  withTiming,
 } from 'react-native-reanimated';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
@@ -15,8 +13,7 @@ import { MeterTicks } from './MeterTicks';
 import { MARKER_SIZE, ThresholdMarker } from './ThresholdMarker';
 import type { MotionReading } from './useMotionTest';
 
-const SMOOTHING = { duration: 80, easing: Easing.linear };
-/** How far the center tilts and its halo grows when the level reaches the threshold. */
+/** How far the center tilts and its halo grows when the deviation reaches the threshold. */
 const MAX_TILT_DEGREES = 18;
 const MAX_HALO_GROWTH = 0.25;
 
@@ -37,10 +34,9 @@ export function MotionMeter({
 }: MotionMeterProps): ReactElement {
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
-  const size = useWindowClass().isShort ? 240 : 288;
-  const levelG = useDerivedValue(() => withTiming(deviationG.value, SMOOTHING));
+  const size = useWindowClass().isShort ? 256 : 320;
   const intensity = useDerivedValue(() =>
-    isMotionReduced ? 0 : Math.min(1, levelG.value / thresholdG),
+    isMotionReduced ? 0 : Math.min(1, deviationG.value / thresholdG),
   );
   const haloStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 + MAX_HALO_GROWTH * intensity.value }],
@@ -56,7 +52,11 @@ export function MotionMeter({
   return (
     <View aria-hidden style={[styles.meter, { width: size, height: size }]}>
       <View style={styles.dial}>
-        <MeterTicks levelG={levelG} peakG={peakG} thresholdG={thresholdG} />
+        <MeterTicks
+          deviationG={deviationG}
+          peakG={peakG}
+          thresholdG={thresholdG}
+        />
         <Animated.View style={[styles.halo, { backgroundColor }, haloStyle]} />
         <Animated.View style={[styles.center, { borderColor }, tiltStyle]}>
           {children}

@@ -15,7 +15,7 @@ const PHASE_APPEARANCES: Record<
   PracticePhase,
   { tone: Tone; icon?: IconName }
 > = {
-  idle: { tone: 'accent', icon: 'volume-xmark' },
+  idle: { tone: 'accent', icon: 'hand' },
   countdown: { tone: 'accent' },
   monitoring: { tone: 'accent', icon: 'mobile-screen' },
   triggered: { tone: 'danger', icon: 'bell' },

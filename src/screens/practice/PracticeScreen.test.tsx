@@ -128,7 +128,7 @@ describe('proximity reading', () => {
   it('confirms pocket mode, without Pro, once the sensor is covered', async () => {
     const app = await openPractice();
     await app.runAction(() => app.phone.proximitySensor.setCovered(true));
-    expect(screen.getByText('Covered')).toBeOnTheScreen();
+    expect(screen.getByText('Pocket sensor: covered')).toBeOnTheScreen();
     expect(screen.getByText(/Pocket mode works/)).toBeOnTheScreen();
   });
 

@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../services/ServicesContext';
 import { useIsScreenVisible } from '../../services/useIsScreenVisible';
+import { MIN_TOUCH_TARGET } from '../../theme/metrics';
 import { NoPocketSensorRow } from '../pro/NoPocketSensorRow';
 
 interface ProximityState {
@@ -40,21 +42,26 @@ export function ProximityRow(): ReactElement {
   }
   return (
     <ListRow
+      aria-live="polite"
       icon="person-walking"
-      title={t('practice.proximity.title')}
+      title={t(`practice.proximity.${reading}`)}
       subtitle={t(
         hasChanged ? 'practice.proximity.works' : 'practice.proximity.hint',
       )}
       subtitleColor={hasChanged ? 'accentText' : 'textSecondary'}
       trailing={
-        <AppText
-          aria-live="polite"
-          variant="label"
-          color={reading === 'near' ? 'accentText' : 'textSecondary'}
-        >
-          {t(`practice.proximity.${reading}`)}
-        </AppText>
+        <View style={styles.indicator}>
+          <Icon
+            name="circle"
+            size={16}
+            color={reading === 'near' ? 'accentText' : 'controlOff'}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { width: MIN_TOUCH_TARGET, alignItems: 'center' },
+});

@@ -10,12 +10,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../services/useRecord';
 import { spacing } from '../../theme/metrics';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { ProFeatureList } from './ProFeatureList';
 import { PurchaseOffer } from './PurchaseOffer';
 import { usePurchaseActions } from './usePurchaseActions';
 
 export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useWindowClass();
   const { pro, isPending } = useRecord('entitlement');
   const { runningAction, runAction } = usePurchaseActions();
 
@@ -44,29 +46,32 @@ export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
     );
   }
 
+  const restoreButton = (
+    <Button
+      label={t('pro.restore')}
+      variant="secondary"
+      isLoading={runningAction === 'restore'}
+      isDisabled={runningAction === 'buy'}
+      onPress={() => runAction('restore')}
+    />
+  );
+
   return (
     <Screen
       header={<ScreenHeader />}
       footer={
         <>
           {renderPurchaseState()}
-          <Button
-            label={t('pro.restore')}
-            variant="secondary"
-            isLoading={runningAction === 'restore'}
-            isDisabled={runningAction === 'buy'}
-            onPress={() => runAction('restore')}
-          />
+          {!isShort && restoreButton}
         </>
       }
     >
-      <View style={styles.heading}>
+      <View aria-live="polite" style={styles.heading}>
         <Icon name="crown" size={48} color="proText" />
         <AppText role="heading" variant="headline" isCentered>
           {t('pro.title')}
         </AppText>
         <AppText
-          aria-live="polite"
           variant={pro ? 'label' : 'body'}
           color={pro ? 'accentText' : 'textSecondary'}
           isCentered
@@ -75,6 +80,7 @@ export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
         </AppText>
       </View>
       <ProFeatureList isOwned={pro} />
+      {isShort && restoreButton}
     </Screen>
   );
 }

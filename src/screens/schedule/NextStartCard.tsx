@@ -8,12 +8,14 @@ import { IconBadge } from '../../components/IconBadge';
 import { useDateFormatter } from '../../services/useDateFormatter';
 import { useRecord } from '../../services/useRecord';
 import { spacing } from '../../theme/metrics';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { useScheduleStatus } from './useScheduleStatus';
 import { WeekChart } from './WeekChart';
 
 export function NextStartCard(): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayAndTime } = useDateFormatter();
+  const { isShort } = useWindowClass();
   const { rules } = useRecord('schedule');
   const status = useScheduleStatus();
 
@@ -44,7 +46,8 @@ export function NextStartCard(): ReactElement {
           <AppText variant="title">{text}</AppText>
         </View>
       </View>
-      <WeekChart rules={rules.filter(rule => rule.enabled)} />
+      {/* In a short window the chart would push the rules out of view. */}
+      {!isShort && <WeekChart rules={rules.filter(rule => rule.enabled)} />}
     </Card>
   );
 }

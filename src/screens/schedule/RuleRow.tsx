@@ -13,6 +13,7 @@ import { useRecord } from '../../services/useRecord';
 import type { ScheduleRule } from '../../store/scheduleStore';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { useOpenPro } from '../pro/useOpenPro';
 import { useNextStartNote } from './useNextStartNote';
 import { useRuleActions } from './useRuleActions';
@@ -24,6 +25,7 @@ export function RuleRow({ rule }: { rule: ScheduleRule }): ReactElement {
   const openPro = useOpenPro();
   const navigation = useNavigation();
   const { border, rowBackground } = usePalette();
+  const { isNarrow } = useWindowClass();
   const { formatTimeOfDay } = useDateFormatter();
   const { pro } = useRecord('entitlement');
   const { saveRule } = useRuleActions();
@@ -36,6 +38,7 @@ export function RuleRow({ rule }: { rule: ScheduleRule }): ReactElement {
     dayNames.length === daysInWeek
       ? t('schedule.everyDay')
       : dayNames.join(' · ');
+  const icon = rule.chargingOnly ? 'plug' : 'clock';
   const timeRange = t('schedule.timeRange', {
     start: formatTimeOfDay(rule.start),
     end: formatTimeOfDay(rule.end),
@@ -55,7 +58,7 @@ export function RuleRow({ rule }: { rule: ScheduleRule }): ReactElement {
           subtitle={
             rule.chargingOnly ? `${days}\n${t('schedule.chargingOnly')}` : days
           }
-          icon={rule.chargingOnly ? 'plug' : 'clock'}
+          icon={isNarrow ? undefined : icon}
           iconColor={pro && rule.enabled ? 'accentText' : 'textSecondary'}
           isProLocked={!pro}
           onPress={() =>

@@ -8,6 +8,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useDateFormatter } from '../../services/useDateFormatter';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
+import { useWindowClass } from '../../theme/useWindowClass';
 
 interface TimeFieldProps {
   label: string;
@@ -27,6 +28,7 @@ export function TimeField({
   const { t } = useTranslation();
   const { TimePicker } = useServices().platform;
   const { colorScheme, rowBackground } = usePalette();
+  const { isNarrow } = useWindowClass();
   const { formatTimeOfDay, languageTag } = useDateFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
@@ -41,7 +43,9 @@ export function TimeField({
             {label}
           </AppText>
         </View>
-        <AppText variant="digit">{formatTimeOfDay(time)}</AppText>
+        <AppText variant={isNarrow ? 'title' : 'digit'}>
+          {formatTimeOfDay(time)}
+        </AppText>
       </Touchable>
       {isPickerOpen && (
         <TimePicker

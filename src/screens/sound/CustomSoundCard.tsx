@@ -1,17 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { LinkRow } from '../../components/LinkRow';
-import { showToast } from '../../components/Toast';
-import { useServices } from '../../services/ServicesContext';
 import { useRecord } from '../../services/useRecord';
-import { useOpenPro } from '../pro/useOpenPro';
-import {
-  getCustomSoundId,
-  importCustomSound,
-  MAX_SOUND_FILE_MEGABYTES,
-  type CustomSoundId,
-} from './customSound';
+import { getCustomSoundId, MAX_SOUND_FILE_MEGABYTES } from './customSound';
+import { SoundImportRow } from './SoundImportRow';
 import { SoundRow } from './SoundRow';
 import { useIsUnplayable } from './useIsUnplayable';
 import type { SoundPreview } from './useSoundPreview';
@@ -22,35 +14,24 @@ export function CustomSoundCard({
   preview: SoundPreview;
 }): ReactElement {
   const { t } = useTranslation();
-  const openPro = useOpenPro();
-  const services = useServices();
-  const { pro } = useRecord('entitlement');
-  const { customSoundUri, customSoundName } = useRecord('settings');
+  const {
+    soundId: chosenId,
+    customSoundUri,
+    customSoundName,
+  } = useRecord('settings');
   const isUnplayable = useIsUnplayable(customSoundUri);
-  const [importingId, setImportingId] = useState<CustomSoundId | null>(null);
-  const size = MAX_SOUND_FILE_MEGABYTES;
-
-  async function chooseSound(soundId: CustomSoundId): Promise<void> {
-    if (!pro) {
-      openPro();
-      return;
-    }
-    setImportingId(soundId);
-    const result = await importCustomSound(services, soundId);
-    setImportingId(null);
-    if (result !== 'saved' && result !== 'canceled') {
-      showToast(t(`sound.errors.${result}`, { size }), 'danger');
-    }
-  }
 
   function renderStoredSound(uri: string): ReactElement {
     const soundId = getCustomSoundId(uri);
     const kindName = t(`sound.names.${soundId}`);
+    const problem = t(
+      soundId === chosenId ? 'sound.unplayable' : 'sound.cannotPlay',
+    );
     return (
       <SoundRow
         soundId={soundId}
         name={customSoundName || kindName}
-        subtitle={isUnplayable ? t('sound.unplayable') : kindName}
+        subtitle={isUnplayable ? problem : kindName}
         subtitleColor={isUnplayable ? 'dangerText' : 'textSecondary'}
         source={{ kind: 'custom', uri }}
         preview={preview}
@@ -61,24 +42,16 @@ export function CustomSoundCard({
   return (
     <Card title={t('sound.customTitle')} footnote={t('sound.customFootnote')}>
       {customSoundUri !== null && renderStoredSound(customSoundUri)}
-      <LinkRow
+      <SoundImportRow
+        soundId="ringtone"
         icon="music"
         title={t('sound.chooseRingtone')}
-        isProLocked={!pro}
-        isDisabled={importingId !== null}
-        onPress={() => chooseSound('ringtone')}
       />
-      <LinkRow
+      <SoundImportRow
+        soundId="file"
         icon="folder-open"
         title={t('sound.chooseFile')}
-        subtitle={
-          importingId === 'file'
-            ? t('sound.importing')
-            : t('sound.fileLimit', { size })
-        }
-        isProLocked={!pro}
-        isDisabled={importingId !== null}
-        onPress={() => chooseSound('file')}
+        subtitle={t('sound.fileLimit', { size: MAX_SOUND_FILE_MEGABYTES })}
       />
     </Card>
   );

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { LinkRow } from '../../components/LinkRow';
 import type { RowContentProps } from '../../components/ListRow';
-import { useServices } from '../../services/ServicesContext';
 import { useEffectiveSettings } from '../../services/useEffectiveSettings';
 import { useRecord } from '../../services/useRecord';
 import {
@@ -13,7 +12,7 @@ import {
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useOpenPro } from '../pro/useOpenPro';
-import { useTrySave } from '../useTrySave';
+import { useSaveSettings } from '../settings/useSaveSettings';
 import { PreviewButton, type PreviewButtonProps } from './PreviewButton';
 
 interface SoundRowProps
@@ -33,8 +32,7 @@ export function SoundRow({
 }: SoundRowProps): ReactElement {
   const openPro = useOpenPro();
   const { rowBackground } = usePalette();
-  const { stores } = useServices();
-  const trySave = useTrySave();
+  const saveSettings = useSaveSettings();
   const isChosen = useEffectiveSettings().soundId === soundId;
   const isLocked =
     !useRecord('entitlement').pro && soundId !== DEFAULT_ALARM_SETTINGS.soundId;
@@ -58,7 +56,7 @@ export function SoundRow({
             onPress={() => {
               // Without Pro the siren shows as chosen, and saving it would erase the stored choice.
               if (!isChosen) {
-                trySave(() => stores.settings.saveChanges({ soundId }));
+                saveSettings({ soundId });
               }
             }}
           />

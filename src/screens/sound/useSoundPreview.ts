@@ -34,7 +34,7 @@ export function useSoundPreview(): SoundPreview {
       volume: PREVIEW_VOLUME,
       onError(error) {
         errorLog.logError('preview sound', error);
-        showToast(t('sound.previewFailed'), 'danger');
+        showToast(t('sound.cannotPlay'), 'danger');
         setPlayingSource(null);
       },
     });
