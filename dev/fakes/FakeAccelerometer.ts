@@ -12,7 +12,7 @@ import { createSample, type Movement } from './movements';
 const SAMPLE_INTERVAL_MS = 20;
 
 /** A stalled sensor delivers no samples and reports no error. */
-export type SensorStall = 'none' | 'untilNextSubscription' | 'permanent';
+type SensorStall = 'none' | 'untilNextSubscription' | 'permanent';
 
 export class FakeAccelerometer implements Accelerometer {
   hasSensor = true;

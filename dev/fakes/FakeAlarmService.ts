@@ -22,7 +22,6 @@ export class FakeAlarmService implements AlarmService {
   hasArmRequest = false;
   /** True between a reboot and the first unlock. */
   isInLockedBoot = false;
-  alarmScreenRequestCount = 0;
   unlockRequestCount = 0;
   readonly listeners = new ListenerSet();
   private isActivityLaunchPending = false;
@@ -35,7 +34,17 @@ export class FakeAlarmService implements AlarmService {
   ) {}
 
   get holdsWakeLock(): boolean {
-    return this.isRunning && this.snapshot?.holdsWakeLock === true;
+    return (
+      this.isRunning &&
+      !this.isInLockedBoot &&
+      this.snapshot?.holdsWakeLock === true
+    );
+  }
+
+  /** What the widget and the tile show. They claim no protection while the service is dead. */
+  get displayedSnapshot(): AlarmSnapshot | null {
+    const isCurrent = this.isRunning || this.snapshot?.state === 'Disarmed';
+    return isCurrent ? this.snapshot : null;
   }
 
   get isLockedBootSirenPlaying(): boolean {
@@ -69,7 +78,6 @@ export class FakeAlarmService implements AlarmService {
   }
 
   showAlarmScreen(): void {
-    this.alarmScreenRequestCount += 1;
     this.isActivityLaunchPending = this.canLaunchActivity();
     Promise.resolve().then(() => this.finishActivityLaunch());
   }
@@ -91,14 +99,13 @@ export class FakeAlarmService implements AlarmService {
   releaseProcessResources(): void {
     this.listeners.removeAllListeners();
     this.isRunning = false;
+    this.hasArmRequest = false;
     this.isActivityLaunchPending = false;
   }
 
   resetForBoot(): void {
-    this.hasArmRequest = false;
     this.isInLockedBoot = true;
-    this.isRunning =
-      this.snapshot !== null && this.snapshot.state !== 'Disarmed';
+    this.isRunning = this.snapshot?.isServiceNeeded === true;
   }
 
   /** On a phone that is in use, a full-screen intent is only a heads-up notification. */

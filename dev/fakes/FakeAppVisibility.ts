@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import { ListenerSet } from './ListenerSet';
 
-export type TopActivity = 'app' | 'launcher' | 'systemSettings';
+type TopActivity = 'app' | 'launcher' | 'systemSettings';
 
 export class FakeAppVisibility implements AppVisibility {
   topActivity: TopActivity = 'launcher';

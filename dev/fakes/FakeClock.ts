@@ -3,7 +3,7 @@ import { ListenerSet } from './ListenerSet';
 import { flushMicrotasks } from './promises';
 
 /** A Monday. */
-export const DEFAULT_WALL_TIME_MS = Date.parse('2027-01-11T12:00:00Z');
+const DEFAULT_WALL_TIME_MS = Date.parse('2027-01-11T12:00:00Z');
 const INITIAL_UPTIME_MS = 3_600_000;
 
 interface Timer {

@@ -9,7 +9,7 @@ import type { FakeSystemSettings } from './FakeSystemSettings';
 import { drawBillPhoto } from './pictures';
 import { applyBehavior, type CallBehavior } from './promises';
 
-export type PickerBehavior = CallBehavior | 'cancel';
+type PickerBehavior = CallBehavior | 'cancel';
 
 const SOUND_FILES = {
   valid: {

@@ -27,7 +27,7 @@ import { FakeVibrator } from './FakeVibrator';
 import { FakeVolumeLock } from './FakeVolumeLock';
 import { InMemoryStorage } from './InMemoryStorage';
 
-export const REBOOT_DOWNTIME_MS = 30_000;
+const REBOOT_DOWNTIME_MS = 30_000;
 
 export interface FakePhoneOptions {
   /** The app's entry point. Called whenever Android would start the process. */
@@ -54,7 +54,7 @@ export class FakePhone implements PlatformServices {
   readonly accelerometer = new FakeAccelerometer(this.clock, this.vibrator);
   readonly externalApps = new FakeExternalApps(this.fileStorage);
   readonly systemAlarms = new FakeSystemAlarms(this.clock, () =>
-    this.wakeService(),
+    this.wakeServiceIfNeeded(),
   );
   readonly deviceMonitor = new FakeDeviceMonitor(
     this.clock,
@@ -144,10 +144,12 @@ export class FakePhone implements PlatformServices {
     if (this.alarmService.isInLockedBoot) {
       return;
     }
-    if (this.alarmService.snapshot?.acceptsArmRequest) {
+    const acceptsArmRequest = this.alarmService.snapshot?.acceptsArmRequest;
+    if (acceptsArmRequest) {
       this.alarmService.hasArmRequest = true;
       this.wakeService();
-    } else {
+    }
+    if (!acceptsArmRequest || this.alarmService.refusesStart) {
       this.launchApp();
     }
   }

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import { ListenerSet } from './ListenerSet';
 
 /** `stuckFar` is a virtual sensor that never reads near outside a call. */
-export type ProximityHardware = 'working' | 'stuckFar' | 'absent';
+type ProximityHardware = 'working' | 'stuckFar' | 'absent';
 
 export class FakeProximitySensor implements ProximitySensor {
   hardware: ProximityHardware = 'working';

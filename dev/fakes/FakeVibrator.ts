@@ -4,7 +4,6 @@ import type { Vibrator } from '../../src/platform/Vibrator';
 export class FakeVibrator implements Vibrator {
   behavior: 'succeed' | 'fail' = 'succeed';
   isVibrating = false;
-  pulseCount = 0;
   private cancelTimer: CancelTimer | null = null;
 
   constructor(private readonly clock: Clock) {}
@@ -15,7 +14,6 @@ export class FakeVibrator implements Vibrator {
     }
     this.cancelVibration();
     this.isVibrating = true;
-    this.pulseCount += 1;
     this.cancelTimer = this.clock.startTimer(durationMs, () =>
       this.cancelVibration(),
     );

@@ -1,4 +1,6 @@
+import { STANDARD_GRAVITY } from '../../src/alarm/motionDetector';
 import type { AccelerometerSample } from '../../src/platform/Accelerometer';
+import { getSineValue } from '../signals/basicSignals';
 
 export type Movement = 'resting' | 'lifted' | 'walking';
 
@@ -18,29 +20,25 @@ interface SampleOptions {
 }
 
 // Accelerations are in m/s².
-const GRAVITY = 9.81;
 const NOISE_AMPLITUDE = 0.02;
 const VIBRATION_AMPLITUDE = 4;
-const VIBRATION_PERIOD_MS = 5.7;
+const VIBRATION_HZ = 173;
 const PICKUP_DURATION_MS = 600;
-const HAND_SWAY_PERIOD_MS = 2600;
-const STEP_PERIOD_MS = 540;
-
-function getSineValue(timeMs: number, periodMs: number): number {
-  return Math.sin((2 * Math.PI * timeMs) / periodMs);
-}
+const PICKUP_HZ = 1000 / PICKUP_DURATION_MS;
+const HAND_SWAY_HZ = 0.4;
+const STEP_HZ = 1.85;
 
 function getLiftedPose(elapsedMs: number): Pose {
   if (elapsedMs < PICKUP_DURATION_MS) {
     return {
-      tiltDegrees: 55 * getSineValue(elapsedMs, 4 * PICKUP_DURATION_MS),
-      upwardAcceleration: 3 * getSineValue(elapsedMs, PICKUP_DURATION_MS),
+      tiltDegrees: 55 * getSineValue(PICKUP_HZ / 4, elapsedMs),
+      upwardAcceleration: 3 * getSineValue(PICKUP_HZ, elapsedMs),
     };
   }
   const heldMs = elapsedMs - PICKUP_DURATION_MS;
   return {
-    tiltDegrees: 55 + 25 * getSineValue(heldMs, HAND_SWAY_PERIOD_MS),
-    upwardAcceleration: 0.6 * getSineValue(heldMs, HAND_SWAY_PERIOD_MS / 3),
+    tiltDegrees: 55 + 25 * getSineValue(HAND_SWAY_HZ, heldMs),
+    upwardAcceleration: 0.6 * getSineValue(3 * HAND_SWAY_HZ, heldMs),
   };
 }
 
@@ -52,8 +50,8 @@ function getPose(movement: Movement, elapsedMs: number): Pose {
       return getLiftedPose(elapsedMs);
     case 'walking':
       return {
-        tiltDegrees: 80 + 20 * getSineValue(elapsedMs, 2 * STEP_PERIOD_MS),
-        upwardAcceleration: 4.5 * getSineValue(elapsedMs, STEP_PERIOD_MS),
+        tiltDegrees: 80 + 20 * getSineValue(STEP_HZ / 2, elapsedMs),
+        upwardAcceleration: 4.5 * getSineValue(STEP_HZ, elapsedMs),
       };
   }
 }
@@ -63,10 +61,10 @@ export function createSample(options: SampleOptions): AccelerometerSample {
   const { timestampMs, movement, elapsedMs, isVibrating } = options;
   const { tiltDegrees, upwardAcceleration } = getPose(movement, elapsedMs);
   const tiltRadians = (tiltDegrees * Math.PI) / 180;
-  const magnitude = GRAVITY + upwardAcceleration;
+  const magnitude = STANDARD_GRAVITY + upwardAcceleration;
   // The motor's eccentric mass rotates in the plane of the screen.
   const amplitude = isVibrating ? VIBRATION_AMPLITUDE : NOISE_AMPLITUDE;
-  const phase = (2 * Math.PI * timestampMs) / VIBRATION_PERIOD_MS;
+  const phase = (2 * Math.PI * VIBRATION_HZ * timestampMs) / 1000;
   return {
     timestampMs,
     x: amplitude * Math.cos(phase),
