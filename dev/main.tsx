@@ -2,20 +2,21 @@ import { createRoot } from 'react-dom/client';
 import { FakeTimePicker } from './FakeTimePicker';
 import { followRealTime } from './preview/followRealTime';
 import { loadFonts } from './preview/loadFonts';
-import { restorePhone, savePhone } from './preview/phonePersistence';
+import {
+  deleteSavedPhone,
+  restorePhone,
+  savePhone,
+} from './preview/phonePersistence';
 import { PreviewPage } from './preview/PreviewPage';
 import { TestApp } from './testing/TestApp';
 
 const app = new TestApp({ isOnboarded: false }, { TimePicker: FakeTimePicker });
 const { phone } = app;
-
-function saveCurrentPhone(): void {
-  savePhone(phone, localStorage);
-}
+const autosaveController = new AbortController();
 
 function resetPhone(): void {
-  window.removeEventListener('pagehide', saveCurrentPhone);
-  localStorage.clear();
+  autosaveController.abort();
+  deleteSavedPhone(localStorage);
   location.reload();
 }
 
@@ -23,7 +24,11 @@ phone.deviceInfo.languageTags = [...navigator.languages];
 phone.clock.setWallTimeMs(Date.now());
 phone.clock.setTimeZone(Intl.DateTimeFormat().resolvedOptions().timeZone);
 restorePhone(phone, localStorage);
-window.addEventListener('pagehide', saveCurrentPhone);
+for (const eventName of ['pagehide', 'visibilitychange']) {
+  window.addEventListener(eventName, () => savePhone(phone, localStorage), {
+    signal: autosaveController.signal,
+  });
+}
 
 await loadFonts();
 followRealTime(phone.clock);

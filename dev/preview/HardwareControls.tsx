@@ -8,6 +8,9 @@ import {
   SwitchInput,
 } from './Inputs';
 
+/** A phone left in the hand would set off the next arming at once. */
+const LIFT_DURATION_MS = 4000;
+
 export function HandlingControls({
   phone,
 }: {
@@ -15,6 +18,16 @@ export function HandlingControls({
 }): ReactElement {
   const { accelerometer, deviceMonitor, proximitySensor } = phone;
   const { movement } = accelerometer;
+
+  function liftPhoneBriefly(): void {
+    accelerometer.liftPhone();
+    setTimeout(() => {
+      if (accelerometer.movement === 'lifted') {
+        accelerometer.putPhoneDown();
+      }
+    }, LIFT_DURATION_MS);
+  }
+
   return (
     <ControlCard title="Handle the phone" isInitiallyOpen>
       <div className="action-row">
@@ -22,7 +35,7 @@ export function HandlingControls({
           label="Lift"
           icon="hand"
           isActive={movement === 'lifted'}
-          onClick={() => accelerometer.liftPhone()}
+          onClick={liftPhoneBriefly}
         />
         <ActionButton
           label="Walk"

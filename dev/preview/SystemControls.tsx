@@ -97,8 +97,14 @@ export function ClockControls({ phone }: ControlsProps): ReactElement {
         label="24-hour format"
         {...bindField(deviceInfo, 'is24HourClock')}
       />
+      <ActionButton
+        label="Set a clock alarm 30 s ahead"
+        onClick={() =>
+          deviceMonitor.setClockAlarm(clock.getWallTimeMs() + 30_000)
+        }
+      />
       <SwitchInput
-        label="Clock app rings"
+        label="Clock alarm rings"
         value={deviceMonitor.state.isAlarmAudioPlaying}
         onChange={isRinging => deviceMonitor.setClockAlarmRinging(isRinging)}
       />

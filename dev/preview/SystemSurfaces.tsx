@@ -32,7 +32,7 @@ export function NotificationList({
 }
 
 export function ArmWidget({ phone }: { phone: FakePhone }): ReactElement {
-  const text = phone.alarmService.snapshot?.text;
+  const text = phone.alarmService.displayedSnapshot?.text;
   return (
     <button
       className="surface"
@@ -49,7 +49,7 @@ export function ArmWidget({ phone }: { phone: FakePhone }): ReactElement {
 }
 
 export function ArmTile({ phone }: { phone: FakePhone }): ReactElement {
-  const { snapshot } = phone.alarmService;
+  const snapshot = phone.alarmService.displayedSnapshot;
   return (
     <button
       className="surface tile"

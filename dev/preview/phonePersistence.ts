@@ -38,6 +38,10 @@ export function savePhone(phone: FakePhone, storage: Storage): void {
   storage.setItem(STORAGE_KEY, JSON.stringify(savedPhone));
 }
 
+export function deleteSavedPhone(storage: Storage): void {
+  storage.removeItem(STORAGE_KEY);
+}
+
 /** Also advances the clock by the time for which the page was closed. */
 export function restorePhone(phone: FakePhone, storage: Storage): void {
   const json = storage.getItem(STORAGE_KEY);

@@ -23,7 +23,7 @@
   display: none;
   padding: 20px 12px;
   overflow-y: auto;
-  background: #0e1012f5;
+  background: #0e1012;
   color-scheme: dark;
 
   &[data-open='true'] {
