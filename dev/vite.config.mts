@@ -33,7 +33,7 @@ function createWorkletsPlugin(): Plugin {
   };
 }
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   plugins: [createWorkletsPlugin(), react()],
   define: { __DEV__: 'true', global: 'globalThis' },
@@ -47,5 +47,6 @@ export default defineConfig({
       resolve: { extensions: RESOLVED_EXTENSIONS },
     },
   },
-  server: { host: '127.0.0.1' },
-});
+  // An edit must not reload the page during a Playwright run.
+  server: { host: '127.0.0.1', hmr: mode !== 'test' },
+}));

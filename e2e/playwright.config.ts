@@ -32,7 +32,7 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npm run dev -- --port ${SERVER_PORT} --strictPort`,
+        command: `npm run dev -- --mode test --port ${SERVER_PORT} --strictPort`,
         url: SERVER_URL,
         timeout: 180_000,
       },
