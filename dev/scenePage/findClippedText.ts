@@ -22,13 +22,15 @@ function isClipped(element: Element, wordRects: DOMRect[]): boolean {
     ancestor;
     ancestor = ancestor.parentElement
   ) {
-    const { overflowX, overflowY, backgroundColor } =
+    const { overflowX, overflowY, backgroundColor, borderWidth } =
       getComputedStyle(ancestor);
     canScrollX ||= overflowX === 'auto';
     canScrollY ||= overflowY === 'auto';
     const bounds = ancestor.getBoundingClientRect();
     const hasEdge =
-      overflowX !== 'visible' || backgroundColor !== 'rgba(0, 0, 0, 0)';
+      overflowX !== 'visible' ||
+      backgroundColor !== 'rgba(0, 0, 0, 0)' ||
+      borderWidth !== '0px';
     const excessX = canScrollX
       ? 0
       : Math.max(bounds.left - left, right - bounds.right);

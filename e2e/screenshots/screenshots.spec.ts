@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { INJECTED_ERROR_MESSAGE } from '../../dev/testing/injectRenderError';
 import { exposeInput } from './exposeInput';
 import {
   isSceneSelected,
@@ -61,8 +62,10 @@ for (const area of listAreas()) {
     let errorCount = 0;
 
     function recordError(error: unknown): void {
-      errorCount += 1;
-      console.error(`${area}/${sceneLabel}: ${error}`);
+      if (!String(error).includes(INJECTED_ERROR_MESSAGE)) {
+        errorCount += 1;
+        console.error(`${area}/${sceneLabel}: ${error}`);
+      }
     }
 
     mkdirSync(directory, { recursive: true });
