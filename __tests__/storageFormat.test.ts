@@ -186,7 +186,10 @@ describe('wrong type', () => {
         Object.assign(armState.data, { state: 7, event: null }),
       ),
     );
-    expect(app.armState.state).toBe('Armed');
+    expect(app.armState).toMatchObject({
+      state: 'Armed',
+      armedAt: fixture.armState.data.armedAt,
+    });
   });
 
   it('drops only the invalid photo of the open event', () => {
