@@ -9,7 +9,6 @@ import { BackButtonContext } from './components/useBackButton';
 import { LanguageContext } from './i18n/LanguageContext';
 import { findPreferredLanguage, getLayoutDirection } from './i18n/languages';
 import { RootSwitch } from './navigation/RootSwitch';
-import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
 import type { AppServices } from './services/createAppServices';
 import { ServicesContext } from './services/ServicesContext';
 import { useRecord } from './services/useRecord';
@@ -41,16 +40,13 @@ function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 export function App({ services }: { services: AppServices }): ReactElement {
-  const { backButton, errorLog } = services.platform;
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={services.i18n}>
-        <BackButtonContext value={backButton}>
+        <BackButtonContext value={services.platform.backButton}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
-              <ErrorBoundary errorLog={errorLog}>
-                <RootSwitch />
-              </ErrorBoundary>
+              <RootSwitch />
             </AppearanceProvider>
           </SafeAreaProvider>
         </BackButtonContext>

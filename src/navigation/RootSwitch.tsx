@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { DialogProvider } from '../components/DialogProvider';
 import { ToastHost } from '../components/Toast';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
+import { ErrorBoundary } from '../screens/recovery/ErrorBoundary';
+import { useServices } from '../services/ServicesContext';
 import { useRecord } from '../services/useRecord';
 import { AppNavigator } from './AppNavigator';
 
@@ -10,16 +12,24 @@ import { AppNavigator } from './AppNavigator';
  * over the keyguard, so no other screen, dialog or toast may stay mounted.
  */
 export function RootSwitch(): ReactElement {
+  const { errorLog } = useServices().platform;
   const { state } = useRecord('armState');
   const { isOnboarded } = useRecord('settings');
   const { credential } = useRecord('pin');
+  // The boundaries have distinct keys, so an error on one side never hides the other.
   if (state !== 'Disarmed') {
-    return <AlarmScreen />;
+    return (
+      <ErrorBoundary key="alarm" errorLog={errorLog}>
+        <AlarmScreen />
+      </ErrorBoundary>
+    );
   }
   return (
-    <DialogProvider>
-      <AppNavigator isOnboarded={isOnboarded && credential !== null} />
-      <ToastHost />
-    </DialogProvider>
+    <ErrorBoundary key="disarmed" errorLog={errorLog}>
+      <DialogProvider>
+        <AppNavigator isOnboarded={isOnboarded && credential !== null} />
+        <ToastHost />
+      </DialogProvider>
+    </ErrorBoundary>
   );
 }

@@ -53,3 +53,11 @@ it('renders the failed screen again on Try again', async () => {
 
   expect(screen.getByRole('heading', { name: 'Armed' })).toBeVisible();
 });
+
+it('shows the countdown after a render error on Home', async () => {
+  const app = await renderApp({ setUp: injectRenderError });
+
+  await app.runAction(() => app.phone.tapWidget());
+
+  expect(screen.getByRole('timer', { name: 'Countdown 5s' })).toBeVisible();
+});

@@ -22,11 +22,7 @@ export function RecoveryScreen({ onRetry }: RecoveryScreenProps): ReactElement {
   const isDisarmed = armState.state === 'Disarmed';
   useBackButton(isDisarmed ? undefined : onRetry);
   return (
-    <Screen
-      footer={
-        requiresAuthentication(armState) && <PinPrompt onAccept={onRetry} />
-      }
-    >
+    <Screen footer={requiresAuthentication(armState) && <PinPrompt />}>
       <Hero>
         <IconBadge
           icon="screwdriver-wrench"
