@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 import type { Tone } from '../theme/palettes';
-import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+import { TitledMessage, type TitledMessageProps } from './TitledMessage';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
 
@@ -19,9 +19,7 @@ export interface DialogAction {
   onPress(): void;
 }
 
-export interface DialogOptions {
-  title: string;
-  message?: string;
+export interface DialogOptions extends TitledMessageProps {
   icon?: IconName;
   tone?: Tone;
   /** Buttons above the dismiss button. Each also closes the dialog. */
@@ -65,14 +63,7 @@ export function Dialog({
       <Card style={styles.card}>
         <ScrollView contentContainerStyle={styles.content}>
           {icon && <IconBadge icon={icon} tone={tone} size={56} />}
-          <AppText role="heading" variant="title" isCentered>
-            {title}
-          </AppText>
-          {message !== undefined && (
-            <AppText color="textSecondary" isCentered>
-              {message}
-            </AppText>
-          )}
+          <TitledMessage title={title} message={message} />
         </ScrollView>
         {actions.map(action => (
           <Button
@@ -101,7 +92,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
   },
-  card: { width: '100%', maxWidth: 344, flexShrink: 1, padding: spacing.lg },
+  card: { width: '100%', maxWidth: 380, flexShrink: 1, padding: spacing.lg },
   content: {
     gap: spacing.sm,
     paddingTop: spacing.sm,

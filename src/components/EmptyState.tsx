@@ -2,14 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import type { Tone } from '../theme/palettes';
-import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+import { TitledMessage, type TitledMessageProps } from './TitledMessage';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends TitledMessageProps {
   icon: IconName;
-  title: string;
-  message?: string;
   tone?: Tone;
   /** The `Button` for the next action. */
   action?: ReactNode;
@@ -26,16 +24,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <IconBadge icon={icon} tone={tone} />
-      <View style={styles.text}>
-        <AppText role="heading" variant="title" isCentered>
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText color="textSecondary" isCentered>
-            {message}
-          </AppText>
-        )}
-      </View>
+      <TitledMessage title={title} message={message} />
       {action}
     </View>
   );
@@ -48,5 +37,4 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.lg,
   },
-  text: { gap: spacing.sm },
 });

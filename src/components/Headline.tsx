@@ -27,7 +27,11 @@ export function Headline({
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <AppText color="textSecondary" isCentered={isCentered}>
+        <AppText
+          color="textSecondary"
+          isCentered={isCentered}
+          style={isCentered && !isNarrow && styles.insetSubtitle}
+        >
           {subtitle}
         </AppText>
       )}
@@ -37,4 +41,5 @@ export function Headline({
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', gap: spacing.xs },
+  insetSubtitle: { paddingHorizontal: spacing.xl },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { leftToRightStyle, MIN_TOUCH_TARGET, spacing } from '../theme/metrics';
 import { useWindowClass } from '../theme/useWindowClass';
 import { PinKey, type PinKeyProps } from './PinKey';
 
+const KEY_HEIGHT_RATIO = 0.085;
+const MAX_KEY_HEIGHT = 64;
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -27,8 +30,14 @@ export function PinKeypad({
   extraKey,
 }: PinKeypadProps): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useWindowClass();
-  const rowStyle = [styles.row, isShort && styles.shortRow];
+  const { usableHeight } = useWindowClass();
+  const keyHeight = clamp(
+    Math.round(usableHeight * KEY_HEIGHT_RATIO),
+    MIN_TOUCH_TARGET,
+    MAX_KEY_HEIGHT,
+  );
+  const isMinimumSize = keyHeight === MIN_TOUCH_TARGET;
+  const rowStyle = [styles.row, { height: keyHeight }];
 
   function renderDigitKey(digit: string): ReactElement {
     return (
@@ -43,7 +52,11 @@ export function PinKeypad({
 
   return (
     <View
-      style={[styles.keypad, isShort && styles.shortKeypad, leftToRightStyle]}
+      style={[
+        styles.keypad,
+        isMinimumSize && styles.minimumKeypad,
+        leftToRightStyle,
+      ]}
     >
       {DIGIT_ROWS.map(digits => (
         <View key={digits[0]} style={rowStyle}>
@@ -71,8 +84,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.sm,
   },
-  shortKeypad: { maxWidth: 272, gap: spacing.xs },
-  row: { height: 64, flexDirection: 'row', gap: spacing.sm },
-  shortRow: { height: MIN_TOUCH_TARGET },
+  minimumKeypad: { maxWidth: 272, gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
   spacer: { flex: 1 },
 });

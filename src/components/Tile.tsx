@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 interface TileProps extends AccessibilityProps {
   isChecked: boolean;
-  /** Grays out a tile that is checked but has no effect at present. */
+  /** Gives a dashed outline to a tile that is checked but has no effect at present. */
   isInactive?: boolean;
   onPress(): void;
   children: ReactNode;
@@ -29,16 +29,14 @@ export function Tile({
     <Touchable
       {...touchableProps}
       aria-checked={isChecked}
-      style={[styles.tile, { backgroundColor, borderColor }]}
+      style={[
+        styles.tile,
+        isChecked && isInactive && styles.dashed,
+        { backgroundColor, borderColor },
+      ]}
     >
       {children}
-      {isChecked && (
-        <Icon
-          name="circle-check"
-          size={14}
-          color={isActive ? 'accentText' : 'textSecondary'}
-        />
-      )}
+      {isActive && <Icon name="circle-check" size={14} color="accentText" />}
     </Touchable>
   );
 }
@@ -50,10 +48,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: radii.row,
     borderWidth: 1,
   },
+  dashed: { borderStyle: 'dashed' },
 });

@@ -2,6 +2,7 @@ import type { LanguageCode } from '../types/languages';
 
 const TEXT_VARIANTS = {
   display: { fontSize: 52, lineHeight: 60, weight: '600SemiBold' },
+  displaySmall: { fontSize: 40, lineHeight: 48, weight: '600SemiBold' },
   headline: { fontSize: 28, lineHeight: 36, weight: '600SemiBold' },
   digit: { fontSize: 28, lineHeight: 36, weight: '500Medium' },
   title: { fontSize: 20, lineHeight: 28, weight: '600SemiBold' },

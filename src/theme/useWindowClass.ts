@@ -1,23 +1,32 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/LanguageContext';
 import { TYPEFACES } from './typography';
 
 const MIN_REGULAR_WIDTH = 350;
-const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_HEIGHT = 730;
 
 export interface WindowClass {
   /** True when two columns or a large headline would break words apart. */
   isNarrow: boolean;
   /** True when the keypad leaves no room for a large illustration. */
   isShort: boolean;
+  /** The height between the system bars. */
+  usableHeight: number;
+  /** The width of a word relative to English at the default font scale. */
+  wordWidthScale: number;
 }
 
 /** Classifies the window by how much text fits in it. */
 export function useWindowClass(): WindowClass {
   const { width, height, fontScale } = useWindowDimensions();
-  const { wordWidthRatio } = TYPEFACES[useLanguage()];
+  const insets = useSafeAreaInsets();
+  const usableHeight = height - insets.top - insets.bottom;
+  const wordWidthScale = fontScale * TYPEFACES[useLanguage()].wordWidthRatio;
   return {
-    isNarrow: width / (fontScale * wordWidthRatio) < MIN_REGULAR_WIDTH,
-    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
+    isNarrow: width / wordWidthScale < MIN_REGULAR_WIDTH,
+    isShort: usableHeight / fontScale < MIN_REGULAR_HEIGHT,
+    usableHeight,
+    wordWidthScale,
   };
 }

@@ -44,7 +44,12 @@ export function CountdownRing({
         progress={remainingMs / durationMs}
         drainDurationMs={remainingMs}
       >
-        <AppText variant="display" fontLanguage="en" allowFontScaling={false}>
+        <AppText
+          variant="display"
+          fontLanguage="en"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size / 2 }}
+        >
           {remainingSeconds}
         </AppText>
       </ProgressRing>

@@ -28,6 +28,14 @@ export function FinderCard({
   const { isShort, isNarrow } = useWindowClass();
   const isCompact = isShort || variant === 'quiet';
   const hasPhone = phone !== '';
+  const request = (
+    <AppText color="textSecondary" isCentered>
+      {t(hasPhone ? 'finder.pleaseCall' : 'finder.noContact')}
+    </AppText>
+  );
+  if (!hasPhone && name === '' && message === '') {
+    return request;
+  }
   return (
     <Card
       style={[
@@ -36,9 +44,7 @@ export function FinderCard({
       ]}
     >
       <View accessible>
-        <AppText color="textSecondary" isCentered>
-          {t(hasPhone ? 'finder.pleaseCall' : 'finder.noContact')}
-        </AppText>
+        {request}
         {name !== '' && (
           <AppText variant={isCompact ? 'label' : 'heading'} isCentered>
             {name}

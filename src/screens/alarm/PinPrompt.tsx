@@ -47,6 +47,7 @@ export function PinPrompt({ onAccept }: PinPromptProps): ReactElement {
   useAnnouncement(
     rejectionCount > 0 && failCount > 0 ? failureText : undefined,
   );
+  // Also tells TalkBack users that a lockout has ended.
   useAnnouncement(isLockedOut ? undefined : t('states.Grace'));
 
   function appendDigit(digit: string): void {

@@ -4,21 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { Headline } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useRecord } from '../../services/useRecord';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { OwnerContactCard } from './OwnerContactCard';
 import { SirenPauseNotice } from './SirenPauseNotice';
 
+const ONE_LINE_TITLE_LENGTH = 22;
+
 export function RingingPanel(): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
+  const { message } = useRecord('ownerContact');
   const title = t('alarm.ringingTitle');
+  const hasRoomForIcon =
+    !isShort || (message === '' && title.length <= ONE_LINE_TITLE_LENGTH);
   useAnnouncement(title);
   return (
     <View style={[styles.panel, isShort && styles.shortPanel]}>
-      {!isShort && (
+      {hasRoomForIcon && (
         <View style={styles.icon}>
-          <Icon name="bell" size={48} />
+          <Icon name="bell" size={isShort ? 28 : 48} />
         </View>
       )}
       <Headline title={title} />

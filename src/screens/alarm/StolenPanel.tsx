@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useLanguage } from '../../i18n/LanguageContext';
 import { spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
@@ -14,6 +15,9 @@ export function StolenPanel(): ReactElement {
   const { t } = useTranslation();
   const { dangerFill } = usePalette();
   const { isShort, isNarrow } = useWindowClass();
+  // At the largest size, a translation takes a third line or taller lines.
+  const regularVariant =
+    useLanguage() === 'en' && !isShort ? 'display' : 'displaySmall';
   const title = t('alarm.stolenTitle');
   useAnnouncement(title);
   return (
@@ -24,7 +28,7 @@ export function StolenPanel(): ReactElement {
         )}
         <AppText
           role="heading"
-          variant={isShort || isNarrow ? 'headline' : 'display'}
+          variant={isNarrow ? 'headline' : regularVariant}
           color="textOnFill"
           isCentered
         >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
@@ -12,13 +12,14 @@ import { useWindowClass } from '../../theme/useWindowClass';
 const BUTTON_SIZE = 144;
 const MAXIMUM_BUTTON_SIZE = 240;
 const RING_MARGIN = 23;
+const MAXIMUM_LARGE_LABEL_LENGTH = 9;
 
 export function ArmButton({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const { accentFill } = usePalette();
-  const { fontScale } = useWindowDimensions();
-  const { isNarrow } = useWindowClass();
-  const size = Math.min(BUTTON_SIZE * fontScale, MAXIMUM_BUTTON_SIZE);
+  const { wordWidthScale } = useWindowClass();
+  const label = t('home.arm');
+  const size = Math.min(BUTTON_SIZE * wordWidthScale, MAXIMUM_BUTTON_SIZE);
   return (
     <ProgressRing size={size + 2 * RING_MARGIN} progress={0}>
       <Touchable
@@ -28,13 +29,19 @@ export function ArmButton({ onPress }: { onPress(): void }): ReactElement {
           { width: size, height: size, backgroundColor: accentFill },
         ]}
       >
-        <Icon name="power-off" size={42} color="textOnFill" />
+        <Icon
+          name="power-off"
+          size={Math.round(size * 0.29)}
+          color="textOnFill"
+        />
         <AppText
-          variant={isNarrow ? 'button' : 'title'}
+          variant={
+            label.length > MAXIMUM_LARGE_LABEL_LENGTH ? 'button' : 'title'
+          }
           color="textOnFill"
           isCentered
         >
-          {t('home.arm')}
+          {label}
         </AppText>
       </Touchable>
     </ProgressRing>

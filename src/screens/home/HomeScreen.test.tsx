@@ -61,7 +61,7 @@ describe('Arm', () => {
 
     await pressButton('Arm');
 
-    expect(screen.getByText(/PIN screen cannot appear/)).toBeVisible();
+    expect(screen.getByText(/PIN screen may not appear/)).toBeVisible();
   });
 
   it('starts the countdown after "Arm anyway"', async () => {

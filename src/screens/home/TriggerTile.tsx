@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Tile } from '../../components/Tile';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
 import type { ColorToken } from '../../theme/palettes';
+import { useWindowClass } from '../../theme/useWindowClass';
 import type { Trigger } from '../../types/alarm';
 
 interface TriggerTileProps {
@@ -33,6 +34,7 @@ export function TriggerTile({
   onPress,
 }: TriggerTileProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
   const isAvailable = unavailableReason === null;
   const nameColor = isAvailable ? 'textPrimary' : 'textSecondary';
   return (
@@ -42,7 +44,7 @@ export function TriggerTile({
       isInactive={!isAvailable}
       onPress={onPress}
     >
-      <View style={styles.icon}>
+      <View style={[styles.icon, isNarrow && styles.rowIcon]}>
         <Icon
           name={TRIGGER_ICONS[trigger]}
           color={isOn && isAvailable ? 'accentText' : nameColor}
@@ -68,6 +70,8 @@ export function TriggerTile({
 }
 
 const styles = StyleSheet.create({
-  icon: { width: 22, alignItems: 'center', marginEnd: 2 },
+  icon: { width: 22, alignItems: 'center', marginEnd: 6 },
+  // In one column, the text lines up with that of a ListRow.
+  rowIcon: { width: 26, marginEnd: 11 },
   text: { flex: 1 },
 });

@@ -18,6 +18,7 @@ export function useArmingFailureDialog(): void {
     if (armingFailure === null || !isForeground) {
       return;
     }
+    const isFixable = armingFailure === 'serviceRefused';
     const fixAction = {
       label: t('common.fix'),
       onPress: () => navigate('Checklist'),
@@ -27,8 +28,8 @@ export function useArmingFailureDialog(): void {
       tone: 'danger',
       title: t('home.refusedTitle'),
       message: t(`arming.failures.${armingFailure}`),
-      actions: armingFailure === 'serviceRefused' ? [fixAction] : [],
-      dismissLabel: t('common.ok'),
+      actions: isFixable ? [fixAction] : [],
+      dismissLabel: t(isFixable ? 'common.notNow' : 'common.ok'),
     });
     engine.dismissArmingFailure();
   }, [armingFailure, engine, isForeground, navigate, showDialog, t]);

@@ -60,7 +60,7 @@ export function PinCreation({
   }
 
   const footer = (
-    <View style={{ gap: isShort ? spacing.sm : spacing.xl }}>
+    <View style={{ gap: isShort ? spacing.md : spacing.xl }}>
       <PinDots
         dotCount={
           firstEntry?.length ??
