@@ -5,6 +5,7 @@ export class FakeDeviceInfo implements DeviceInfo {
   appVersion = '1.0.0';
   languageTags = ['en-IN'];
   regionCode = 'IN';
+  simRegionCode: string | null = null;
   is24HourClock = false;
   firstWeekday = 0;
 
@@ -22,6 +23,10 @@ export class FakeDeviceInfo implements DeviceInfo {
 
   getRegionCode(): string {
     return this.regionCode;
+  }
+
+  getSimRegionCode(): string | null {
+    return this.simRegionCode;
   }
 
   uses24HourClock(): boolean {

@@ -39,6 +39,15 @@ describe('phone number', () => {
     expect(app.stores.ownerContact.getState().phone).toBe('+919876543210');
   });
 
+  test('reads a national number in the region of the SIM, not of the locale', async () => {
+    const app = await openContact(({ deviceInfo }) => {
+      deviceInfo.regionCode = 'US';
+      deviceInfo.simRegionCode = 'IN';
+    });
+    await saveText(PHONE_LABEL, '91723 45678');
+    expect(app.stores.ownerContact.getState().phone).toBe('+919172345678');
+  });
+
   test('shows how a national number was understood', async () => {
     await openContact();
     typeText(PHONE_LABEL, '098765 43210');

@@ -36,7 +36,11 @@ export function OwnerContactScreen(): ReactElement {
   const trySave = useTrySave();
   const fieldsRef = useRef<ContactFieldsHandle>(null);
   const [draft, setDraft] = useState(() => createDraft(savedContact));
-  const result = parseContactForm(draft, platform.deviceInfo.getRegionCode());
+  // Many phones outside the United States have the locale en-US.
+  const regionCode =
+    platform.deviceInfo.getSimRegionCode() ??
+    platform.deviceInfo.getRegionCode();
+  const result = parseContactForm(draft, regionCode);
   const { contact, firstInvalidField } = result;
   const hasChanges =
     firstInvalidField !== undefined || !shallow(contact, savedContact);

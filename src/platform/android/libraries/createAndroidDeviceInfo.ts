@@ -9,6 +9,8 @@ export function createAndroidDeviceInfo(environment: Spec): DeviceInfo {
     getAppVersion: getVersion,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     getRegionCode: getCountry,
+    getSimRegionCode: () =>
+      environment.getSimCountryCode().toUpperCase() || null,
     uses24HourClock,
     getFirstWeekday: () => environment.getFirstWeekday(),
   };

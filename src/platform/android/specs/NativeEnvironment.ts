@@ -6,6 +6,8 @@ export interface Spec extends TurboModule {
   getNoBackupDirectory(): string;
   /** 0 is Sunday, 6 is Saturday. */
   getFirstWeekday(): number;
+  /** Lowercase ISO 3166-1 alpha-2 code, or an empty string without a SIM. */
+  getSimCountryCode(): string;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('StayPutEnvironment');
