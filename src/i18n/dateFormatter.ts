@@ -30,36 +30,48 @@ export function createDateFormatter(
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
-  // Latin digits match the keypad and phone numbers. The dates already hold local fields.
-  function createFormat(
+  // Hermes rejects a tag that Android does not list, such as hi-US, and then needs the bare
+  // language. Latin digits match the keypad and phone numbers.
+  const locales = [languageTag, language].map(tag => `${tag}-u-nu-latn`);
+  // Constructing a format is slow on Hermes.
+  const formatCache = new Map<string, Intl.DateTimeFormat>();
+
+  /** The UTC fields of `localDate` hold the local time. */
+  function formatLocalDate(
+    localDate: Date,
     options: Intl.DateTimeFormatOptions,
-  ): Intl.DateTimeFormat {
-    return new Intl.DateTimeFormat(`${languageTag}-u-nu-latn`, {
-      ...options,
-      timeZone: 'UTC',
-    });
+  ): string {
+    const cacheKey = JSON.stringify(options);
+    const format =
+      formatCache.get(cacheKey) ??
+      new Intl.DateTimeFormat(locales, { ...options, timeZone: 'UTC' });
+    formatCache.set(cacheKey, format);
+    return format.format(localDate);
   }
-  const timeFormat = createFormat(timeOptions);
+
+  function formatWallTime(
+    wallTimeMs: number,
+    options: Intl.DateTimeFormatOptions,
+  ): string {
+    return formatLocalDate(convertToLocalDate(wallTimeMs, clock), options);
+  }
 
   return {
     languageTag,
-    formatTime: wallTimeMs =>
-      timeFormat.format(convertToLocalDate(wallTimeMs, clock)),
+    formatTime: wallTimeMs => formatWallTime(wallTimeMs, timeOptions),
     formatTimeOfDay: timeOfDay =>
-      timeFormat.format(new Date(`1970-01-01T${timeOfDay}:00Z`)),
+      formatLocalDate(new Date(`1970-01-01T${timeOfDay}:00Z`), timeOptions),
     formatWeekdayAndTime: wallTimeMs =>
-      createFormat({ ...timeOptions, weekday: 'short' }).format(
-        convertToLocalDate(wallTimeMs, clock),
-      ),
+      formatWallTime(wallTimeMs, { ...timeOptions, weekday: 'short' }),
     formatDate: wallTimeMs =>
-      createFormat({
+      formatWallTime(wallTimeMs, {
         weekday: 'long',
         day: 'numeric',
         month: 'long',
         year: 'numeric',
-      }).format(convertToLocalDate(wallTimeMs, clock)),
+      }),
     formatWeekday: (weekday, width) =>
-      createFormat({ weekday: width }).format(setDay(new UTCDate(0), weekday)),
+      formatLocalDate(setDay(new UTCDate(0), weekday), { weekday: width }),
     getDayIndex: wallTimeMs =>
       Math.floor(
         (wallTimeMs + clock.getUtcOffsetMs(wallTimeMs)) / millisecondsInDay,
