@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would ignore flexBasis and never wrap.
+  text: { flexGrow: 1, maxWidth: '100%' },
 });
