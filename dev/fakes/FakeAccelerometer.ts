@@ -25,6 +25,7 @@ export class FakeAccelerometer implements Accelerometer {
   constructor(
     private readonly clock: FakeClock,
     private readonly vibrator: FakeVibrator,
+    private readonly canReceiveSamples: () => boolean,
   ) {}
 
   isAvailable(): boolean {
@@ -77,7 +78,7 @@ export class FakeAccelerometer implements Accelerometer {
   }
 
   private deliverSample(): void {
-    if (!this.hasSensor || this.stall !== 'none') {
+    if (!this.hasSensor || this.stall !== 'none' || !this.canReceiveSamples()) {
       return;
     }
     const timestampMs = this.clock.getMonotonicTimeMs();

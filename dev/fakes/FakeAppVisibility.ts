@@ -9,6 +9,7 @@ export class FakeAppVisibility implements AppVisibility {
   topActivity: TopActivity = 'launcher';
   readonly listeners = new ListenerSet<boolean>();
   private wasForeground = false;
+  private isPaused = false;
 
   constructor(
     private readonly deviceMonitor: FakeDeviceMonitor,
@@ -21,6 +22,7 @@ export class FakeAppVisibility implements AppVisibility {
     const { state, isKeyguardShowing } = this.deviceMonitor;
     return (
       this.topActivity === 'app' &&
+      !this.isPaused &&
       state.isScreenOn &&
       (!isKeyguardShowing || this.showsOverLockScreen())
     );
@@ -32,6 +34,15 @@ export class FakeAppVisibility implements AppVisibility {
 
   setTopActivity(topActivity: TopActivity): void {
     this.topActivity = topActivity;
+    this.reportChange();
+  }
+
+  /** A permission prompt, a picker or a sheet is an activity, which pauses the app until it closes. */
+  async showSystemActivity(): Promise<void> {
+    this.isPaused = true;
+    this.reportChange();
+    await Promise.resolve();
+    this.isPaused = false;
     this.reportChange();
   }
 

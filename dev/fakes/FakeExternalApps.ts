@@ -2,6 +2,7 @@ import type {
   ExternalApps,
   SharedContent,
 } from '../../src/platform/ExternalApps';
+import type { FakeAppVisibility } from './FakeAppVisibility';
 import type { FakeFileStorage } from './FakeFileStorage';
 import { applyBehavior, type CallBehavior } from './promises';
 
@@ -11,7 +12,10 @@ export class FakeExternalApps implements ExternalApps {
   readonly sharedContents: SharedContent[] = [];
   readonly openedUrls: string[] = [];
 
-  constructor(private readonly fileStorage: FakeFileStorage) {}
+  constructor(
+    private readonly fileStorage: FakeFileStorage,
+    private readonly appVisibility: FakeAppVisibility,
+  ) {}
 
   async shareContent(content: SharedContent): Promise<boolean> {
     await applyBehavior(this.behavior, 'shareContent');
@@ -21,6 +25,7 @@ export class FakeExternalApps implements ExternalApps {
     if (missingPath !== undefined) {
       throw new Error(`Cannot share imagePath ${missingPath}: ENOENT`);
     }
+    await this.appVisibility.showSystemActivity();
     if (!this.dismissesShareSheet) {
       this.sharedContents.push(content);
     }

@@ -3,6 +3,7 @@ import type {
   PickedRingtone,
   PickedSoundFile,
 } from '../../src/platform/MediaPicker';
+import type { FakeAppVisibility } from './FakeAppVisibility';
 import type { FakeFileStorage } from './FakeFileStorage';
 import { PLAYABLE_SOUND_CONTENT } from './FakeSoundPlayer';
 import type { FakeSystemSettings } from './FakeSystemSettings';
@@ -38,6 +39,7 @@ export class FakeMediaPicker implements MediaPicker {
   constructor(
     private readonly systemSettings: FakeSystemSettings,
     private readonly fileStorage: FakeFileStorage,
+    private readonly appVisibility: FakeAppVisibility,
   ) {}
 
   pickImage(): Promise<string | null> {
@@ -70,6 +72,7 @@ export class FakeMediaPicker implements MediaPicker {
   private async showPicker<Result>(
     getResult: () => Result,
   ): Promise<Result | null> {
+    await this.appVisibility.showSystemActivity();
     if (this.behavior === 'cancel') {
       return null;
     }

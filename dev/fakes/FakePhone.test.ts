@@ -73,3 +73,28 @@ describe('rebootPhone', () => {
     expect(phone.isProcessRunning).toBe(false);
   });
 });
+
+describe('accelerometer', () => {
+  it('delivers no samples in the background without the service', () => {
+    const { phone, platform } = launchProcess();
+    const listener = jest.fn();
+    platform.accelerometer.subscribe(listener);
+
+    phone.leaveApp();
+    phone.clock.advanceTimeMs(100);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+});
+
+describe('mediaPicker', () => {
+  it('pauses the app while a picker is open', async () => {
+    const { platform } = launchProcess();
+    const listener = jest.fn();
+    platform.appVisibility.subscribe(listener);
+
+    await platform.mediaPicker.pickImage();
+
+    expect(listener.mock.calls).toEqual([[false], [true]]);
+  });
+});

@@ -51,8 +51,6 @@ export class FakePhone implements PlatformServices {
   readonly volumeLock = new FakeVolumeLock();
   readonly speech = new FakeSpeech(this.clock);
   readonly vibrator = new FakeVibrator(this.clock);
-  readonly accelerometer = new FakeAccelerometer(this.clock, this.vibrator);
-  readonly externalApps = new FakeExternalApps(this.fileStorage);
   readonly systemAlarms = new FakeSystemAlarms(this.clock, () =>
     this.wakeServiceIfNeeded(),
   );
@@ -74,11 +72,22 @@ export class FakePhone implements PlatformServices {
     this.appVisibility,
     this.systemSettings,
   );
+  readonly accelerometer = new FakeAccelerometer(
+    this.clock,
+    this.vibrator,
+    // In the background, samples need the foreground service and its wake lock.
+    () => this.alarmService.holdsWakeLock || this.appVisibility.isForeground(),
+  );
+  readonly externalApps = new FakeExternalApps(
+    this.fileStorage,
+    this.appVisibility,
+  );
   readonly dialer = new FakeDialer(this.deviceMonitor, this.systemSettings);
   readonly failureNotifier = new FakeFailureNotifier(this.systemSettings);
   readonly mediaPicker = new FakeMediaPicker(
     this.systemSettings,
     this.fileStorage,
+    this.appVisibility,
   );
   readonly soundPlayer = new FakeSoundPlayer(
     this.clock,

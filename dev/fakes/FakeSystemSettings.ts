@@ -55,9 +55,11 @@ export class FakeSystemSettings implements SystemSettings {
     permission: RuntimePermission,
   ): Promise<PromptResult> {
     this.requestedPermissions.push(permission);
-    const result = this.requirements[permission]
-      ? 'granted'
-      : this.promptResults[permission];
+    if (this.requirements[permission]) {
+      return 'granted';
+    }
+    await this.appVisibility.showSystemActivity();
+    const result = this.promptResults[permission];
     this.requirements[permission] = result === 'granted';
     return result;
   }
