@@ -1,5 +1,6 @@
 import {
   isRinging,
+  isServiceDown,
   isTriggered,
   requiresAuthentication,
 } from '../../src/alarm/statePredicates';
@@ -244,6 +245,8 @@ export function listLiftsOfSettledPhone(trace: Trace): StepRecord[] {
       settling.before.armState.state === 'Armed' &&
       settling.transitions.every(({ next }) => next.state === 'Armed') &&
       !record.before.isAccelerometerStalled &&
+      // Android withholds samples without the service, and the app then shows "Not protected".
+      !isServiceDown(settling.before.armState) &&
       (activeTriggers.includes('motion') ||
         (trace.sequence.triggers.motion && !activeTriggers.includes('pocket')))
     );
