@@ -3,7 +3,7 @@ import { CAPTURE_DURATION_MS } from '../dev/fakes/FakeFrontCamera';
 import { enterPin, pressButton, renderApp } from '../dev/testing/renderApp';
 import { TEST_PIN, WRONG_PIN } from '../dev/testPins';
 
-test('acceptance 8: an alarm with a wrong PIN has two photos, which are deleted with the event', async () => {
+it('acceptance 8: an alarm with a wrong PIN has two photos, which are deleted with the event', async () => {
   const app = await renderApp({
     isPro: true,
     settings: { intruderPhoto: true },
@@ -26,7 +26,7 @@ test('acceptance 8: an alarm with a wrong PIN has two photos, which are deleted 
   expect(app.phone.fileStorage.listFilePaths()).toEqual([]);
 });
 
-test('acceptance 12: a valid IMEI is saved, and changing its last digit shows an error', async () => {
+it('acceptance 12: a valid IMEI is saved, and changing its last digit shows an error', async () => {
   const app = await renderApp();
   await pressButton(/Theft kit/);
 

@@ -7,7 +7,7 @@ import { createStores } from '../src/store/createStores';
 
 const STORAGE_KEYS = Object.keys(fixture);
 const FIRST_PAGE_KEY = 'events.page.0';
-const MAXIMUM_LOCKOUT_DURATION_MS = 900_000;
+const MAX_LOCKOUT_DURATION_MS = 900_000;
 
 /** The state of each store, as the fixture describes it. */
 const EXPECTED_STATES = {
@@ -254,7 +254,7 @@ describe('wrong type', () => {
   it('uses lockedUntil when the monotonic deadline exceeds the longest lockout', async () => {
     const app = await startAppWith(
       createValues(({ pinAttempts }) => {
-        pinAttempts.data.lockout.deadlineMs += MAXIMUM_LOCKOUT_DURATION_MS;
+        pinAttempts.data.lockout.deadlineMs += MAX_LOCKOUT_DURATION_MS;
       }),
     );
     await app.advanceTimeMs(20_000);

@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { FakeTimePicker } from './FakeTimePicker';
+import { FakeTimePicker } from './fakes/FakeTimePicker';
 import { followRealTime } from './preview/followRealTime';
 import { loadFonts } from './preview/loadFonts';
 import {

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { Stores } from '../src/store/createStores';
 import type {
   AlarmEvent,
@@ -7,9 +8,8 @@ import type {
 import type { OwnerContact } from '../src/store/ownerContactStore';
 import type { ScheduleRule } from '../src/store/scheduleStore';
 import type { FakePhone } from './fakes/FakePhone';
-import { drawBillPhoto, drawIntruderPhoto } from './fakes/pictures';
+import { drawBillPhoto, drawIntruderPhoto } from './fakes/sampleImages';
 
-const MINUTE_MS = 60_000;
 const PHOTO_INTERVAL_MS = 12_000;
 
 export const SAMPLE_CONTACT: OwnerContact = {
@@ -107,7 +107,8 @@ const SAMPLE_INTERRUPTIONS: (SampleTiming & Pick<Interruption, 'cause'>)[] = [
 function createAlarmEvent(phone: FakePhone, sample: SampleAlarm): AlarmEvent {
   const { ageMinutes, durationMs, photoCount, ...fields } = sample;
   const id = `${sample.trigger}-event`;
-  const startedAt = phone.clock.getWallTimeMs() - ageMinutes * MINUTE_MS;
+  const startedAt =
+    phone.clock.getWallTimeMs() - ageMinutes * millisecondsInMinute;
   const photos = Array.from(
     { length: photoCount },
     (_, index): IntruderPhoto => ({
@@ -141,7 +142,8 @@ export function addSampleEvents(phone: FakePhone, stores: Stores): void {
       ...fields,
       kind: 'interruption',
       id: `${fields.cause}-event`,
-      startedAt: phone.clock.getWallTimeMs() - ageMinutes * MINUTE_MS,
+      startedAt:
+        phone.clock.getWallTimeMs() - ageMinutes * millisecondsInMinute,
     });
   }
 }

@@ -7,7 +7,7 @@ import { checkResources } from './android/checkResources';
 import { OUTPUT_DIRECTORY } from './android/project';
 
 /** What Node can verify without the Android SDK. Each check returns its problems. */
-const checks: Record<string, () => string[]> = {
+const CHECKS: Record<string, () => string[]> = {
   manifest: checkManifest,
   resources: checkResources,
   autolinking: checkAutolinking,
@@ -18,7 +18,7 @@ const checks: Record<string, () => string[]> = {
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
-for (const [checkName, runCheck] of Object.entries(checks)) {
+for (const [checkName, runCheck] of Object.entries(CHECKS)) {
   const problems = runCheck();
   console.log(`${problems.length === 0 ? 'PASS' : 'FAIL'} ${checkName}`);
   for (const problem of problems) {

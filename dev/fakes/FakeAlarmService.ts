@@ -9,7 +9,7 @@ import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import type { FakeSystemSettings } from './FakeSystemSettings';
 import { ListenerSet } from './ListenerSet';
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   body: string;
 }

@@ -32,7 +32,7 @@ export class FakeDeviceMonitor implements DeviceMonitor {
 
   constructor(
     private readonly clock: FakeClock,
-    private readonly isAppPlayingAudio: () => boolean = () => false,
+    private readonly isAppPlayingAudio: () => boolean,
   ) {}
 
   getState(): DeviceState {

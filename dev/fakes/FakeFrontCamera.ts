@@ -3,8 +3,8 @@ import type { Clock } from '../../src/platform/Clock';
 import type { FrontCamera } from '../../src/platform/FrontCamera';
 import type { FakeFileStorage } from './FakeFileStorage';
 import type { FakeSystemSettings } from './FakeSystemSettings';
-import { drawIntruderPhoto } from './pictures';
 import { applyBehavior, type CallBehavior } from './promises';
+import { drawIntruderPhoto } from './sampleImages';
 
 /** Opening the camera and adjusting the exposure. */
 export const CAPTURE_DURATION_MS = 1000;

@@ -7,8 +7,8 @@ import type { FakeAppVisibility } from './FakeAppVisibility';
 import type { FakeFileStorage } from './FakeFileStorage';
 import { PLAYABLE_SOUND_CONTENT } from './FakeSoundPlayer';
 import type { FakeSystemSettings } from './FakeSystemSettings';
-import { drawBillPhoto } from './pictures';
 import { applyBehavior, type CallBehavior } from './promises';
+import { drawBillPhoto } from './sampleImages';
 
 type PickerBehavior = CallBehavior | 'cancel';
 

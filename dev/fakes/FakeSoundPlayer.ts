@@ -12,9 +12,9 @@ import type { CallBehavior } from './promises';
 /** A file with any other content is corrupt. */
 export const PLAYABLE_SOUND_CONTENT = 'playable audio';
 /** After this time the Android adapter reports a hung load as an error. */
-export const SOUND_LOAD_TIMEOUT_MS = 3000;
+const SOUND_LOAD_TIMEOUT_MS = 3000;
 
-export interface AudibleSound {
+interface AudibleSound {
   source: SoundSource;
   volume: number;
   /** The route that `playLoop` requests. Only a phone shows whether Android honors it. */

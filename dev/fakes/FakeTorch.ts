@@ -10,7 +10,7 @@ export class FakeTorch implements Torch {
   constructor(private readonly frontCamera: FakeFrontCamera) {}
 
   async setEnabled(isEnabled: boolean): Promise<void> {
-    // Switching off takes effect regardless: a torch that is unavailable is dark.
+    // Switching off takes effect regardless: an unavailable torch is off.
     this.isOn &&= isEnabled;
     if (this.behavior !== 'succeed') {
       return applyBehavior(this.behavior, 'setEnabled');

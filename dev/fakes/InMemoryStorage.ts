@@ -3,11 +3,7 @@ import type { KeyValueStorage } from '../../src/platform/KeyValueStorage';
 export class InMemoryStorage implements KeyValueStorage {
   failsWrites = false;
   writeCount = 0;
-  values: Record<string, string>;
-
-  constructor(initialValues: Record<string, string> = {}) {
-    this.values = { ...initialValues };
-  }
+  values: Record<string, string> = {};
 
   getString(key: string): string | undefined {
     return this.values[key];

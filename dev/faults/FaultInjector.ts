@@ -2,7 +2,7 @@ import type { ArmState } from '../../src/store/armStateStore';
 import type { FakePhone } from '../fakes/FakePhone';
 
 /** A shorter timer is not skewed, so that a timer started again for the remainder advances time. */
-const MINIMUM_SKEWED_DELAY_MS = 10;
+const MIN_SKEWED_DELAY_MS = 10;
 
 /** The faults that lie between the calls of a fake: timing, delivery order and crashes. */
 export class FaultInjector {
@@ -48,7 +48,7 @@ export class FaultInjector {
     const startTimer = clock.startTimer.bind(clock);
     clock.startTimer = (delayMs, callback) =>
       startTimer(
-        delayMs < MINIMUM_SKEWED_DELAY_MS ? delayMs : delayMs + skewMs,
+        delayMs < MIN_SKEWED_DELAY_MS ? delayMs : delayMs + skewMs,
         callback,
       );
   }

@@ -14,7 +14,7 @@ import { getStep } from './sequence';
 // A process that dies while storage refuses its writes takes those records with it.
 // From then on (`hasLostWrites`), the checks that span a restart do not apply.
 
-const MAXIMUM_CALL_PAUSE_MS = 60_000;
+const MAX_CALL_PAUSE_MS = 60_000;
 
 function checkCondition(
   isMet: boolean,
@@ -176,7 +176,7 @@ function getCallPauseMs({ before, transitions, after }: StepRecord): number {
 }
 
 function checkSirenIsAudible({ records, sequence }: Trace): void {
-  const pauseLimitMs = MAXIMUM_CALL_PAUSE_MS + Math.abs(sequence.timerSkewMs);
+  const pauseLimitMs = MAX_CALL_PAUSE_MS + Math.abs(sequence.timerSkewMs);
   let eventPauseMs = 0;
   for (const record of records) {
     const { before, after } = record;

@@ -3,9 +3,9 @@ import { SPEECH_TIMEOUT_MS } from '../../src/alarm/outputs/spokenWarning';
 import { DISARMED_STATE } from '../../src/store/armStateStore';
 import type { Stores } from '../../src/store/createStores';
 import type { FakePhone } from '../fakes/FakePhone';
+import { addInterruptions } from '../testing/addInterruptions';
 import { TestApp } from '../testing/TestApp';
 import { TEST_PIN } from '../testPins';
-import { addInterruptions } from './addInterruptions';
 import { FaultInjector } from './FaultInjector';
 import {
   observePhone,

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { IconName } from '../../src/components/Icon';
 import './inputs.css';
+import type { ReactElement } from 'react';
+import type { IconName } from '../../src/components/Icon';
 import { PreviewIcon } from './PreviewIcon';
 
 interface Binding<Value> {
@@ -92,27 +92,5 @@ export function ActionButton({
       {icon && <PreviewIcon name={icon} />}
       {label}
     </button>
-  );
-}
-
-interface ControlCardProps {
-  title: string;
-  isInitiallyOpen?: boolean;
-  children: ReactNode;
-}
-
-export function ControlCard({
-  title,
-  isInitiallyOpen,
-  children,
-}: ControlCardProps): ReactElement {
-  return (
-    <details className="control-card" open={isInitiallyOpen}>
-      <summary>
-        {title}
-        <PreviewIcon name="chevron-down" />
-      </summary>
-      <div className="control-list">{children}</div>
-    </details>
   );
 }

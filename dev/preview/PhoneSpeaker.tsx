@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { DEFAULT_SOUND_SOURCE } from '../../src/alarm/soundSource';
 import type { BundledSoundId } from '../../src/types/sounds';
 import type { FakePhone } from '../fakes/FakePhone';
 import type { Utterance } from '../fakes/FakeSpeech';
@@ -10,7 +11,7 @@ const SOUND_URLS = import.meta.glob<string>('./*.wav', {
   eager: true,
   import: 'default',
 });
-/** The sounds are near full scale, which is painful through headphones. */
+/** The sounds are near full scale, which is too loud for headphones. */
 const PREVIEW_GAIN = 0.2;
 /** The fake pickers return no real audio. */
 const CUSTOM_SOUND_SUBSTITUTE: BundledSoundId = 'laser';
@@ -67,7 +68,7 @@ export function PhoneSpeaker({ phone }: { phone: FakePhone }): ReactElement {
   const [isEnabled, setIsEnabled] = useState(true);
   // The siren before the first unlock does not go through the sound player.
   const { source, volume } = phone.soundPlayer.audibleSound ?? {
-    source: { kind: 'bundled', soundId: 'siren' } as const,
+    source: DEFAULT_SOUND_SOURCE,
     volume: 1,
   };
   const soundId =

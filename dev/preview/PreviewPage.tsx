@@ -1,18 +1,19 @@
+import './previewPage.css';
 import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import type { TestApp } from '../testing/TestApp';
-import { FaultControls } from './FaultControls';
-import { ConnectionControls, HandlingControls } from './HardwareControls';
-import { LiveOutputs, RequestLog, SurfaceOutputs } from './PhoneOutputs';
+import { BillingControls } from './cards/BillingControls';
+import { ClockControls } from './cards/ClockControls';
+import { ConnectionControls } from './cards/ConnectionControls';
+import { FaultControls } from './cards/FaultControls';
+import { HandlingControls } from './cards/HandlingControls';
+import { LiveOutputs } from './cards/LiveOutputs';
+import { ModelControls } from './cards/ModelControls';
+import { PermissionControls } from './cards/PermissionControls';
+import { ProcessControls } from './cards/ProcessControls';
+import { RequestLog } from './cards/RequestLog';
+import { SurfaceOutputs } from './cards/SurfaceOutputs';
 import { PhoneScreen } from './PhoneScreen';
 import { PreviewIcon } from './PreviewIcon';
-import './previewPage.css';
-import {
-  BillingControls,
-  ClockControls,
-  ModelControls,
-  PermissionControls,
-  ProcessControls,
-} from './SystemControls';
 
 /** The fakes are plain objects with no change events, so the page polls them. */
 const REFRESH_INTERVAL_MS = 125;

@@ -1,5 +1,5 @@
 import type { ParseKeys, TFunction } from 'i18next';
-import { FakeTimePicker } from '../FakeTimePicker';
+import { FakeTimePicker } from '../fakes/FakeTimePicker';
 import { TestApp, type TestAppOptions } from '../testing/TestApp';
 import { waitForFrame } from './waitForRendering';
 

@@ -9,7 +9,7 @@ function getTextRects(node: Node, start: number, end: number): DOMRect[] {
   return Array.from(range.getClientRects());
 }
 
-/** Content that a scroll view can bring into sight does not count as clipped. */
+/** Content that a scroll view can reveal does not count as clipped. */
 function isClipped(element: Element, wordRects: DOMRect[]): boolean {
   // Glyph boxes can exceed the line height, so the vertical extent is the element's.
   const { top, bottom } = element.getBoundingClientRect();

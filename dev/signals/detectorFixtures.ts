@@ -1,11 +1,12 @@
+import { SENSITIVITY_LEVELS } from '../../src/alarm/effectiveSettings';
 import { createMotionDetector } from '../../src/alarm/motionDetector';
 import type { AccelerometerSample } from '../../src/platform/Accelerometer';
 import { createPulse, createRestSamples, createTilt } from './basicSignals';
 import { addSignal, findFirstTriggerMs, type Signal } from './signal';
 
-export const LOW = 2;
-export const MEDIUM = 5;
-export const HIGH = 8;
+export const LOW = SENSITIVITY_LEVELS.low;
+export const MEDIUM = SENSITIVITY_LEVELS.medium;
+export const HIGH = SENSITIVITY_LEVELS.high;
 export const REST_SAMPLES = createRestSamples();
 export const PICKUP = createTilt({
   startMs: 3000,

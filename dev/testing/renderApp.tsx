@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { App } from '../../src/App';
+import { FakeTimePicker } from '../fakes/FakeTimePicker';
 import { flushMicrotasks } from '../fakes/promises';
-import { FakeTimePicker } from '../FakeTimePicker';
 import { TestApp, type TestAppOptions } from './TestApp';
 
 const WINDOW_METRICS = {

@@ -1,7 +1,7 @@
 import type { ScheduleRule } from '../../src/store/scheduleStore';
 
 export const SUNDAY = 0b0000001;
-export const MONDAY = 0b0000010;
+const MONDAY = 0b0000010;
 export const TUESDAY = 0b0000100;
 export const SATURDAY = 0b1000000;
 export const EVERY_DAY = 0b1111111;

@@ -9,7 +9,7 @@ export const KOTLIN_DIRECTORY = 'android/app/src/main/java';
 export const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 export const MAIN_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
-export interface XmlElement {
+interface XmlElement {
   tagName: string;
   attributes: Record<string, string>;
 }

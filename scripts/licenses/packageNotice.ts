@@ -2,17 +2,17 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { LicenseNotice } from '../../src/assets/LicenseNotice';
 
-const META = 'Meta Platforms, Inc. and affiliates.';
+const META_COPYRIGHT_HOLDER = 'Meta Platforms, Inc. and affiliates.';
 
 /** For MIT packages published without a license file, from their repository or author field. */
 const COPYRIGHT_HOLDERS: Record<string, string | undefined> = {
   '@react-native-community/slider': '2019 callstack',
-  '@react-native/assets-registry': META,
-  '@react-native/js-polyfills': META,
-  '@react-native/normalize-colors': META,
-  '@react-native/virtualized-lists': META,
+  '@react-native/assets-registry': META_COPYRIGHT_HOLDER,
+  '@react-native/js-polyfills': META_COPYRIGHT_HOLDER,
+  '@react-native/normalize-colors': META_COPYRIGHT_HOLDER,
+  '@react-native/virtualized-lists': META_COPYRIGHT_HOLDER,
   'fast-base64-decode': 'Linus Unnebäck',
-  'metro-runtime': META,
+  'metro-runtime': META_COPYRIGHT_HOLDER,
   'react-native-mmkv': '2024 Marc Rousavy',
   'react-native-nitro-image': '2025 Marc Rousavy',
   'react-native-nitro-modules': 'Marc Rousavy',

@@ -4,12 +4,12 @@ import type { Stores } from '../store/createStores';
 import type { RetryingWriter } from './retryingWriter';
 import type { AlarmInput } from './stateMachine/AlarmInput';
 
-/** What the engine hands to each of its parts. */
+/** The dependencies of every monitor, output and scheduler. */
 export interface EngineContext {
   platform: PlatformServices;
   stores: Stores;
   i18n: I18n;
   writer: RetryingWriter;
-  /** Feeds the state machine. An input sent while another is processed waits for it. */
+  /** Sends `input` to the state machine. It is queued while another input is being processed. */
   dispatch(input: AlarmInput): void;
 }

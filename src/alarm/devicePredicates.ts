@@ -1,6 +1,6 @@
 import type { DeviceState } from '../platform/DeviceMonitor';
 
-/** A lit but locked screen is not use: a charging screen saver stays on all night. */
+/** `isScreenOn` alone is not sufficient: a screen saver keeps a locked, charging phone on. */
 export function isPhoneInUse(device: DeviceState): boolean {
   return (
     (device.isScreenOn && !device.isDeviceLocked) || device.callState !== 'idle'

@@ -22,8 +22,8 @@ import { runIsolated } from './runIsolated';
 import type { Scheduler } from './schedule/scheduler';
 import { isRinging } from './statePredicates';
 
-export interface DeviceSync {
-  /** Brings the outputs, the monitors and the service in line with `armState`. */
+interface DeviceSync {
+  /** Synchronizes the outputs, the monitors and the service with `armState`. */
   syncDevice(armState: ArmState): void;
   isProximityNear(): boolean;
 }

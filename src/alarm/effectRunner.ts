@@ -14,13 +14,13 @@ export interface Effect {
   startEffect(armState: ArmState): StopEffect;
 }
 
-export interface EffectRunner {
+interface EffectRunner {
   /** Stops the effects that are no longer needed, last first, then starts the missing ones. */
   syncEffects(armState: ArmState): void;
 }
 
 /**
- * Each effect fails alone, and one that fails to start is retried. The retry goes through
+ * An effect's error does not affect the others, and a failed start is retried. The retry calls
  * `requestRefresh`, so that an input dispatched by a starting effect waits for the sync.
  */
 export function createEffectRunner(

@@ -8,7 +8,7 @@ import {
 import type { TriggerToggles } from '../store/triggersStore';
 
 export const SENSITIVITY_LEVELS = { low: 2, medium: 5, high: 8 } as const;
-export type SensitivityLevel = keyof typeof SENSITIVITY_LEVELS;
+type SensitivityLevel = keyof typeof SENSITIVITY_LEVELS;
 
 /** Returns the free level nearest to `sensitivity`. */
 export function getSensitivityLevel(sensitivity: number): SensitivityLevel {

@@ -17,7 +17,7 @@ export interface AlarmEngine {
   requestArming(): void;
   cancelCountdown(): void;
   dismissArmingFailure(): void;
-  /** Serves every PIN prompt. While Disarmed it only verifies `pin` and counts the attempt. */
+  /** Handles every PIN prompt. While Disarmed it only verifies `pin` and counts the attempt. */
   submitPin(pin: string): PinResult;
   /** Shows the system prompt, and disarms when it recognizes the owner. */
   promptFingerprint(): Promise<void>;

@@ -7,10 +7,10 @@ import type { EngineContext } from './EngineContext';
 import { startPeriodicTask } from './periodicTask';
 import { isServiceDown } from './statePredicates';
 
-export const HEARTBEAT_INTERVAL_MS = 30_000;
-export const WATCHDOG_DELAY_MS = 2 * HEARTBEAT_INTERVAL_MS;
+const HEARTBEAT_INTERVAL_MS = 30_000;
+const WATCHDOG_DELAY_MS = 2 * HEARTBEAT_INTERVAL_MS;
 
-export type Heartbeat = NonNullable<Recovery['heartbeat']>;
+type Heartbeat = NonNullable<Recovery['heartbeat']>;
 
 export function readHeartbeat(clock: Clock): Heartbeat {
   return {

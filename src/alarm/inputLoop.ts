@@ -15,11 +15,11 @@ import { isTriggered } from './statePredicates';
 import { isSetUp, readEffectiveSettings } from './storedSettings';
 import { readSensorAvailability } from './triggerAvailability';
 
-export interface InputLoop {
+interface InputLoop {
   context: EngineContext;
   scheduler: Scheduler;
   requestArming(): void;
-  /** Serves a queued arm request, applies the schedule and syncs the device, without an input. */
+  /** Handles a queued arm request, applies the schedule and syncs the device, without an input. */
   refreshEngine(): void;
 }
 
@@ -67,7 +67,7 @@ export function createInputLoop(
     if (input.type === 'authenticated' || hasStartFailed) {
       scheduler.skipUntilNextStart();
     }
-    // A restored arming must not be judged by the heartbeat of an earlier one.
+    // Recovery must not read the heartbeat of an earlier arming.
     if (previous.state === 'Disarmed' && next.state !== 'Disarmed') {
       recordHeartbeat(context);
     }

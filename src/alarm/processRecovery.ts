@@ -6,7 +6,7 @@ import { runIsolated } from './runIsolated';
 import { hasCoverageGap } from './schedule/occurrences';
 import { isSirenAudible } from './statePredicates';
 
-/** Picks up from the records of the previous process, and logs the interruption if it was armed. */
+/** Restores the state that the previous process stored, and logs the interruption if it was armed. */
 export function recoverFromPreviousProcess(context: EngineContext): void {
   const {
     platform: { clock, errorLog },

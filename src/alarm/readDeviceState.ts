@@ -1,7 +1,7 @@
 import type { DeviceState } from '../platform/DeviceMonitor';
 import type { PlatformServices } from '../platform/PlatformServices';
 
-/** Offers no baseline that could fire falsely, and no call that could pause the siren. */
+/** These values enable no baseline trigger and start no call pause. */
 const UNKNOWN_DEVICE_STATE: DeviceState = {
   isPluggedIn: false,
   isScreenOn: true,

@@ -1,3 +1,4 @@
+import type { CancelTimer } from '../platform/Clock';
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { LoggedEvent } from '../store/eventSchema';
 import type { EventStore } from '../store/eventStore';
@@ -17,7 +18,7 @@ export function createRetryingWriter(
   eventStore: EventStore,
 ): RetryingWriter {
   const pendingWrites = new Map<string, () => void>();
-  let cancelRetry: (() => void) | undefined;
+  let cancelRetry: CancelTimer | undefined;
 
   function flushWrites(): void {
     cancelRetry?.();

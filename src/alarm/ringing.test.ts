@@ -1,6 +1,6 @@
 import { DEFAULT_VOLUME_INDEX } from '../../dev/fakes/FakeVolumeLock';
-import { TEST_PIN, WRONG_PIN } from '../../dev/testPins';
 import { startApp } from '../../dev/testing/TestApp';
+import { TEST_PIN, WRONG_PIN } from '../../dev/testPins';
 
 async function startRingingApp(settings = {}) {
   const app = await startApp({ settings });
@@ -101,7 +101,7 @@ describe('auto-stop', () => {
     expect(app.phone.isSirenAudible).toBe(true);
   });
 
-  it('wins the tie with the stolen notice', async () => {
+  it('takes precedence over a stolen notice with the same deadline', async () => {
     const app = await startRingingApp({ autoStopMinutes: 1 });
     const states = [];
     app.stores.armState.subscribe(armState => states.push(armState));

@@ -16,7 +16,7 @@ export type UnavailableReason =
   | 'airplaneModeOn'
   | 'replacedByPocket';
 
-export interface SensorAvailability {
+interface SensorAvailability {
   hasAccelerometer: boolean;
   hasProximitySensor: boolean;
 }

@@ -205,7 +205,7 @@ describe('restorePurchase', () => {
   });
 
   it.each(['fail', 'hang'] as const)(
-    'rejects and keeps Pro when the store behavior is %s',
+    'rejects when the store behavior is %s',
     async behavior => {
       const app = await startApp({ isPro: true });
       const onFailure = jest.fn();
@@ -213,6 +213,17 @@ describe('restorePurchase', () => {
       app.services.purchases.restorePurchase().catch(onFailure);
       await app.advanceTimeMs(STORE_TIMEOUT_MS);
       expect(onFailure).toHaveBeenCalled();
+    },
+  );
+
+  it.each(['fail', 'hang'] as const)(
+    'keeps Pro when the store behavior is %s',
+    async behavior => {
+      const app = await startApp({ isPro: true });
+      const onFailure = jest.fn();
+      app.phone.billing.behavior = behavior;
+      app.services.purchases.restorePurchase().catch(onFailure);
+      await app.advanceTimeMs(STORE_TIMEOUT_MS);
       expect(getEntitlement(app).pro).toBe(true);
     },
   );

@@ -11,7 +11,7 @@ import { applyStoreTimeout } from './storeTimeout';
 export const ACKNOWLEDGEMENT_RETRY_INTERVAL_MS = 5 * 60_000;
 
 /**
- * Keeps `stores.entitlement` in line with the store. A request rejects when the store fails
+ * Synchronizes `stores.entitlement` with Google Play. A request rejects when Play fails
  * or times out; a result that arrives after the timeout still reaches the entitlement.
  */
 export interface PurchaseService {

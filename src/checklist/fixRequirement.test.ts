@@ -1,6 +1,9 @@
 import { FakePhone } from '../../dev/fakes/FakePhone';
 import type { PromptResult } from '../../dev/fakes/FakeSystemSettings';
-import type { RuntimePermission } from '../platform/SystemSettings';
+import {
+  RUNTIME_PERMISSIONS,
+  type RuntimePermission,
+} from '../platform/SystemSettings';
 import { fixRequirement } from './fixRequirement';
 
 async function fixPermission(
@@ -15,17 +18,11 @@ async function fixPermission(
 }
 
 describe('fixRequirement', () => {
-  it.each(['notifications', 'camera', 'phoneCalls'] as const)(
-    'prompts for %s',
-    async permission => {
-      const { requestedPermissions } = await fixPermission(
-        permission,
-        'granted',
-      );
+  it.each(RUNTIME_PERMISSIONS)('prompts for %s', async permission => {
+    const { requestedPermissions } = await fixPermission(permission, 'granted');
 
-      expect(requestedPermissions).toEqual([permission]);
-    },
-  );
+    expect(requestedPermissions).toEqual([permission]);
+  });
 
   it('opens no page after the owner denies the prompt', async () => {
     const { openedPages } = await fixPermission('camera', 'denied');

@@ -1,17 +1,14 @@
-import type {
-  RuntimePermission,
-  SystemRequirement,
-  SystemSettings,
+import {
+  RUNTIME_PERMISSIONS,
+  type RuntimePermission,
+  type SystemRequirement,
+  type SystemSettings,
 } from '../platform/SystemSettings';
 
 function isRuntimePermission(
   requirement: SystemRequirement,
 ): requirement is RuntimePermission {
-  return (
-    requirement === 'notifications' ||
-    requirement === 'camera' ||
-    requirement === 'phoneCalls'
-  );
+  return RUNTIME_PERMISSIONS.some(permission => permission === requirement);
 }
 
 /** Shows the system prompt for `requirement`, or opens its page when Android offers no prompt. */

@@ -17,7 +17,7 @@ const STEP_PAGES = {
   unrestrictedBattery: 'appInfo',
 } satisfies Record<string, SystemPage | null>;
 
-export type VendorStepId = keyof typeof STEP_PAGES;
+type VendorStepId = keyof typeof STEP_PAGES;
 
 const VENDOR_STEP_IDS: Record<Vendor, VendorStepId[]> = {
   google: [],

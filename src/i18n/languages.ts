@@ -1,4 +1,4 @@
-import { LANGUAGE_CODES, type LanguageCode } from '../types/languages';
+import { findSupportedLanguage, type LanguageCode } from '../types/languages';
 
 export const NATIVE_LANGUAGE_NAMES: Record<LanguageCode, string> = {
   en: 'English',
@@ -15,13 +15,6 @@ export const NATIVE_LANGUAGE_NAMES: Record<LanguageCode, string> = {
   ar: 'العربية',
   fr: 'Français',
 };
-
-function findSupportedLanguage(languageTag: string): LanguageCode | undefined {
-  const [subtag] = languageTag.toLowerCase().split(/[-_]/);
-  // Android before 15 reports Indonesian with its obsolete ISO 639 code.
-  const languageCode = subtag === 'in' ? 'id' : subtag;
-  return LANGUAGE_CODES.find(code => code === languageCode);
-}
 
 /** Returns the first supported language of `languageTags`, or English. */
 export function findPreferredLanguage(languageTags: string[]): LanguageCode {

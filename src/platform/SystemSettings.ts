@@ -1,4 +1,13 @@
-export type RuntimePermission = 'notifications' | 'camera' | 'phoneCalls';
+export const RUNTIME_PERMISSIONS = [
+  'notifications',
+  'camera',
+  'phoneCalls',
+] as const;
+
+export type RuntimePermission = (typeof RUNTIME_PERMISSIONS)[number];
+
+/** `blocked` means that Android no longer shows the prompt. */
+type PromptResult = 'granted' | 'denied' | 'blocked';
 
 export type SystemRequirement =
   | RuntimePermission
@@ -21,10 +30,8 @@ export type SystemPage =
 
 export interface SystemSettings {
   getStatus(): Promise<SystemStatus>;
-  /** Shows the system prompt. `blocked` means that Android no longer shows it. */
-  requestPermission(
-    permission: RuntimePermission,
-  ): Promise<'granted' | 'denied' | 'blocked'>;
+  /** Shows the system prompt. */
+  requestPermission(permission: RuntimePermission): Promise<PromptResult>;
   /** Opens the system page on which the owner changes `target`. */
   openPage(target: SystemRequirement | SystemPage): Promise<void>;
 }

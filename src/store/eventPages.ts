@@ -11,7 +11,7 @@ const INDEX_RECORD = {
 };
 
 /** The event list as consecutive records, oldest first. An emptied page stays in storage. */
-export interface EventPages {
+interface EventPages {
   findLastPageIndex(): number;
   readPage(pageIndex: number): LoggedEvent[];
   writePage(pageIndex: number, events: LoggedEvent[]): void;

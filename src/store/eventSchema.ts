@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { TRIGGERS } from '../types/alarm';
 
 // A larger value is an invalid Date, which Intl.DateTimeFormat rejects.
-const MAXIMUM_WALL_TIME_MS = 8e15;
+const MAX_WALL_TIME_MS = 8e15;
 
-export const wallTimeSchema = z.number().min(0).max(MAXIMUM_WALL_TIME_MS);
+export const wallTimeSchema = z.number().min(0).max(MAX_WALL_TIME_MS);
 
 const intruderPhotoSchema = z.object({
   id: z.string(),

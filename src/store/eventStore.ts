@@ -10,13 +10,13 @@ export const EVENT_PAGE_SIZE = 25;
 export type EventStoreServices = StorageServices &
   Pick<PlatformServices, 'fileStorage'>;
 
-export interface EventList {
+interface EventListState {
   /** Newest first. Null until `loadEvents` is called. */
   events: LoggedEvent[] | null;
 }
 
 /** A method that fails to write throws or rejects. */
-export interface EventStore extends StoreApi<EventList> {
+export interface EventStore extends StoreApi<EventListState> {
   loadEvents(): void;
   /** Appends `event`, or replaces it when it was logged recently. */
   saveEvent(event: LoggedEvent): void;
@@ -29,7 +29,7 @@ export interface EventStore extends StoreApi<EventList> {
 export function createEventStore(services: EventStoreServices): EventStore {
   const { fileStorage } = services;
   const pages = createEventPages(services);
-  const store = createStore<EventList>(() => ({ events: null }));
+  const store = createStore<EventListState>(() => ({ events: null }));
 
   function loadEvents(): void {
     const pageCount = pages.findLastPageIndex() + 1;
@@ -114,7 +114,7 @@ export function createEventStore(services: EventStoreServices): EventStore {
     if (!match) {
       return;
     }
-    // Files go first: a failure then leaves a record to retry from, not an orphaned photo.
+    // Files are deleted first: a failure then leaves a record to retry from, not an orphaned photo.
     const photos = match.event.kind === 'alarm' ? match.event.photos : [];
     await Promise.all(
       photos.map(photo => fileStorage.deleteFile(photo.filePath)),

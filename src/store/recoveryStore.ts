@@ -3,7 +3,7 @@ import { wallTimeSchema } from './eventSchema';
 import { createRecordStore, type RecordStore } from './recordStore';
 import type { StorageServices } from './storedRecord';
 
-/** What the next process needs to recover from the death of this one. */
+/** The state that the next process reads after a process death. */
 const recoverySchema = z.object({
   heartbeat: z
     .object({

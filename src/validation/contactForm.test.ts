@@ -7,7 +7,7 @@ function parseDraft(fields: Partial<ContactDraft>) {
   );
 }
 
-test.each([
+it.each([
   ['a family emoji', '👨‍👩‍👧‍👦'],
   ['a flag', '🇮🇳'],
   ['an emoji with a skin tone', '🙏🏽'],
@@ -22,7 +22,7 @@ describe.each([
   ['name', 40],
   ['message', 120],
 ] as const)('%s', (field, maxLength) => {
-  test(`accepts an emoji as character ${maxLength}`, () => {
+  it(`accepts an emoji as character ${maxLength}`, () => {
     const text = `${'a'.repeat(maxLength - 1)}👨‍👩‍👧‍👦`;
     expect(parseDraft({ [field]: text })).toMatchObject({
       contact: { [field]: text },
@@ -30,7 +30,7 @@ describe.each([
     });
   });
 
-  test(`rejects an emoji as character ${maxLength + 1} without truncating`, () => {
+  it(`rejects an emoji as character ${maxLength + 1} without truncating`, () => {
     const text = `${'a'.repeat(maxLength)}👨‍👩‍👧‍👦`;
     expect(parseDraft({ [field]: text })).toMatchObject({
       [field]: { text, excessLength: 1 },
@@ -39,16 +39,16 @@ describe.each([
   });
 });
 
-test('trims surrounding white space', () => {
+it('trims surrounding white space', () => {
   expect(parseDraft({ name: '\u00a0Asha Rao \n' }).contact.name).toBe(
     'Asha Rao',
   );
 });
 
-test('reads text without a visible character as empty', () => {
+it('reads text without a visible character as empty', () => {
   expect(parseDraft({ message: '\u200b \u200f' }).contact.message).toBe('');
 });
 
-test('accepts a draft with every field empty', () => {
+it('accepts a draft with every field empty', () => {
   expect(parseDraft({}).firstInvalidField).toBeUndefined();
 });

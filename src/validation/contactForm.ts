@@ -12,7 +12,7 @@ export interface ContactFormResult {
   name: LimitedText;
   phone: PhoneNumberResult;
   message: LimitedText;
-  /** What the draft amounts to so far. An unreadable phone number is left empty. */
+  /** The parsed draft. `phone` is empty when the number cannot be parsed. */
   contact: OwnerContact;
   firstInvalidField: keyof ContactDraft | undefined;
 }

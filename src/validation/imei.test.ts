@@ -2,7 +2,7 @@ import { parseImei } from './imei';
 
 const IMEI = '490154203237518';
 
-test.each([
+it.each([
   IMEI,
   '49-015420-323751-8',
   '49–015420–323751–8',
@@ -21,37 +21,37 @@ test.each([
   expect(parseImei(text, null)).toEqual({ error: null, imei: IMEI });
 });
 
-test('keeps a leading 1 that follows the label without being a slot number', () => {
+it('keeps a leading 1 that follows the label without being a slot number', () => {
   expect(parseImei('IMEI 100000000000009', null)).toEqual({
     error: null,
     imei: '100000000000009',
   });
 });
 
-test('reads blank text as no IMEI', () => {
+it('reads blank text as no IMEI', () => {
   expect(parseImei(' \u200b', null)).toEqual({ error: null, imei: null });
 });
 
-test.each([
+it.each([
   ['49015420323751', 14],
   ['4901542032375180', 16],
 ])('reports the length of %s', (text, digitCount) => {
   expect(parseImei(text, null)).toEqual({ error: 'length', digitCount });
 });
 
-test.each([...'012345679'])('rejects the check digit %s', checkDigit => {
+it.each([...'012345679'])('rejects the check digit %s', checkDigit => {
   expect(parseImei(IMEI.slice(0, -1) + checkDigit, null).error).toBe(
     'checkDigit',
   );
 });
 
-test.each(['49O154203237518', `IMEI1: ${IMEI} IMEI2: 356938035643809`])(
+it.each(['49O154203237518', `IMEI1: ${IMEI} IMEI2: 356938035643809`])(
   'rejects the letters in %j',
   text => {
     expect(parseImei(text, null).error).toBe('characters');
   },
 );
 
-test('rejects otherImei in a different notation', () => {
+it('rejects otherImei in a different notation', () => {
   expect(parseImei('49-015420-323751-8', IMEI).error).toBe('duplicate');
 });

@@ -1,6 +1,6 @@
 import { normalizeNumericText, removeSeparators } from './numericText';
 
-test.each([
+it.each([
   ['Arabic', '٠١٢٣٤٥٦٧٨٩'],
   ['Eastern Arabic', '۰۱۲۳۴۵۶۷۸۹'],
   ['Devanagari', '०१२३४५६७८९'],
@@ -13,7 +13,7 @@ test.each([
   expect(normalizeNumericText(digits)).toBe('0123456789');
 });
 
-test.each([
+it.each([
   ['a zero-width space', '12\u200b34'],
   ['a soft hyphen', '12\u00ad34'],
   ['a byte order mark', '\ufeff1234'],
@@ -24,7 +24,7 @@ test.each([
   expect(normalizeNumericText(text)).toBe('1234');
 });
 
-test.each([
+it.each([
   ['non-breaking spaces', '1\u00a02\u202f34'],
   ['dashes', '1–2—3\u22124'],
   ['brackets and periods', '(1)[2]3.4'],

@@ -2,7 +2,7 @@ import { parsePhoneNumber } from './phoneNumber';
 
 const E164 = '+919876543210';
 
-test.each([
+it.each([
   '+91 98765-43210',
   '0091 9876543210',
   '098765 43210',
@@ -25,7 +25,7 @@ test.each([
   });
 });
 
-test.each([
+it.each([
   ['0091 98765 43210', 'US'],
   ['011 91 98765 43210', 'US'],
   ['0091 98765 43210', 'ID'],
@@ -35,7 +35,7 @@ test.each([
   expect(parsePhoneNumber(text, regionCode).phoneNumber?.e164).toBe(E164);
 });
 
-test.each([
+it.each([
   ['098765 43210', true],
   ['+91 98765 43210', false],
   ['0091 98765 43210', false],
@@ -45,7 +45,7 @@ test.each([
   );
 });
 
-test.each([
+it.each([
   ['98765 4321', 'IN'],
   ['98765 43210', 'US'],
 ])('marks %j as outside the numbering plan of %s', (text, regionCode) => {
@@ -54,14 +54,14 @@ test.each([
   ).toBe(false);
 });
 
-test('reads blank text as no number', () => {
+it('reads blank text as no number', () => {
   expect(parsePhoneNumber('\u00a0\u200e', 'IN')).toEqual({
     phoneNumber: null,
     error: null,
   });
 });
 
-test.each([
+it.each([
   ['+', 'tooShort'],
   ['98765', 'tooShort'],
   ['+49 3012', 'length'],
@@ -76,6 +76,6 @@ test.each([
   expect(parsePhoneNumber(text, 'IN')).toEqual({ phoneNumber: null, error });
 });
 
-test('requires a country code when regionCode has no numbering plan', () => {
+it('requires a country code when regionCode has no numbering plan', () => {
   expect(parsePhoneNumber('98765 43210', '419').error).toBe('countryCode');
 });

@@ -1,10 +1,10 @@
+import { SIREN_RETRY_DELAY_MS } from '../../../src/alarm/outputs/sirenPlayback';
 import { WRITE_RETRY_INTERVAL_MS } from '../../../src/alarm/retryingWriter';
 import type { FakePhone } from '../../fakes/FakePhone';
 import type { CallBehavior } from '../../fakes/promises';
 import type { Step } from './Step';
 
 const TIMER_MARGIN_MS = 100;
-const SIREN_RETRY_DELAY_MS = 1000;
 
 function createCrashStep(writeCountUntilCrash: number): Step {
   return {

@@ -1,6 +1,6 @@
 import { startApp } from '../../../dev/testing/TestApp';
 
-async function armWithEverythingConnected() {
+async function armWithAllPeripherals() {
   const app = await startApp({
     triggers: { sim: true, earphones: true, airplane: true },
   });
@@ -15,14 +15,14 @@ async function armWithEverythingConnected() {
 
 describe('charger', () => {
   it('fires 500 ms after unplugging', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     device.setPluggedIn(false);
     await app.advanceTimeMs(500);
     expect(app.armState.event.trigger).toBe('charger');
   });
 
   it('ignores a disconnection of 499 ms', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     device.setPluggedIn(false);
     await app.advanceTimeMs(499);
     device.setPluggedIn(true);
@@ -31,7 +31,7 @@ describe('charger', () => {
   });
 
   it('does not fire when the charge limit is reached at 03:00', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     app.phone.clock.setWallTimeMs(Date.parse('2027-01-12T03:00Z'));
     device.reachChargeLimit();
     await app.advanceTimeMs(60_000);
@@ -39,7 +39,7 @@ describe('charger', () => {
   });
 
   it('stays fired when the charger is attached again', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     device.setPluggedIn(false);
     await app.advanceTimeMs(500);
     device.setPluggedIn(true);
@@ -50,14 +50,14 @@ describe('charger', () => {
 
 describe('SIM', () => {
   it('does not fire when a slot reports unknown during a modem reset', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     device.setSimSlot(0, 'unknown');
     await app.advanceTimeMs(20_000);
     expect(app.armState.state).toBe('Armed');
   });
 
   it('fires when the second SIM is removed', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     device.setSimSlot(1, 'absent');
     await app.advanceTimeMs(1000);
     expect(app.armState.event.trigger).toBe('sim');
@@ -73,13 +73,13 @@ describe('SIM', () => {
 
 describe('earphones', () => {
   it('fires at once when wired earphones are unplugged', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     device.setEarphonesConnected('wired', false);
     expect(app.armState.event.trigger).toBe('earphones');
   });
 
   it('fires only after Bluetooth earphones are gone for 2000 ms', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     device.setEarphonesConnected('bluetooth', false);
     await app.advanceTimeMs(1999);
     expect(app.armState.event).toBeNull();
@@ -88,7 +88,7 @@ describe('earphones', () => {
   });
 
   it('ignores a device that connected after arming', async () => {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     device.setEarphonesConnected('bluetooth', true, 'car');
     device.setEarphonesConnected('bluetooth', false, 'car');
     await app.advanceTimeMs(5000);
@@ -97,14 +97,14 @@ describe('earphones', () => {
 });
 
 it('fires when Airplane mode is switched on', async () => {
-  const { app, device } = await armWithEverythingConnected();
+  const { app, device } = await armWithAllPeripherals();
   device.setAirplaneMode(true);
   expect(app.armState.event.trigger).toBe('airplane');
 });
 
 describe('second trigger during Grace', () => {
   async function liftAndUnplug() {
-    const { app, device } = await armWithEverythingConnected();
+    const { app, device } = await armWithAllPeripherals();
     await app.liftPhone();
     const before = app.armState;
     device.setPluggedIn(false);

@@ -1,6 +1,6 @@
 import type { CancelTimer, Clock } from '../../platform/Clock';
 
-export interface Debouncer {
+interface Debouncer {
   setCondition(isMet: boolean): void;
 }
 

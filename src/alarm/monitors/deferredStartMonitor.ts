@@ -1,4 +1,5 @@
 import type { AccelerometerSample } from '../../platform/Accelerometer';
+import type { CancelTimer } from '../../platform/Clock';
 import type { DeviceState } from '../../platform/DeviceMonitor';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import { isPhoneInUse } from '../devicePredicates';
@@ -14,7 +15,7 @@ function waitForRest(
   { platform, dispatch }: EngineContext,
   sensitivity: number,
 ): StopEffect {
-  const startRestTimer = (): StopEffect =>
+  const startRestTimer = (): CancelTimer =>
     platform.clock.startTimer(REST_DURATION_MS, () =>
       dispatch({ type: 'phoneSettled' }),
     );

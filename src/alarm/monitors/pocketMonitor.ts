@@ -5,7 +5,7 @@ import { subscribeIsolated } from './subscribeIsolated';
 
 const FAR_DURATION_MS = 1000;
 
-export interface PocketMonitor extends Effect {
+interface PocketMonitor extends Effect {
   /** The latest reading; false while the sensor is off. */
   isProximityNear(): boolean;
 }

@@ -28,14 +28,14 @@ function logStall({ platform: { clock }, writer }: EngineContext): () => void {
     });
 }
 
-/** Subscribes again whenever samples stop, and reports a sensor that stays silent. */
+/** Subscribes again whenever samples stop, and reports a gap of `STALL_TIMEOUT_MS` as a stall. */
 export function subscribeWithSupervision(
   context: EngineContext,
   listener: (sample: AccelerometerSample) => void,
 ): Unsubscribe {
   const { accelerometer, clock, errorLog } = context.platform;
   let hasNewSample = false;
-  let silenceMs = 0;
+  let sampleGapMs = 0;
   let logStallEnd: (() => void) | undefined;
   let unsubscribe: Unsubscribe | undefined;
   let cancelCheck = clock.startTimer(CHECK_INTERVAL_MS, checkSamples);
@@ -60,15 +60,15 @@ export function subscribeWithSupervision(
     cancelCheck = clock.startTimer(CHECK_INTERVAL_MS, checkSamples);
     if (hasNewSample) {
       hasNewSample = false;
-      silenceMs = 0;
+      sampleGapMs = 0;
       setStalled(false);
       return;
     }
-    silenceMs += CHECK_INTERVAL_MS;
-    if (silenceMs % RESUBSCRIBE_INTERVAL_MS === 0) {
+    sampleGapMs += CHECK_INTERVAL_MS;
+    if (sampleGapMs % RESUBSCRIBE_INTERVAL_MS === 0) {
       renewSubscription();
     }
-    if (silenceMs === STALL_TIMEOUT_MS) {
+    if (sampleGapMs === STALL_TIMEOUT_MS) {
       setStalled(true);
     }
   }

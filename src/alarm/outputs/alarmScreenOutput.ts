@@ -3,7 +3,7 @@ import type { EngineContext } from '../EngineContext';
 import { subscribeToDeviceChanges } from '../monitors/deviceChanges';
 import { runIsolated } from '../runIsolated';
 
-/** Brings up the keypad when `isNeeded` becomes true, then at each screen-on and call end. */
+/** Launches the alarm screen when `isNeeded` becomes true, then at each screen-on and call end. */
 export function createAlarmScreenOutput(
   { platform }: EngineContext,
   isNeeded: Effect['isNeeded'],

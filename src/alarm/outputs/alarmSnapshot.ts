@@ -6,7 +6,7 @@ import type {
 import type { ArmState } from '../../store/armStateStore';
 import type { OwnerContact } from '../../store/ownerContactStore';
 import { getFinderTitle } from '../finderText';
-import type { ScheduleStatus } from '../schedule/scheduler';
+import type { SchedulerStatus } from '../schedule/scheduler';
 import {
   isServiceDown,
   isSirenAudible,
@@ -16,7 +16,7 @@ import {
 
 const LOCKED_BOOT_SIREN_MINUTES_WITHOUT_AUTO_STOP = 5;
 
-export interface SnapshotSources extends ScheduleStatus {
+interface SnapshotSources extends SchedulerStatus {
   armState: ArmState;
   contact: OwnerContact;
   isSetUp: boolean;

@@ -2,7 +2,7 @@ import type { ArmState } from '../../store/armStateStore';
 import type { EngineContext } from '../EngineContext';
 import { isServiceDown } from '../statePredicates';
 
-/** Tells an owner who is not looking at the app that the phone is not protected. */
+/** Posts the failure in `armState` while the app is in the background, or cancels the notification. */
 export async function updateFailureNotification(
   { platform: { failureNotifier, appVisibility }, i18n }: EngineContext,
   armState: ArmState,

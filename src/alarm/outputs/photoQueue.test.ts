@@ -1,7 +1,7 @@
 import { CAPTURE_DURATION_MS } from '../../../dev/fakes/FakeFrontCamera';
-import { TEST_PIN, WRONG_PIN } from '../../../dev/testPins';
 import { startApp } from '../../../dev/testing/TestApp';
-import { CAPTURE_TIMEOUT_MS } from './photoQueue';
+import { TEST_PIN, WRONG_PIN } from '../../../dev/testPins';
+import { PHOTO_REQUEST_TIMEOUT_MS } from './photoQueue';
 
 async function triggerWithPhotos(setUp?) {
   const settings = { intruderPhoto: true, graceSeconds: 0, autoStopMinutes: 1 };
@@ -73,7 +73,7 @@ it.each([
   ['the disk is full', phone => (phone.fileStorage.isDiskFull = true)],
 ])('rings without a photo when %s', async (_, setUp) => {
   const app = await triggerWithPhotos(setUp);
-  await app.advanceTimeMs(CAPTURE_TIMEOUT_MS);
+  await app.advanceTimeMs(PHOTO_REQUEST_TIMEOUT_MS);
   expect(app.armState).toMatchObject({
     state: 'Ringing',
     event: { photos: [] },
@@ -87,7 +87,7 @@ it('starts the next capture after one times out', async () => {
   app.engine.submitPin(WRONG_PIN);
   await app.advanceTimeMs(CAPTURE_DURATION_MS);
   app.phone.frontCamera.behavior = 'succeed';
-  await app.advanceTimeMs(CAPTURE_TIMEOUT_MS);
+  await app.advanceTimeMs(PHOTO_REQUEST_TIMEOUT_MS);
   expect(app.armState.event.photos).toMatchObject([{ reason: 'WrongPin' }]);
 });
 

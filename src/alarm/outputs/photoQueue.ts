@@ -4,7 +4,7 @@ import type { EngineContext } from '../EngineContext';
 import { runIsolated } from '../runIsolated';
 import { takeIntruderPhoto, type PhotoRequest } from './intruderPhoto';
 
-export const CAPTURE_TIMEOUT_MS = 10_000;
+export const PHOTO_REQUEST_TIMEOUT_MS = 10_000;
 
 /** Takes intruder photos one at a time, and only while the alarm screen is visible. */
 export interface PhotoQueue extends Effect {
@@ -49,7 +49,10 @@ export function createPhotoQueue(context: EngineContext): PhotoQueue {
       }
     }
     activeRequest = request;
-    const cancelTimeout = clock.startTimer(CAPTURE_TIMEOUT_MS, finishCapture);
+    const cancelTimeout = clock.startTimer(
+      PHOTO_REQUEST_TIMEOUT_MS,
+      finishCapture,
+    );
     runIsolated(errorLog, 'take intruder photo', () =>
       takeIntruderPhoto(context, request),
     ).then(finishCapture);

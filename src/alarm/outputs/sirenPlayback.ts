@@ -3,9 +3,9 @@ import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Playback, SoundSource } from '../../platform/SoundPlayer';
 import { DEFAULT_SOUND_SOURCE } from '../soundSource';
 
-const RETRY_DELAY_MS = 1000;
+export const SIREN_RETRY_DELAY_MS = 1000;
 
-/** Loops `source`. When it fails, the bundled siren takes over and is retried until stopped. */
+/** Loops `source`. After an error it falls back to the bundled siren, which is retried until stopped. */
 export function startSirenPlayback(
   {
     soundPlayer,
@@ -21,7 +21,7 @@ export function startSirenPlayback(
     function handleError(error: unknown): void {
       errorLog.logError('play siren', error);
       if (currentSource === DEFAULT_SOUND_SOURCE) {
-        cancelRetry = clock.startTimer(RETRY_DELAY_MS, () =>
+        cancelRetry = clock.startTimer(SIREN_RETRY_DELAY_MS, () =>
           playSource(DEFAULT_SOUND_SOURCE),
         );
       } else {

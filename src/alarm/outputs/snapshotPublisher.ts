@@ -4,8 +4,8 @@ import { isServiceDown } from '../statePredicates';
 import { isSetUp } from '../storedSettings';
 import { createAlarmSnapshot } from './alarmSnapshot';
 
-export interface SnapshotPublisher {
-  /** Hands the current snapshot to the service, and reports a refused start to the state machine. */
+interface SnapshotPublisher {
+  /** Sends the current snapshot to the service, and reports a refused start to the state machine. */
   publishSnapshot(): Promise<void>;
 }
 

@@ -1,8 +1,7 @@
-import { TEST_PIN, WRONG_PIN } from '../../../dev/testPins';
+import { millisecondsInHour } from 'date-fns/constants';
 import { startApp } from '../../../dev/testing/TestApp';
+import { TEST_PIN, WRONG_PIN } from '../../../dev/testPins';
 import { getLockoutDurationMs, getLockoutRemainingMs } from './lockout';
-
-const HOUR_MS = 3_600_000;
 
 async function startLockout(settings = {}) {
   const app = await startApp({ settings });
@@ -65,7 +64,9 @@ it('outlives auto-stop', async () => {
 
 it('is unchanged by setting the clock forward', async () => {
   const app = await startLockout();
-  app.phone.clock.setWallTimeMs(app.phone.clock.getWallTimeMs() + HOUR_MS);
+  app.phone.clock.setWallTimeMs(
+    app.phone.clock.getWallTimeMs() + millisecondsInHour,
+  );
   expect(readRemainingMs(app)).toBe(30_000);
 });
 
@@ -84,7 +85,9 @@ it('continues from lockedUntil after a reboot', async () => {
 
 it('is capped at its full duration after the clock is set back and the phone reboots', async () => {
   const app = await startLockout();
-  app.phone.clock.setWallTimeMs(app.phone.clock.getWallTimeMs() - HOUR_MS);
+  app.phone.clock.setWallTimeMs(
+    app.phone.clock.getWallTimeMs() - millisecondsInHour,
+  );
   app.phone.rebootPhone();
   app.phone.deviceMonitor.unlockPhone();
   expect(readRemainingMs(app)).toBe(30_000);

@@ -3,7 +3,7 @@ import type { PinAttempts } from '../../store/pinAttemptsStore';
 
 const FIRST_LOCKOUT_FAIL_COUNT = 4;
 const FIRST_LOCKOUT_DURATION_MS = 30_000;
-const MAXIMUM_LOCKOUT_DURATION_MS = 15 * 60_000;
+const MAX_LOCKOUT_DURATION_MS = 15 * 60_000;
 
 export function getLockoutDurationMs(failCount: number): number {
   if (failCount < FIRST_LOCKOUT_FAIL_COUNT) {
@@ -11,7 +11,7 @@ export function getLockoutDurationMs(failCount: number): number {
   }
   return Math.min(
     FIRST_LOCKOUT_DURATION_MS * 2 ** (failCount - FIRST_LOCKOUT_FAIL_COUNT),
-    MAXIMUM_LOCKOUT_DURATION_MS,
+    MAX_LOCKOUT_DURATION_MS,
   );
 }
 
@@ -58,7 +58,7 @@ export function restoreAttempts(
   // A longer remainder means a damaged record, or a phone that does not count its boots.
   const isDeadlineValid =
     lockout?.bootCount === clock.getBootCount() &&
-    getLockoutRemainingMs(attempts, clock) <= MAXIMUM_LOCKOUT_DURATION_MS;
+    getLockoutRemainingMs(attempts, clock) <= MAX_LOCKOUT_DURATION_MS;
   if (lockout === null || isDeadlineValid) {
     return attempts;
   }

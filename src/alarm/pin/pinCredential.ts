@@ -4,7 +4,7 @@ import { PIN_LENGTH_RANGE, type PinRecord } from '../../store/pinStore';
 // bcrypt blocks the JavaScript thread. The lockout, not the hash cost, protects a short PIN.
 const BCRYPT_COST = 5;
 
-export type PinCredential = NonNullable<PinRecord['credential']>;
+type PinCredential = NonNullable<PinRecord['credential']>;
 
 export function createPinCredential(pin: string): PinCredential {
   const { minimum, maximum } = PIN_LENGTH_RANGE;

@@ -30,7 +30,7 @@ export function endsNextDay({
   return end < start;
 }
 
-function getWallTimeMs(
+function resolveTimeOfDay(
   localDay: UTCDate,
   timeOfDay: string,
   clock: Clock,
@@ -57,8 +57,8 @@ export function listOccurrences(
         .map(day => ({
           id: `${rule.id}@${lightFormat(day, 'yyyy-MM-dd')}T${rule.start}`,
           rule,
-          startMs: getWallTimeMs(day, rule.start, clock),
-          endMs: getWallTimeMs(
+          startMs: resolveTimeOfDay(day, rule.start, clock),
+          endMs: resolveTimeOfDay(
             endsNextDay(rule) ? addDays(day, 1) : day,
             rule.end,
             clock,

@@ -7,7 +7,7 @@ import { isSetUp, readEffectiveSettings } from '../storedSettings';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { skipActiveOccurrences } from './scheduleEditing';
 
-export interface ScheduleStatus {
+export interface SchedulerStatus {
   hasSchedule: boolean;
   isWaitingForCharger: boolean;
 }
@@ -17,7 +17,7 @@ export interface Scheduler {
   applySchedule(): void;
   /** Keeps the running occurrences from arming again. */
   skipUntilNextStart(): void;
-  getStatus(): ScheduleStatus;
+  getStatus(): SchedulerStatus;
 }
 
 /** `requestRefresh` asks the engine to call `applySchedule` again. */

@@ -87,7 +87,7 @@ function armUsableTriggers(
   return setProblem(armed, 'pocketNotDetected', skipsPocket);
 }
 
-/** Enters Armed with new baselines. Motion stands in when no trigger is usable any more. */
+/** Enters Armed with new baselines. Motion is the fallback when no trigger is usable. */
 export function enterArmed(
   armState: ArmState,
   environment: Environment,

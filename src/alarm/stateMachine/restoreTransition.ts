@@ -3,7 +3,7 @@ import { isRinging, isTriggered } from '../statePredicates';
 import type { Environment, ProcessStart } from './AlarmInput';
 import { enterArmed, enterDeferredStart } from './armingTransitions';
 import { openEvent } from './eventTransitions';
-import { MAXIMUM_CALL_PAUSE_MS, startRinging } from './ringingTransitions';
+import { MAX_CALL_PAUSE_MS, startRinging } from './ringingTransitions';
 
 /** Auto-stop starts over, so that time spent silent never ends the alarm. */
 function restoreRinging(stored: ArmState, environment: Environment): ArmState {
@@ -15,7 +15,7 @@ function restoreRinging(stored: ArmState, environment: Environment): ArmState {
   const callPauseUsedMs =
     stored.callPauseStartMs === null
       ? stored.callPauseUsedMs
-      : MAXIMUM_CALL_PAUSE_MS;
+      : MAX_CALL_PAUSE_MS;
   const ringing = startRinging(
     { ...stored, event, callPauseUsedMs },
     environment,

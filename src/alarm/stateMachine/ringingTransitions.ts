@@ -2,9 +2,9 @@ import type { ArmState } from '../../store/armStateStore';
 import type { Environment } from './AlarmInput';
 import { addMotionTrigger, enterArmed } from './armingTransitions';
 
-export const STOLEN_NOTICE_DELAY_MS = 60_000;
+const STOLEN_NOTICE_DELAY_MS = 60_000;
 /** Per event, so that placing calls cannot keep the siren silent. */
-export const MAXIMUM_CALL_PAUSE_MS = 60_000;
+export const MAX_CALL_PAUSE_MS = 60_000;
 /** Time for the speaker and the vibration motor to stop before a motion baseline. */
 const OUTPUT_DECAY_MS = 500;
 
@@ -18,7 +18,7 @@ function getCallPauseDeadlineMs({
 }: ArmState): number {
   return callPauseStartMs === null
     ? Infinity
-    : callPauseStartMs + MAXIMUM_CALL_PAUSE_MS - callPauseUsedMs;
+    : callPauseStartMs + MAX_CALL_PAUSE_MS - callPauseUsedMs;
 }
 
 function getAutoStopDeadlineMs({
@@ -46,7 +46,7 @@ function updateCallPause(
   const { callPauseStartMs, callPauseUsedMs, autoStopDeadlineMs } = armState;
   const isCallActive = device.callState === 'active';
   if (callPauseStartMs === null) {
-    return isCallActive && callPauseUsedMs < MAXIMUM_CALL_PAUSE_MS
+    return isCallActive && callPauseUsedMs < MAX_CALL_PAUSE_MS
       ? { ...armState, callPauseStartMs: monotonicTimeMs }
       : armState;
   }

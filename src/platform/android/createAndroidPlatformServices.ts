@@ -15,7 +15,6 @@ import { createAndroidFileStorage } from './libraries/createAndroidFileStorage';
 import { createAndroidFrontCamera } from './libraries/createAndroidFrontCamera';
 import { createAndroidKeyValueStorage } from './libraries/createAndroidKeyValueStorage';
 import { createAndroidMediaPicker } from './libraries/createAndroidMediaPicker';
-import { createAndroidProximitySensor } from './libraries/createAndroidProximitySensor';
 import { createAndroidSoundPlayer } from './libraries/createAndroidSoundPlayer';
 import { createAndroidSpeech } from './libraries/createAndroidSpeech';
 import { createAndroidSystemSettings } from './libraries/createAndroidSystemSettings';
@@ -37,10 +36,7 @@ import { createAndroidAlarmService } from './modules/createAndroidAlarmService';
 import { createAndroidBilling } from './modules/createAndroidBilling';
 import { createAndroidClock } from './modules/createAndroidClock';
 import { createAndroidDeviceMonitor } from './modules/createAndroidDeviceMonitor';
-import { createAndroidDialer } from './modules/createAndroidDialer';
-import { createAndroidSystemAlarms } from './modules/createAndroidSystemAlarms';
-import { createAndroidVibrator } from './modules/createAndroidVibrator';
-import { createAndroidVolumeLock } from './modules/createAndroidVolumeLock';
+import { createAndroidProximitySensor } from './modules/createAndroidProximitySensor';
 import NativeAlarmService from './specs/NativeAlarmService';
 import NativeBilling from './specs/NativeBilling';
 import NativeClock from './specs/NativeClock';
@@ -74,7 +70,7 @@ export function createAndroidPlatformServices(): PlatformServices {
     clock,
     deviceInfo,
     deviceMonitor: createAndroidDeviceMonitor(NativeDeviceMonitor),
-    dialer: createAndroidDialer(NativeDialer),
+    dialer: NativeDialer,
     errorLog,
     externalApps: createAndroidExternalApps(loadShare, loadFileSystem, Linking),
     failureNotifier: createAndroidFailureNotifier(loadNotifee),
@@ -96,15 +92,15 @@ export function createAndroidPlatformServices(): PlatformServices {
     soundPlayer: createAndroidSoundPlayer(Sound, clock),
     speech: createAndroidSpeech(loadTextToSpeech, deviceInfo, errorLog),
     storage: createAndroidKeyValueStorage(),
-    systemAlarms: createAndroidSystemAlarms(NativeSystemAlarms),
+    systemAlarms: NativeSystemAlarms,
     systemSettings: createAndroidSystemSettings(
       NativeSystemSettings,
       loadNotifee,
       PermissionsAndroid,
     ),
     torch: createAndroidTorch(loadTorch),
-    vibrator: createAndroidVibrator(NativeVibrator),
-    volumeLock: createAndroidVolumeLock(NativeVolumeLock),
+    vibrator: NativeVibrator,
+    volumeLock: NativeVolumeLock,
     TimePicker: createAndroidTimePicker(loadDatePicker),
   };
 }

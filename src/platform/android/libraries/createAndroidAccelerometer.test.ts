@@ -19,7 +19,7 @@ function createFixture() {
   return { accelerometer, sensors, errorLog };
 }
 
-test('requests a 20 ms sample interval', () => {
+it('requests a 20 ms sample interval', () => {
   const { accelerometer, sensors } = createFixture();
   accelerometer.subscribe(jest.fn());
   expect(sensors.setUpdateIntervalForType).toHaveBeenCalledWith(
@@ -28,7 +28,7 @@ test('requests a 20 ms sample interval', () => {
   );
 });
 
-test('delivers a sample with the timestamp of the sensor', () => {
+it('delivers a sample with the timestamp of the sensor', () => {
   const { accelerometer, sensors } = createFixture();
   const listener = jest.fn();
   accelerometer.subscribe(listener);
@@ -41,14 +41,14 @@ test('delivers a sample with the timestamp of the sensor', () => {
   });
 });
 
-test('stops observing the sensor on unsubscribe', () => {
+it('stops observing the sensor on unsubscribe', () => {
   const { accelerometer, sensors } = createFixture();
   const unsubscribe = accelerometer.subscribe(jest.fn());
   unsubscribe();
   expect(sensors.accelerometer.observed).toBe(false);
 });
 
-test('logs an exception thrown by the listener', () => {
+it('logs an exception thrown by the listener', () => {
   const { accelerometer, sensors, errorLog } = createFixture();
   const error = new Error('listener failed');
   accelerometer.subscribe(() => {
@@ -58,9 +58,11 @@ test('logs an exception thrown by the listener', () => {
   expect(errorLog.entries).toMatchObject([{ error }]);
 });
 
-test('logs a sensor that fails to start', () => {
+it('logs a sensor that fails to start', () => {
   const { accelerometer, sensors, errorLog } = createFixture();
   accelerometer.subscribe(jest.fn());
   sensors.accelerometer.error('Sensor accelerometer is not available');
-  expect(errorLog.entries).toMatchObject([{ operation: 'startAccelerometer' }]);
+  expect(errorLog.entries).toMatchObject([
+    { operation: 'start accelerometer' },
+  ]);
 });

@@ -22,10 +22,10 @@ export function createAndroidAccelerometer(
           try {
             listener({ timestampMs: timestamp, x, y, z });
           } catch (error) {
-            errorLog.logError('handleAccelerometerSample', error);
+            errorLog.logError('handle accelerometer sample', error);
           }
         },
-        error: error => errorLog.logError('startAccelerometer', error),
+        error: error => errorLog.logError('start accelerometer', error),
       });
       return () => subscription.unsubscribe();
     },

@@ -13,15 +13,15 @@ function authenticateWith(simplePrompt: () => Promise<{ success: boolean }>) {
   });
 }
 
-test('resolves true for a recognized fingerprint', async () => {
+it('resolves true for a recognized fingerprint', async () => {
   expect(await authenticateWith(async () => ({ success: true }))).toBe(true);
 });
 
-test('resolves false when the owner cancels the prompt', async () => {
+it('resolves false when the owner cancels the prompt', async () => {
   expect(await authenticateWith(async () => ({ success: false }))).toBe(false);
 });
 
-test('resolves false when the library rejects', async () => {
+it('resolves false when the library rejects', async () => {
   const error = new Error('Too many attempts');
   expect(await authenticateWith(() => Promise.reject(error))).toBe(false);
 });

@@ -27,7 +27,7 @@ export function createAndroidBiometrics(
         return success;
       } catch (error) {
         // The library rejects on sensor lockout, a system cancel or a missing activity.
-        errorLog.logError('authenticateOwner', error);
+        errorLog.logError('authenticate owner', error);
         return false;
       }
     },

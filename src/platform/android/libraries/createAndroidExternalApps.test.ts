@@ -27,7 +27,7 @@ function createFixture() {
   return { open, fileSystem, shareImages };
 }
 
-test('shares only the text when imagePaths is empty', async () => {
+it('shares only the text when imagePaths is empty', async () => {
   const { open, shareImages } = createFixture();
   await shareImages();
   expect(open).toHaveBeenCalledWith({
@@ -38,7 +38,7 @@ test('shares only the text when imagePaths is empty', async () => {
   });
 });
 
-test('shares the cache copy of one image as url', async () => {
+it('shares the cache copy of one image as url', async () => {
   const { open, fileSystem, shareImages } = createFixture();
   await shareImages('/media/a.jpg');
   expect(fileSystem.copyFile).toHaveBeenCalledWith(
@@ -48,7 +48,7 @@ test('shares the cache copy of one image as url', async () => {
   expect(open.mock.lastCall[0].url).toBe('file:///cache/share/a.jpg');
 });
 
-test('shares several images as urls', async () => {
+it('shares several images as urls', async () => {
   const { open, shareImages } = createFixture();
   await shareImages('/media/a.jpg', '/media/b.jpg');
   expect(open.mock.lastCall[0].urls).toEqual([
@@ -57,20 +57,20 @@ test('shares several images as urls', async () => {
   ]);
 });
 
-test('deletes the copies of the previous share', async () => {
+it('deletes the copies of the previous share', async () => {
   const { fileSystem, shareImages } = createFixture();
   fileSystem.exists.mockResolvedValue(true);
   await shareImages();
   expect(fileSystem.unlink).toHaveBeenCalledWith('/cache/share');
 });
 
-test('resolves false when the owner dismisses the sheet', async () => {
+it('resolves false when the owner dismisses the sheet', async () => {
   const { open, shareImages } = createFixture();
   open.mockResolvedValue({ success: false, message: 'CANCELED' });
   expect(await shareImages()).toBe(false);
 });
 
-test('rejects without opening the sheet when a copy fails', async () => {
+it('rejects without opening the sheet when a copy fails', async () => {
   const { open, fileSystem, shareImages } = createFixture();
   fileSystem.copyFile.mockRejectedValue(new Error('ENOSPC'));
   await expect(shareImages('/media/a.jpg')).rejects.toThrow('ENOSPC');

@@ -25,14 +25,14 @@ function createFixture() {
   return { fileStorage, fileSystem, paths };
 }
 
-test('importFile moves the file under the no-backup directory', async () => {
+it('importFile moves the file under the no-backup directory', async () => {
   const { fileStorage, paths } = createFixture();
   const filePath = await fileStorage.importFile(TEMPORARY_URI, 'a.jpg');
   expect(filePath).toBe('/no_backup/media/a.jpg');
   expect([...paths]).toEqual([filePath]);
 });
 
-test('importFile leaves neither file when the disk fills during a copy', async () => {
+it('importFile leaves neither file when the disk fills during a copy', async () => {
   const { fileStorage, fileSystem, paths } = createFixture();
   fileSystem.moveFile.mockImplementation(
     async (_sourcePath, destinationPath) => {
@@ -46,7 +46,7 @@ test('importFile leaves neither file when the disk fills during a copy', async (
   expect(paths.size).toBe(0);
 });
 
-test('deleteFile resolves when the file does not exist', async () => {
+it('deleteFile resolves when the file does not exist', async () => {
   const { fileStorage } = createFixture();
   await expect(fileStorage.deleteFile('/missing.jpg')).resolves.toBeUndefined();
 });

@@ -83,12 +83,12 @@ function createFixture({
   };
 }
 
-test('resolves with the URI of the saved JPEG', async () => {
+it('resolves with the URI of the saved JPEG', async () => {
   const { runCapture } = createFixture();
   expect(await runCapture()).toBe('file:///cache/photo.jpg');
 });
 
-test('binds only an unmirrored photo output to the front camera', async () => {
+it('binds only an unmirrored photo output to the front camera', async () => {
   const { session, output, runCapture } = createFixture();
   await runCapture();
   expect(session.configure).toHaveBeenCalledWith([
@@ -99,7 +99,7 @@ test('binds only an unmirrored photo output to the front camera', async () => {
   ]);
 });
 
-test('captures with no flash or shutter sound', async () => {
+it('captures with no flash or shutter sound', async () => {
   const { output, runCapture } = createFixture();
   await runCapture();
   expect(output.capturePhoto).toHaveBeenCalledWith(
@@ -108,7 +108,7 @@ test('captures with no flash or shutter sound', async () => {
   );
 });
 
-test('counts the exposure delay from the started event', async () => {
+it('counts the exposure delay from the started event', async () => {
   const { camera, output, clock, emitStartedEvent } = createFixture();
   camera.capturePhoto();
   await clock.advanceTimeAsync(2000);
@@ -119,20 +119,20 @@ test('counts the exposure delay from the started event', async () => {
   expect(output.capturePhoto).toHaveBeenCalled();
 });
 
-test('captures with no started event when the camera is already open', async () => {
+it('captures with no started event when the camera is already open', async () => {
   const { session, runCapture } = createFixture();
   session.isRunning = true;
   expect(await runCapture(flushMicrotasks)).toBe('file:///cache/photo.jpg');
 });
 
-test('applies the physical orientation of the phone to the output', () => {
+it('applies the physical orientation of the phone to the output', () => {
   const { camera, output, orientationManager } = createFixture();
   camera.capturePhoto();
   orientationManager.startOrientationUpdates.mock.lastCall[0]('left');
   expect(output.outputOrientation).toBe('left');
 });
 
-test.each([
+it.each([
   [2448, 3264, 960, 1280],
   [1920, 1080, 1280, 720],
   [480, 640, 480, 640],
@@ -142,7 +142,7 @@ test.each([
   expect(image.resizeAsync).toHaveBeenCalledWith(...expectedSize);
 });
 
-test('releases every native resource after a capture', async () => {
+it('releases every native resource after a capture', async () => {
   const { session, photo, image, scaledImage, orientationManager, runCapture } =
     createFixture();
   await runCapture();
@@ -152,13 +152,13 @@ test('releases every native resource after a capture', async () => {
   expect(orientationManager.stopOrientationUpdates).toHaveBeenCalled();
 });
 
-test('rejects when the camera never opens', async () => {
+it('rejects when the camera never opens', async () => {
   const { runCapture } = createFixture();
   const error = await runCapture(flushMicrotasks);
   expect(error.message).toContain(`${CAPTURE_TIMEOUT_MS} ms`);
 });
 
-test('rejects when the session reports an error', async () => {
+it('rejects when the session reports an error', async () => {
   const { camera, session } = createFixture();
   const result = camera.capturePhoto();
   await flushMicrotasks();
@@ -166,28 +166,28 @@ test('rejects when the session reports an error', async () => {
   await expect(result).rejects.toThrow('Camera disabled');
 });
 
-test('closes the session when the capture never settles', async () => {
+it('closes the session when the capture never settles', async () => {
   const { session, output, runCapture } = createFixture();
   output.capturePhoto.mockImplementation(createUnsettledPromise);
   await runCapture();
   expect(session.dispose).toHaveBeenCalledTimes(1);
 });
 
-test('closes the session when configure rejects', async () => {
+it('closes the session when configure rejects', async () => {
   const { session, runCapture } = createFixture();
   session.configure.mockRejectedValue(new Error('No front camera'));
   await runCapture();
   expect(session.dispose).toHaveBeenCalledTimes(1);
 });
 
-test('rejects without a session when the permission is denied', async () => {
+it('rejects without a session when the permission is denied', async () => {
   const { camera, library } = createFixture();
   library.cameraPermissionStatus = 'denied';
   await expect(camera.capturePhoto()).rejects.toThrow('received denied');
   expect(library.createCameraSession).not.toHaveBeenCalled();
 });
 
-test('rejects when no activity is resumed', async () => {
+it('rejects when no activity is resumed', async () => {
   const { camera } = createFixture({ isForeground: false });
   await expect(camera.capturePhoto()).rejects.toThrow('resumed activity');
 });

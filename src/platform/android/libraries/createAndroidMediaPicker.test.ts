@@ -37,16 +37,16 @@ describe.each([
     return mediaPicker[methodName]();
   }
 
-  test('resolves with the URI of the image', async () => {
+  it('resolves with the URI of the image', async () => {
     const uri = 'file:///cache/bill.jpg';
     expect(await pickWithResponse({ assets: [{ uri }] })).toBe(uri);
   });
 
-  test('resolves null when the owner cancels', async () => {
+  it('resolves null when the owner cancels', async () => {
     expect(await pickWithResponse({ didCancel: true })).toBeNull();
   });
 
-  test('rejects when the response has an errorCode', async () => {
+  it('rejects when the response has an errorCode', async () => {
     await expect(pickWithResponse({ errorCode: 'others' })).rejects.toThrow(
       'errorCode others',
     );
@@ -54,7 +54,7 @@ describe.each([
 });
 
 describe('pickSoundFile', () => {
-  test('resolves with the name and size without copying the file', async () => {
+  it('resolves with the name and size without copying the file', async () => {
     const { mediaPicker, documentPicker } = createFixture();
     expect(await mediaPicker.pickSoundFile()).toMatchObject({
       name: 'My horn.mp3',
@@ -63,13 +63,13 @@ describe('pickSoundFile', () => {
     expect(documentPicker.keepLocalCopy).not.toHaveBeenCalled();
   });
 
-  test('resolves null when the owner cancels', async () => {
+  it('resolves null when the owner cancels', async () => {
     const { mediaPicker, documentPicker } = createFixture();
     documentPicker.pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
     expect(await mediaPicker.pickSoundFile()).toBeNull();
   });
 
-  test('rejects when the size is unknown', async () => {
+  it('rejects when the size is unknown', async () => {
     const { mediaPicker, documentPicker } = createFixture();
     documentPicker.pick.mockResolvedValue([{ ...DOCUMENT, size: null }]);
     await expect(mediaPicker.pickSoundFile()).rejects.toThrow(
@@ -86,14 +86,14 @@ describe('createTemporaryCopy', () => {
     return soundFile?.createTemporaryCopy();
   }
 
-  test('resolves with the URI of the copy', async () => {
+  it('resolves with the URI of the copy', async () => {
     const localUri = 'file:///cache/sound';
     expect(await copyWithResult({ status: 'success', localUri })).toBe(
       localUri,
     );
   });
 
-  test('rejects when the copy has the status error', async () => {
+  it('rejects when the copy has the status error', async () => {
     await expect(
       copyWithResult({ status: 'error', copyError: 'ENOSPC' }),
     ).rejects.toThrow('ENOSPC');

@@ -45,12 +45,12 @@ function startPlayback(source: SoundSource = SIREN) {
 }
 
 describe('playLoop', () => {
-  test('selects the alarm stream with mixWithOthers', () => {
+  it('selects the alarm stream with mixWithOthers', () => {
     const { SoundClass } = startPlayback();
     expect(SoundClass.setCategory).toHaveBeenCalledWith('Alarm', true);
   });
 
-  test.each<[string, SoundSource]>([
+  it.each<[string, SoundSource]>([
     ['siren', SIREN],
     ['content://media/7', { kind: 'custom', uri: 'content://media/7' }],
   ])('loads %s with an empty basePath', (name, source) => {
@@ -58,22 +58,32 @@ describe('playLoop', () => {
     expect(SoundClass).toHaveBeenCalledWith(name, '', expect.any(Function));
   });
 
-  test('plays the loaded sound in a loop at the given volume', async () => {
+  it('loops the loaded sound indefinitely', async () => {
     const { sound, finishLoading } = startPlayback();
     await finishLoading();
     expect(sound.setNumberOfLoops).toHaveBeenCalledWith(-1);
+  });
+
+  it('applies the volume option', async () => {
+    const { sound, finishLoading } = startPlayback();
+    await finishLoading();
     expect(sound.setVolume).toHaveBeenCalledWith(0.4);
+  });
+
+  it('plays the sound once it has loaded', async () => {
+    const { sound, finishLoading } = startPlayback();
+    await finishLoading();
     expect(sound.play).toHaveBeenCalledTimes(1);
   });
 
-  test('stays silent when paused during loading', async () => {
+  it('stays silent when paused during loading', async () => {
     const { playback, sound, finishLoading } = startPlayback();
     playback.pause();
     await finishLoading();
     expect(sound.play).not.toHaveBeenCalled();
   });
 
-  test('plays when paused and resumed during loading', async () => {
+  it('plays when paused and resumed during loading', async () => {
     const { playback, sound, finishLoading } = startPlayback();
     playback.pause();
     playback.resume();
@@ -81,7 +91,7 @@ describe('playLoop', () => {
     expect(sound.play).toHaveBeenCalledTimes(1);
   });
 
-  test('releases the sound unplayed when stopped during loading', async () => {
+  it('releases the sound unplayed when stopped during loading', async () => {
     const { playback, sound, finishLoading } = startPlayback();
     playback.stop();
     await finishLoading();
@@ -89,7 +99,7 @@ describe('playLoop', () => {
     expect(sound.release).toHaveBeenCalledTimes(1);
   });
 
-  test('ignores resume after stop', async () => {
+  it('ignores resume after stop', async () => {
     const { playback, sound, finishLoading } = startPlayback();
     await finishLoading();
     playback.stop();
@@ -97,26 +107,26 @@ describe('playLoop', () => {
     expect(sound.play).toHaveBeenCalledTimes(1);
   });
 
-  test('calls onError when loading fails', async () => {
+  it('calls onError when loading fails', async () => {
     const { onError, finishLoading } = startPlayback();
     await finishLoading(LOAD_ERROR);
     expect(onError.mock.lastCall[0].message).toContain('resource not found');
   });
 
-  test('calls onError when loading times out', async () => {
+  it('calls onError when loading times out', async () => {
     const { onError, clock } = startPlayback();
     await clock.advanceTimeAsync(SOUND_LOAD_TIMEOUT_MS);
     expect(onError).toHaveBeenCalledTimes(1);
   });
 
-  test('releases a sound that loads after the timeout', async () => {
+  it('releases a sound that loads after the timeout', async () => {
     const { sound, clock, finishLoading } = startPlayback();
     await clock.advanceTimeAsync(SOUND_LOAD_TIMEOUT_MS);
     await finishLoading();
     expect(sound.release).toHaveBeenCalledTimes(1);
   });
 
-  test('calls onError once when playback fails twice', async () => {
+  it('calls onError once when playback fails twice', async () => {
     const { sound, onError, finishLoading } = startPlayback();
     await finishLoading();
     const [onEnd] = sound.play.mock.lastCall;
@@ -125,7 +135,7 @@ describe('playLoop', () => {
     expect(onError).toHaveBeenCalledTimes(1);
   });
 
-  test('does not call onError after stop', async () => {
+  it('does not call onError after stop', async () => {
     const { playback, onError, finishLoading } = startPlayback();
     playback.stop();
     await finishLoading(LOAD_ERROR);
@@ -134,22 +144,29 @@ describe('playLoop', () => {
 });
 
 describe('canPlay', () => {
-  test('resolves true and releases a sound that loads', async () => {
-    const { player, sound, finishLoading } = createFixture();
+  it('resolves true for a sound that loads', async () => {
+    const { player, finishLoading } = createFixture();
     const result = player.canPlay(SIREN);
     await finishLoading();
     expect(await result).toBe(true);
+  });
+
+  it('releases the loaded sound', async () => {
+    const { player, sound, finishLoading } = createFixture();
+    const result = player.canPlay(SIREN);
+    await finishLoading();
+    await result;
     expect(sound.release).toHaveBeenCalledTimes(1);
   });
 
-  test('resolves false when loading fails', async () => {
+  it('resolves false when loading fails', async () => {
     const { player, finishLoading } = createFixture();
     const result = player.canPlay(SIREN);
     await finishLoading(LOAD_ERROR);
     expect(await result).toBe(false);
   });
 
-  test('resolves false when the duration is 0', async () => {
+  it('resolves false when the duration is 0', async () => {
     const { player, sound, finishLoading } = createFixture();
     sound.getDuration.mockReturnValue(0);
     const result = player.canPlay(SIREN);

@@ -48,7 +48,7 @@ function createFixture(voices = [createVoice('en-US')]) {
 }
 
 describe('hasOfflineVoice', () => {
-  test.each([
+  it.each([
     [true, 'an installed voice', createVoice('hi-IN')],
     [false, 'another language', createVoice('en-IN')],
     [
@@ -66,12 +66,12 @@ describe('hasOfflineVoice', () => {
     expect(await speech.hasOfflineVoice('hi')).toBe(expected);
   });
 
-  test('matches Indonesian by its obsolete code', async () => {
+  it('matches Indonesian by its obsolete code', async () => {
     const { speech } = createFixture([createVoice('in-ID')]);
     expect(await speech.hasOfflineVoice('id')).toBe(true);
   });
 
-  test('resolves false when the phone has no speech engine', async () => {
+  it('resolves false when the phone has no speech engine', async () => {
     const { speech, library } = createFixture();
     library.getInitStatus.mockRejectedValue(new Error('no_engine'));
     expect(await speech.hasOfflineVoice('en')).toBe(false);
@@ -79,7 +79,7 @@ describe('hasOfflineVoice', () => {
 });
 
 describe('speakText', () => {
-  test('speaks on the alarm stream', async () => {
+  it('speaks on the alarm stream', async () => {
     const { library, speakUntilEvent } = createFixture();
     await speakUntilEvent();
     expect(library.speak).toHaveBeenCalledWith('Put the phone down', {
@@ -87,7 +87,7 @@ describe('speakText', () => {
     });
   });
 
-  test('prefers a voice of the region of the phone', async () => {
+  it('prefers a voice of the region of the phone', async () => {
     const { library, speakUntilEvent } = createFixture([
       createVoice('en-US', { quality: 400 }),
       createVoice('en-IN'),
@@ -96,7 +96,7 @@ describe('speakText', () => {
     expect(library.setDefaultVoice).toHaveBeenCalledWith('en-IN');
   });
 
-  test('selects the highest quality when no voice has the region', async () => {
+  it('selects the highest quality when no voice has the region', async () => {
     const { library, speakUntilEvent } = createFixture([
       createVoice('en-GB'),
       createVoice('en-US', { quality: 400 }),
@@ -105,26 +105,26 @@ describe('speakText', () => {
     expect(library.setDefaultVoice).toHaveBeenCalledWith('en-US');
   });
 
-  test('lists the voices once for repeated utterances', async () => {
+  it('lists the voices once for repeated utterances', async () => {
     const { library, speakUntilEvent } = createFixture();
     await speakUntilEvent();
     await speakUntilEvent();
     expect(library.voices).toHaveBeenCalledTimes(1);
   });
 
-  test('rejects when the language has no offline voice', async () => {
+  it('rejects when the language has no offline voice', async () => {
     const { speech } = createFixture();
     await expect(speech.speakText('Halt', 'de')).rejects.toThrow(
       'No offline voice',
     );
   });
 
-  test('rejects when the engine reports an error', async () => {
+  it('rejects when the engine reports an error', async () => {
     const { speakUntilEvent } = createFixture();
     await expect(speakUntilEvent('tts-error')).rejects.toThrow('tts-error');
   });
 
-  test('removes its listeners when the utterance ends', async () => {
+  it('removes its listeners when the utterance ends', async () => {
     const { events, speakUntilEvent } = createFixture();
     await speakUntilEvent();
     expect(events.eventNames()).toEqual([]);
@@ -132,13 +132,13 @@ describe('speakText', () => {
 });
 
 describe('stopSpeaking', () => {
-  test('does not load the library when nothing was spoken', () => {
+  it('does not load the library when nothing was spoken', () => {
     const { speech, loadLibrary } = createFixture();
     speech.stopSpeaking();
     expect(loadLibrary).not.toHaveBeenCalled();
   });
 
-  test('resolves the utterance in progress', async () => {
+  it('resolves the utterance in progress', async () => {
     const { speech } = createFixture();
     const utterance = speech.speakText('Stop', 'en');
     await flushMicrotasks();
@@ -146,7 +146,7 @@ describe('stopSpeaking', () => {
     await expect(utterance).resolves.toBeUndefined();
   });
 
-  test('cancels an utterance that is waiting for the engine', async () => {
+  it('cancels an utterance that is waiting for the engine', async () => {
     const { speech, library } = createFixture();
     const utterance = speech.speakText('Stop', 'en');
     speech.stopSpeaking();

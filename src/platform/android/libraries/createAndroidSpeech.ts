@@ -1,5 +1,8 @@
 import type { TtsEvents, Voice } from 'react-native-tts';
-import type { LanguageCode } from '../../../types/languages';
+import {
+  findSupportedLanguage,
+  type LanguageCode,
+} from '../../../types/languages';
 import type { DeviceInfo } from '../../DeviceInfo';
 import type { ErrorLog } from '../../ErrorLog';
 import type { Speech } from '../../Speech';
@@ -19,11 +22,8 @@ export interface SpeechLibrary {
 }
 
 function isOfflineVoiceOf(voice: Voice, language: LanguageCode): boolean {
-  const [subtag] = voice.language.split('-');
-  // java.util.Locale can report Indonesian by its obsolete code.
-  const voiceLanguage = subtag === 'in' ? 'id' : subtag;
   return (
-    voiceLanguage === language &&
+    findSupportedLanguage(voice.language) === language &&
     !voice.networkConnectionRequired &&
     !voice.notInstalled
   );
@@ -100,7 +100,7 @@ export function createAndroidSpeech(
       if (selectedLanguage !== undefined) {
         loadLibrary()
           .stop()
-          .catch(error => errorLog.logError('stopSpeaking', error));
+          .catch(error => errorLog.logError('stop speech', error));
       }
     },
   };

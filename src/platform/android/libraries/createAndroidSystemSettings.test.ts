@@ -52,7 +52,7 @@ function createFixture({
 }
 
 describe('getStatus', () => {
-  test.each([
+  it.each([
     ['notifications', { authorizationStatus: AuthorizationStatus.DENIED }],
     ['notifications', { statusImportance: AndroidImportance.NONE }],
     ['notifications', { alarmImportance: AndroidImportance.DEFAULT }],
@@ -69,7 +69,7 @@ describe('getStatus', () => {
 });
 
 describe('requestPermission', () => {
-  test.each([
+  it.each([
     ['granted', 'granted'],
     ['denied', 'denied'],
     ['never_ask_again', 'blocked'],
@@ -78,12 +78,12 @@ describe('requestPermission', () => {
     expect(await settings.requestPermission('camera')).toBe(expected);
   });
 
-  test('resolves granted for enabled notifications before Android 13', async () => {
+  it('resolves granted for enabled notifications before Android 13', async () => {
     const { settings } = createFixture({ promptResult: 'never_ask_again' });
     expect(await settings.requestPermission('notifications')).toBe('granted');
   });
 
-  test('resolves blocked for notifications when a channel is off', async () => {
+  it('resolves blocked for notifications when a channel is off', async () => {
     const { settings } = createFixture({
       alarmImportance: AndroidImportance.NONE,
     });
@@ -92,7 +92,7 @@ describe('requestPermission', () => {
 });
 
 describe('openPage', () => {
-  test('opens the page of a restricted channel', async () => {
+  it('opens the page of a restricted channel', async () => {
     const { settings, notifee } = createFixture({
       alarmImportance: AndroidImportance.DEFAULT,
     });
@@ -100,7 +100,7 @@ describe('openPage', () => {
     expect(notifee.openNotificationSettings).toHaveBeenCalledWith('alarm');
   });
 
-  test('opens the notification page of the app when all notifications are off', async () => {
+  it('opens the notification page of the app when all notifications are off', async () => {
     const { settings, notifee } = createFixture({
       authorizationStatus: AuthorizationStatus.DENIED,
       alarmImportance: AndroidImportance.NONE,
@@ -109,13 +109,13 @@ describe('openPage', () => {
     expect(notifee.openNotificationSettings).toHaveBeenCalledWith(undefined);
   });
 
-  test('opens the exact-alarm page through Notifee', async () => {
+  it('opens the exact-alarm page through Notifee', async () => {
     const { settings, notifee } = createFixture();
     await settings.openPage('exactAlarms');
     expect(notifee.openAlarmPermissionSettings).toHaveBeenCalled();
   });
 
-  test.each([
+  it.each([
     ['appInfo', 'camera'],
     ['appInfo', 'phoneCalls'],
     ['overlay', 'overlay'],

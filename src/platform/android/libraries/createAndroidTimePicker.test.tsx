@@ -21,7 +21,7 @@ function renderTimePicker(time: string) {
   return { pickerProps: DatePicker.mock.calls[0][0], onConfirm };
 }
 
-test('opens the picker at the given time in UTC', () => {
+it('opens the picker at the given time in UTC', () => {
   const { pickerProps } = renderTimePicker('02:30');
   expect(pickerProps).toMatchObject({
     open: true,
@@ -30,7 +30,7 @@ test('opens the picker at the given time in UTC', () => {
   });
 });
 
-test.each(['00:00', '06:05', '23:59'])('confirms %s as HH:mm', time => {
+it.each(['00:00', '06:05', '23:59'])('confirms %s as HH:mm', time => {
   const { pickerProps, onConfirm } = renderTimePicker('12:00');
   pickerProps.onConfirm?.(new Date(`2001-01-01T${time}:00Z`));
   expect(onConfirm).toHaveBeenCalledWith(time);

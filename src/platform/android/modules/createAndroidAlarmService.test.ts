@@ -3,8 +3,8 @@ import type { AlarmSnapshot } from '../../AlarmService';
 import type { Spec } from '../specs/NativeAlarmService';
 import { createAndroidAlarmService } from './createAndroidAlarmService';
 
-const snapshot = { state: 'Disarmed' } as AlarmSnapshot;
-const snapshotJson = '{"state":"Disarmed"}';
+const SNAPSHOT = { state: 'Disarmed' } as AlarmSnapshot;
+const SNAPSHOT_JSON = '{"state":"Disarmed"}';
 
 function createFixture() {
   const wakeups = new ListenerSet<number>();
@@ -20,7 +20,7 @@ function createFixture() {
   return { service, nativeModule, wakeups };
 }
 
-test.each([
+it.each([
   { ageMs: null, expected: false },
   { ageMs: 0, expected: true },
   { ageMs: 30_000, expected: true },
@@ -34,15 +34,15 @@ test.each([
   },
 );
 
-test('acknowledges no wakeup before one is delivered', () => {
+it('acknowledges no wakeup before one is delivered', () => {
   const { service, nativeModule } = createFixture();
-  service.applySnapshot(snapshot);
-  expect(nativeModule.applySnapshot).toHaveBeenCalledWith(snapshotJson, 0);
+  service.applySnapshot(SNAPSHOT);
+  expect(nativeModule.applySnapshot).toHaveBeenCalledWith(SNAPSHOT_JSON, 0);
 });
 
-test('acknowledges a wakeup with the snapshot that its listener applies', () => {
+it('acknowledges a wakeup with the snapshot that its listener applies', () => {
   const { service, nativeModule, wakeups } = createFixture();
-  service.subscribeToWakeups(() => service.applySnapshot(snapshot));
+  service.subscribeToWakeups(() => service.applySnapshot(SNAPSHOT));
   wakeups.emitValue(3);
-  expect(nativeModule.applySnapshot).toHaveBeenCalledWith(snapshotJson, 3);
+  expect(nativeModule.applySnapshot).toHaveBeenCalledWith(SNAPSHOT_JSON, 3);
 });

@@ -14,7 +14,7 @@ export function createAndroidAlarmService(nativeModule: Spec): AlarmService {
       nativeModule.applySnapshot(JSON.stringify(snapshot), lastWakeupId),
     showAlarmScreen: () => nativeModule.showAlarmScreen(),
     requestDeviceUnlock: () => nativeModule.requestDeviceUnlock(),
-    takeArmRequest: () => {
+    takeArmRequest() {
       const ageMs = nativeModule.takeArmRequestAgeMs();
       return ageMs !== null && ageMs <= MAX_ARM_REQUEST_AGE_MS;
     },

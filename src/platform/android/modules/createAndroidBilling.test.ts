@@ -11,14 +11,14 @@ import {
 } from './createAndroidBilling';
 
 const BILLING_UNAVAILABLE_CODE = 3;
-const completedPurchase: NativePurchase = {
+const COMPLETED_PURCHASE: NativePurchase = {
   productIds: [PRO_PRODUCT_ID],
   purchaseToken: 'token',
   state: 'purchased',
   isAcknowledged: false,
 };
-const pendingPurchase: NativePurchase = {
-  ...completedPurchase,
+const PENDING_PURCHASE: NativePurchase = {
+  ...COMPLETED_PURCHASE,
   state: 'pending',
 };
 
@@ -39,8 +39,8 @@ function createFixture(ownedPurchases: NativePurchase[] = []) {
   return { billing, nativeModule, emitUpdate, purchaseListener };
 }
 
-test('getProduct returns the price with the ownership', async () => {
-  const { billing } = createFixture([completedPurchase]);
+it('getProduct returns the price with the ownership', async () => {
+  const { billing } = createFixture([COMPLETED_PURCHASE]);
   expect(await billing.getProduct()).toMatchObject({
     price: '₹199.00',
     pro: true,
@@ -48,10 +48,10 @@ test('getProduct returns the price with the ownership', async () => {
 });
 
 describe('buy', () => {
-  test('grants Pro for a completed purchase', async () => {
+  it('grants Pro for a completed purchase', async () => {
     const { billing, emitUpdate } = createFixture();
     const result = billing.buy();
-    emitUpdate(RESPONSE_CODES.ok, [completedPurchase]);
+    emitUpdate(RESPONSE_CODES.ok, [COMPLETED_PURCHASE]);
     expect(await result).toEqual({
       pro: true,
       purchaseToken: 'token',
@@ -60,22 +60,22 @@ describe('buy', () => {
     });
   });
 
-  test('grants nothing for a pending purchase', async () => {
+  it('grants nothing for a pending purchase', async () => {
     const { billing, emitUpdate } = createFixture();
     const result = billing.buy();
-    emitUpdate(RESPONSE_CODES.ok, [pendingPurchase]);
+    emitUpdate(RESPONSE_CODES.ok, [PENDING_PURCHASE]);
     expect(await result).toMatchObject({ pro: false, isPending: true });
   });
 
-  test('resolves with no purchase when the owner cancels', async () => {
+  it('resolves with no purchase when the owner cancels', async () => {
     const { billing, emitUpdate } = createFixture();
     const result = billing.buy();
     emitUpdate(RESPONSE_CODES.userCanceled);
     expect(await result).toMatchObject({ pro: false, purchaseToken: null });
   });
 
-  test.each([
-    { ownedPurchases: [completedPurchase], pro: true },
+  it.each([
+    { ownedPurchases: [COMPLETED_PURCHASE], pro: true },
     { ownedPurchases: [], pro: false },
   ])(
     'takes pro=$pro from a query after itemAlreadyOwned',
@@ -88,7 +88,7 @@ describe('buy', () => {
     },
   );
 
-  test('rejects when the purchase flow fails', async () => {
+  it('rejects when the purchase flow fails', async () => {
     const { billing, emitUpdate } = createFixture();
     const result = billing.buy();
     emitUpdate(BILLING_UNAVAILABLE_CODE);
@@ -97,43 +97,43 @@ describe('buy', () => {
 });
 
 describe('restore', () => {
-  test('prefers a completed purchase to a pending one', async () => {
-    const { billing } = createFixture([pendingPurchase, completedPurchase]);
+  it('prefers a completed purchase to a pending one', async () => {
+    const { billing } = createFixture([PENDING_PURCHASE, COMPLETED_PURCHASE]);
     expect(await billing.restore()).toMatchObject({
       pro: true,
       isPending: false,
     });
   });
 
-  test('ignores a purchase of another product', async () => {
+  it('ignores a purchase of another product', async () => {
     const { billing } = createFixture([
-      { ...completedPurchase, productIds: ['other'] },
+      { ...COMPLETED_PURCHASE, productIds: ['other'] },
     ]);
     expect(await billing.restore()).toMatchObject({ pro: false });
   });
 });
 
 describe('subscribeToPurchases', () => {
-  test('reports a purchase that completes outside buy', () => {
+  it('reports a purchase that completes outside buy', () => {
     const { emitUpdate, purchaseListener } = createFixture();
-    emitUpdate(RESPONSE_CODES.ok, [completedPurchase]);
+    emitUpdate(RESPONSE_CODES.ok, [COMPLETED_PURCHASE]);
     expect(purchaseListener).toHaveBeenCalledWith(
       expect.objectContaining({ pro: true }),
     );
   });
 
-  test('reports a purchase that completes after a failed launch', async () => {
+  it('reports a purchase that completes after a failed launch', async () => {
     const { billing, nativeModule, emitUpdate, purchaseListener } =
       createFixture();
     nativeModule.launchPurchaseFlow.mockRejectedValue(
       new Error('disconnected'),
     );
     await Promise.allSettled([billing.buy()]);
-    emitUpdate(RESPONSE_CODES.ok, [completedPurchase]);
+    emitUpdate(RESPONSE_CODES.ok, [COMPLETED_PURCHASE]);
     expect(purchaseListener).toHaveBeenCalledTimes(1);
   });
 
-  test('does not report an update without a purchase', () => {
+  it('does not report an update without a purchase', () => {
     const { emitUpdate, purchaseListener } = createFixture();
     emitUpdate(BILLING_UNAVAILABLE_CODE);
     expect(purchaseListener).not.toHaveBeenCalled();

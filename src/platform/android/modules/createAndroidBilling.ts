@@ -64,14 +64,14 @@ export function createAndroidBilling(nativeModule: Spec): Billing {
   }
 
   return {
-    getProduct: async () => {
+    async getProduct() {
       const [price, purchase] = await Promise.all([
         nativeModule.queryPrice(PRO_PRODUCT_ID),
         queryPurchase(),
       ]);
       return { ...purchase, price };
     },
-    buy: async () => {
+    async buy() {
       const { responseCode, purchases } = await runPurchaseFlow();
       switch (responseCode) {
         case RESPONSE_CODES.ok:
@@ -89,7 +89,7 @@ export function createAndroidBilling(nativeModule: Spec): Billing {
     restore: queryPurchase,
     acknowledgePurchase: purchaseToken =>
       nativeModule.acknowledgePurchase(purchaseToken),
-    subscribeToPurchases: listener => {
+    subscribeToPurchases(listener) {
       listeners.add(listener);
       return () => {
         listeners.delete(listener);

@@ -16,7 +16,7 @@ function createFixture() {
   return { clock, nativeModule, expirations, getTimerId };
 }
 
-test('runs only the callback of the timer that expired', () => {
+it('runs only the callback of the timer that expired', () => {
   const { clock, expirations, getTimerId } = createFixture();
   const expiredTimers: string[] = [];
   clock.startTimer(900, () => expiredTimers.push('first'));
@@ -25,14 +25,14 @@ test('runs only the callback of the timer that expired', () => {
   expect(expiredTimers).toEqual(['second']);
 });
 
-test('cancels the native timer', () => {
+it('cancels the native timer', () => {
   const { clock, nativeModule, getTimerId } = createFixture();
   const cancelTimer = clock.startTimer(100, jest.fn());
   cancelTimer();
   expect(nativeModule.cancelTimer).toHaveBeenCalledWith(getTimerId(0));
 });
 
-test('ignores an expiration that arrives after the cancellation', () => {
+it('ignores an expiration that arrives after the cancellation', () => {
   const { clock, expirations, getTimerId } = createFixture();
   const callback = jest.fn();
   const cancelTimer = clock.startTimer(100, callback);
@@ -41,7 +41,7 @@ test('ignores an expiration that arrives after the cancellation', () => {
   expect(callback).not.toHaveBeenCalled();
 });
 
-test('pads the delay so that a timer cannot expire before its deadline', () => {
+it('pads the delay so that a timer cannot expire before its deadline', () => {
   const { clock, nativeModule, getTimerId } = createFixture();
   clock.startTimer(99.2, jest.fn());
   expect(nativeModule.startTimer).toHaveBeenCalledWith(getTimerId(0), 101);

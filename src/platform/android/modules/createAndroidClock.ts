@@ -19,7 +19,7 @@ export function createAndroidClock(nativeModule: Spec): Clock {
     getMonotonicTimeMs: () => nativeModule.getMonotonicTimeMs(),
     getBootCount: () => nativeModule.getBootCount(),
     getUtcOffsetMs: wallTimeMs => nativeModule.getUtcOffsetMs(wallTimeMs),
-    startTimer: (delayMs, callback) => {
+    startTimer(delayMs, callback) {
       const timerId = nextTimerId++;
       callbacksByTimerId.set(timerId, callback);
       nativeModule.startTimer(

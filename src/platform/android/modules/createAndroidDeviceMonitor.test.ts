@@ -2,7 +2,7 @@ import { ListenerSet } from '../../../../dev/fakes/ListenerSet';
 import type { NativeAudioOutput, Spec } from '../specs/NativeDeviceMonitor';
 import { createAndroidDeviceMonitor } from './createAndroidDeviceMonitor';
 
-const earbuds: NativeAudioOutput = {
+const EARBUDS: NativeAudioOutput = {
   connection: 'bluetooth',
   address: 'XX:XX:XX:XX:4F:A0',
 };
@@ -20,22 +20,22 @@ function createFixture(audioOutputs: NativeAudioOutput[]) {
   return { monitor, stateChanges };
 }
 
-test('reports the profiles of one Bluetooth device as one pair of earphones', () => {
-  const { monitor } = createFixture([earbuds, earbuds]);
+it('reports the profiles of one Bluetooth device as one pair of earphones', () => {
+  const { monitor } = createFixture([EARBUDS, EARBUDS]);
   expect(monitor.getState().earphones).toEqual([
-    { id: earbuds.address, connection: 'bluetooth' },
+    { id: EARBUDS.address, connection: 'bluetooth' },
   ]);
 });
 
-test('reports two Bluetooth devices separately', () => {
+it('reports two Bluetooth devices separately', () => {
   const { monitor } = createFixture([
-    earbuds,
-    { ...earbuds, address: 'XX:XX:XX:XX:00:01' },
+    EARBUDS,
+    { ...EARBUDS, address: 'XX:XX:XX:XX:00:01' },
   ]);
   expect(monitor.getState().earphones).toHaveLength(2);
 });
 
-test.each(['', '00:00:00:00:00:00'])(
+it.each(['', '00:00:00:00:00:00'])(
   'ignores a Bluetooth output with address "%s"',
   address => {
     const { monitor } = createFixture([{ connection: 'bluetooth', address }]);
@@ -43,7 +43,7 @@ test.each(['', '00:00:00:00:00:00'])(
   },
 );
 
-test.each(['', 'card=2;device=0'])(
+it.each(['', 'card=2;device=0'])(
   'gives a wired output with address "%s" a fixed ID',
   address => {
     const { monitor } = createFixture([{ connection: 'wired', address }]);
@@ -53,8 +53,8 @@ test.each(['', 'card=2;device=0'])(
   },
 );
 
-test('delivers a converted state to a subscriber', () => {
-  const { monitor, stateChanges } = createFixture([earbuds]);
+it('delivers a converted state to a subscriber', () => {
+  const { monitor, stateChanges } = createFixture([EARBUDS]);
   const listener = jest.fn();
   monitor.subscribe(listener);
   stateChanges.emitValue({ isPluggedIn: true, audioOutputs: [] });

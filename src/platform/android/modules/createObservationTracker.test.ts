@@ -10,14 +10,14 @@ function createFixture() {
   return { nativeModule, subscribe, remove };
 }
 
-test('starts observing once for two subscriptions', () => {
+it('starts observing once for two subscriptions', () => {
   const { nativeModule, subscribe } = createFixture();
   subscribe();
   subscribe();
   expect(nativeModule.startObserving).toHaveBeenCalledTimes(1);
 });
 
-test('keeps observing while a subscription remains', () => {
+it('keeps observing while a subscription remains', () => {
   const { nativeModule, subscribe } = createFixture();
   subscribe();
   const unsubscribe = subscribe();
@@ -25,14 +25,14 @@ test('keeps observing while a subscription remains', () => {
   expect(nativeModule.stopObserving).not.toHaveBeenCalled();
 });
 
-test('stops observing after the last subscription ends', () => {
+it('stops observing after the last subscription ends', () => {
   const { nativeModule, subscribe } = createFixture();
   const unsubscribe = subscribe();
   unsubscribe();
   expect(nativeModule.stopObserving).toHaveBeenCalledTimes(1);
 });
 
-test('removes a subscription once when it is unsubscribed twice', () => {
+it('removes a subscription once when it is unsubscribed twice', () => {
   const { subscribe, remove } = createFixture();
   const unsubscribe = subscribe();
   unsubscribe();

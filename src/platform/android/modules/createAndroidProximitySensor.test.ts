@@ -18,21 +18,21 @@ function createFixture() {
   return { sensor, nativeSensor, readings, listener: jest.fn() };
 }
 
-test('delivers the current reading, then each change', () => {
+it('delivers the current reading, then each change', () => {
   const { sensor, readings, listener } = createFixture();
   sensor.subscribe(listener);
   readings.emitValue(false);
   expect(listener.mock.calls).toEqual([[true], [false]]);
 });
 
-test('does not repeat a reading when a second listener subscribes', () => {
+it('does not repeat a reading when a second listener subscribes', () => {
   const { sensor, listener } = createFixture();
   sensor.subscribe(listener);
   sensor.subscribe(jest.fn());
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('keeps the sensor registered while a listener remains', () => {
+it('keeps the sensor registered while a listener remains', () => {
   const { sensor, nativeSensor, listener } = createFixture();
   sensor.subscribe(listener);
   const unsubscribe = sensor.subscribe(jest.fn());
@@ -40,7 +40,7 @@ test('keeps the sensor registered while a listener remains', () => {
   expect(nativeSensor.stopObserving).not.toHaveBeenCalled();
 });
 
-test('unregisters the sensor when the last listener unsubscribes', () => {
+it('unregisters the sensor when the last listener unsubscribes', () => {
   const { sensor, nativeSensor, listener } = createFixture();
   const unsubscribe = sensor.subscribe(listener);
   unsubscribe();

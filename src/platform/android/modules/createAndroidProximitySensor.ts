@@ -1,6 +1,6 @@
 import type { ProximitySensor } from '../../ProximitySensor';
-import { createObservationTracker } from '../modules/createObservationTracker';
 import type { Spec } from '../specs/NativeProximitySensor';
+import { createObservationTracker } from './createObservationTracker';
 
 export function createAndroidProximitySensor(
   nativeSensor: Spec,

@@ -7,8 +7,8 @@ import {
   TextInput,
   View,
 } from 'react-native';
-import type { TimePickerProps } from '../src/platform/TimePicker';
-import { leftToRightStyle } from '../src/theme/metrics';
+import type { TimePickerProps } from '../../src/platform/TimePicker';
+import { leftToRightStyle } from '../../src/theme/metrics';
 
 const PALETTES = {
   light: { surface: '#ffffff', text: '#1f1f1f', accent: '#07750d' },

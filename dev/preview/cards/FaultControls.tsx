@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { LANGUAGE_CODES } from '../../src/types/languages';
-import type { FakePhone } from '../fakes/FakePhone';
-import { bindField, ControlCard, SelectInput, SwitchInput } from './Inputs';
+import { LANGUAGE_CODES } from '../../../src/types/languages';
+import type { FakePhone } from '../../fakes/FakePhone';
+import { bindField, SelectInput, SwitchInput } from '../Inputs';
+import { ControlCard } from './ControlCard';
 
 const CALL_BEHAVIORS = ['succeed', 'fail', 'hang'] as const;
 

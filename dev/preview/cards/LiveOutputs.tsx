@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { IconName } from '../../src/components/Icon';
-import type { FakePhone } from '../fakes/FakePhone';
-import { MAX_VOLUME_INDEX } from '../fakes/FakeVolumeLock';
-import { ControlCard, formatIdentifier } from './Inputs';
-import { PhoneSpeaker } from './PhoneSpeaker';
-import { PreviewIcon } from './PreviewIcon';
-import { ArmTile, ArmWidget, NotificationList } from './SystemSurfaces';
+import type { IconName } from '../../../src/components/Icon';
+import type { FakePhone } from '../../fakes/FakePhone';
+import { MAX_VOLUME_INDEX } from '../../fakes/FakeVolumeLock';
+import { formatIdentifier } from '../Inputs';
+import { PhoneSpeaker } from '../PhoneSpeaker';
+import { PreviewIcon } from '../PreviewIcon';
+import { ControlCard } from './ControlCard';
 
 interface OutputProps {
   label: string;
@@ -101,38 +101,6 @@ export function LiveOutputs({ phone }: { phone: FakePhone }): ReactElement {
         />
       </div>
       <PhoneSpeaker phone={phone} />
-    </ControlCard>
-  );
-}
-
-export function SurfaceOutputs({ phone }: { phone: FakePhone }): ReactElement {
-  return (
-    <ControlCard title="Notification, widget and tile" isInitiallyOpen>
-      <NotificationList phone={phone} />
-      <ArmWidget phone={phone} />
-      <ArmTile phone={phone} />
-    </ControlCard>
-  );
-}
-
-export function RequestLog({ phone }: { phone: FakePhone }): ReactElement {
-  const { dialer, errorLog, externalApps, speech } = phone;
-  const errorEntry = errorLog.entries.at(-1);
-  const latestValues = {
-    Called: dialer.placedCalls.at(-1),
-    Dialer: dialer.dialerNumbers.at(-1),
-    Spoken: speech.utterances.at(-1)?.text,
-    Link: externalApps.openedUrls.at(-1),
-    Shared: externalApps.sharedContents.at(-1)?.text,
-    Error: errorEntry && `${errorEntry.operation}: ${errorEntry.error}`,
-  };
-  return (
-    <ControlCard title="Latest requests and errors">
-      {Object.entries(latestValues).map(([label, value]) => (
-        <p key={label} className="log-entry">
-          <strong>{label}</strong> {value ?? 'None'}
-        </p>
-      ))}
     </ControlCard>
   );
 }

@@ -1,6 +1,6 @@
 import type { Stores } from '../../src/store/createStores';
 
-/** Fills the event list, so that the next event lands at a chosen index of a page. */
+/** Fills the event list, so that the next event is stored at index `eventCount`. */
 export function addInterruptions({ events }: Stores, eventCount: number): void {
   for (let index = 0; index < eventCount; index += 1) {
     events.saveEvent({

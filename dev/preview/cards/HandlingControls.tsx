@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
-import type { FakePhone } from '../fakes/FakePhone';
-import {
-  ActionButton,
-  ControlCard,
-  formatIdentifier,
-  SelectInput,
-  SwitchInput,
-} from './Inputs';
+import type { FakePhone } from '../../fakes/FakePhone';
+import { ActionButton, SwitchInput } from '../Inputs';
+import { ControlCard } from './ControlCard';
 
-/** A phone left in the hand would set off the next arming at once. */
+/** The `lifted` movement would otherwise fire the motion trigger at the next arming. */
 const LIFT_DURATION_MS = 4000;
 
 export function HandlingControls({
@@ -88,62 +83,6 @@ export function HandlingControls({
         label="In a pocket"
         value={proximitySensor.isCovered}
         onChange={isCovered => proximitySensor.setCovered(isCovered)}
-      />
-    </ControlCard>
-  );
-}
-
-export function ConnectionControls({
-  phone: { deviceMonitor },
-}: {
-  phone: FakePhone;
-}): ReactElement {
-  const { state } = deviceMonitor;
-  return (
-    <ControlCard title="Connections" isInitiallyOpen>
-      <SwitchInput
-        label="Plugged in"
-        value={state.isPluggedIn}
-        onChange={isPluggedIn => deviceMonitor.setPluggedIn(isPluggedIn)}
-      />
-      {state.isPluggedIn && (
-        <ActionButton
-          label="Reach the charge limit"
-          isActive={deviceMonitor.isChargeLimitReached}
-          onClick={() => deviceMonitor.reachChargeLimit()}
-        />
-      )}
-      {(['wired', 'bluetooth'] as const).map(connection => (
-        <SwitchInput
-          key={connection}
-          label={`${formatIdentifier(connection)} earphones`}
-          value={state.earphones.some(
-            device => device.connection === connection,
-          )}
-          onChange={isConnected =>
-            deviceMonitor.setEarphonesConnected(connection, isConnected)
-          }
-        />
-      ))}
-      <SwitchInput
-        label="Airplane mode"
-        value={state.isAirplaneModeOn}
-        onChange={isOn => deviceMonitor.setAirplaneMode(isOn)}
-      />
-      {state.simSlots.map((slotState, slotIndex) => (
-        <SelectInput
-          key={slotIndex}
-          label={`SIM slot ${slotIndex + 1}`}
-          options={['present', 'absent', 'unknown']}
-          value={slotState}
-          onChange={nextState => deviceMonitor.setSimSlot(slotIndex, nextState)}
-        />
-      ))}
-      <SelectInput
-        label="Call"
-        options={['idle', 'ringing', 'active']}
-        value={state.callState}
-        onChange={callState => deviceMonitor.setCallState(callState)}
       />
     </ControlCard>
   );

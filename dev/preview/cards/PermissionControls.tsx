@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { RUNTIME_PERMISSIONS } from '../../../src/platform/SystemSettings';
+import type { FakePhone } from '../../fakes/FakePhone';
+import { bindField, formatIdentifier, SelectInput } from '../Inputs';
+import { isRequirement, RequirementSwitch } from '../RequirementSwitch';
+import { ControlCard } from './ControlCard';
+
+export function PermissionControls({
+  phone,
+}: {
+  phone: FakePhone;
+}): ReactElement {
+  const { status, promptResults } = phone.systemSettings;
+  return (
+    <ControlCard title="Permissions">
+      {Object.keys(status)
+        .filter(isRequirement)
+        .map(requirement => (
+          <RequirementSwitch
+            key={requirement}
+            phone={phone}
+            requirement={requirement}
+          />
+        ))}
+      {RUNTIME_PERMISSIONS.map(permission => (
+        <SelectInput
+          key={permission}
+          label={`${formatIdentifier(permission)} prompt`}
+          options={['granted', 'denied', 'blocked']}
+          {...bindField(promptResults, permission)}
+        />
+      ))}
+    </ControlCard>
+  );
+}
