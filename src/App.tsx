@@ -27,6 +27,7 @@ function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
     <PaletteContext value={palette}>
       <LanguageContext value={language}>
         <View
+          testID="app-root"
           style={[
             styles.root,
             { direction, backgroundColor: palette.screenBackground },

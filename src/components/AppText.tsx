@@ -29,6 +29,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const palette = usePalette();
   const language = useLanguage();
+  // Only the browser reads writingDirection, to align text as Android does by itself.
   const writingDirection = isLeftToRight ? 'ltr' : getLayoutDirection(language);
   return (
     <Text
@@ -36,9 +37,9 @@ export function AppText({
       style={[
         styles.text,
         getFontStyle(variant, fontLanguage ?? language),
-        { color: palette[color], writingDirection },
+        { color: palette[color] },
+        isCentered ? styles.centered : { writingDirection },
         isLeftToRight && leftToRightStyle,
-        isCentered && styles.centered,
         style,
       ]}
     />

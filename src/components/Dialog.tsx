@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 import type { Tone } from '../theme/palettes';
+import { useWindowClass } from '../theme/useWindowClass';
 import { Button, type ButtonVariant } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -45,6 +46,8 @@ export function Dialog({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.lg;
+  // Three buttons and the icon would leave no room for the message.
+  const isCompact = useWindowClass().isShort && actions.length > 1;
   useAnnouncement(title);
   useBackButton(onClose);
   return (
@@ -61,8 +64,10 @@ export function Dialog({
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
       />
       <Card style={styles.card}>
-        <ScrollView contentContainerStyle={styles.content}>
-          {icon && <IconBadge icon={icon} tone={tone} size={56} />}
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+          {icon && !isCompact && (
+            <IconBadge icon={icon} tone={tone} size={56} />
+          )}
           <TitledMessage title={title} message={message} />
         </ScrollView>
         {actions.map(action => (
@@ -70,6 +75,7 @@ export function Dialog({
             key={action.label}
             label={action.label}
             variant={action.variant}
+            isCompact={isCompact}
             onPress={() => {
               onClose();
               action.onPress();
@@ -78,6 +84,7 @@ export function Dialog({
         ))}
         <Button
           variant="secondary"
+          isCompact={isCompact}
           label={dismissLabel ?? t('common.cancel')}
           onPress={onClose}
         />

@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
+import type { ColorToken } from '../theme/palettes';
 import { useWindowClass } from '../theme/useWindowClass';
 import { AppText } from './AppText';
 
 interface HeadlineProps {
   title: string;
-  subtitle?: ReactNode;
+  subtitle?: string;
+  subtitleColor?: ColorToken;
   isCentered?: boolean;
 }
 
@@ -14,6 +16,7 @@ interface HeadlineProps {
 export function Headline({
   title,
   subtitle,
+  subtitleColor = 'textSecondary',
   isCentered = true,
 }: HeadlineProps): ReactElement {
   const { isNarrow } = useWindowClass();
@@ -28,7 +31,7 @@ export function Headline({
       </AppText>
       {subtitle !== undefined && (
         <AppText
-          color="textSecondary"
+          color={subtitleColor}
           isCentered={isCentered}
           style={isCentered && !isNarrow && styles.insetSubtitle}
         >

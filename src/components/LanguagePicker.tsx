@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { NATIVE_LANGUAGE_NAMES } from '../i18n/languages';
+import { useWindowClass } from '../theme/useWindowClass';
 import { LANGUAGE_CODES, type LanguageCode } from '../types/languages';
 import { AppText } from './AppText';
 import { Tile } from './Tile';
 import { TileGrid } from './TileGrid';
-
-const MIN_TWO_COLUMN_WIDTH = 300;
 
 interface LanguagePickerProps {
   value: LanguageCode;
@@ -17,13 +16,13 @@ export function LanguagePicker({
   value,
   onChange,
 }: LanguagePickerProps): ReactElement {
-  // useWindowClass depends on the language, so it would move the tiles at each choice.
-  const { width, fontScale } = useWindowDimensions();
+  // isNarrow depends on the language, so it would move the tiles at each choice.
+  const { isVeryNarrow } = useWindowClass();
   return (
     <TileGrid
       role="radiogroup"
       items={LANGUAGE_CODES}
-      columnCount={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
+      columnCount={isVeryNarrow ? 1 : 2}
       renderTile={language => (
         <Tile
           role="radio"

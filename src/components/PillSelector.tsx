@@ -19,12 +19,14 @@ export function PillSelector<Value extends string | number>({
   onChange,
 }: PillSelectorProps<Value>): ReactElement {
   const { isNarrow } = useWindowClass();
+  const narrowStyle =
+    options.length === 4 ? styles.halfWidth : styles.contentWidth;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (
         <View
           key={option.value}
-          style={isNarrow ? styles.contentWidth : styles.equalWidth}
+          style={isNarrow ? narrowStyle : styles.equalWidth}
         >
           <Pill
             role="radio"
@@ -41,5 +43,7 @@ export function PillSelector<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   equalWidth: { flex: 1 },
+  // Two pills and their gap fill a line, and a third wraps.
+  halfWidth: { flexGrow: 1, minWidth: '45%' },
   contentWidth: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -43,6 +43,7 @@ export function PinDots({
     <Animated.View
       accessible
       role="img"
+      aria-live="polite"
       aria-label={t('pin.enteredDigits', { count: filledCount })}
       style={[styles.dots, leftToRightStyle, shakeStyle]}
     >

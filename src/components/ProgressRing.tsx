@@ -44,6 +44,8 @@ export function ProgressRing({
     fill: 'none',
     strokeWidth: STROKE_WIDTH,
   };
+  // A track under a full ring would show as a fringe.
+  const hasTrack = progress < 1 || drainDurationMs !== undefined;
   const drawnProgress = useSharedValue(progress);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - drawnProgress.value),
@@ -67,7 +69,7 @@ export function ProgressRing({
             r={radius - DISC_INSET}
             fill={palette[`${tone}Tint`]}
           />
-          <Circle {...ring} stroke={palette.border} />
+          {hasTrack && <Circle {...ring} stroke={palette.border} />}
           {progress > 0 && (
             <AnimatedCircle
               {...ring}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -18,6 +19,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useAnnouncement(title);
   return (
     <View style={styles.header}>
       <IconButton

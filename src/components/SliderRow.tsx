@@ -51,6 +51,8 @@ export function SliderRow({
         <Slider
           // The native slider does not translate aria-label.
           accessibilityLabel={label}
+          // TalkBack would otherwise read only a percentage.
+          accessibilityValue={{ text: String(value) }}
           inverted={isRightToLeft}
           step={1}
           minimumValue={minimumValue}

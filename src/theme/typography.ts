@@ -41,7 +41,7 @@ export const TYPEFACES: Record<LanguageCode, Typeface> = {
   mr: DEVANAGARI,
   bn: { ...TALL_SCRIPT, name: 'NotoSansBengali' },
   te: { ...TALL_SCRIPT, name: 'NotoSansTelugu' },
-  ta: { name: 'NotoSansTamil', minLineHeightRatio: 1.5, wordWidthRatio: 1.3 },
+  ta: { name: 'NotoSansTamil', minLineHeightRatio: 1.5, wordWidthRatio: 1.15 },
   or: { ...TALL_SCRIPT, name: 'NotoSansOriya' },
   ar: { ...TALL_SCRIPT, name: 'NotoSansArabic' },
 };

@@ -4,11 +4,14 @@ import { useLanguage } from '../i18n/LanguageContext';
 import { TYPEFACES } from './typography';
 
 const MIN_REGULAR_WIDTH = 350;
+const MIN_GRID_WIDTH = 300;
 const MIN_REGULAR_HEIGHT = 730;
 
 export interface WindowClass {
   /** True when two columns or a large headline would break words apart. */
   isNarrow: boolean;
+  /** True when even a grid of short labels needs fewer columns. It ignores the language. */
+  isVeryNarrow: boolean;
   /** True when the keypad leaves no room for a large illustration. */
   isShort: boolean;
   /** The height between the system bars. */
@@ -25,6 +28,7 @@ export function useWindowClass(): WindowClass {
   const wordWidthScale = fontScale * TYPEFACES[useLanguage()].wordWidthRatio;
   return {
     isNarrow: width / wordWidthScale < MIN_REGULAR_WIDTH,
+    isVeryNarrow: width / fontScale < MIN_GRID_WIDTH,
     isShort: usableHeight / fontScale < MIN_REGULAR_HEIGHT,
     usableHeight,
     wordWidthScale,

@@ -43,6 +43,17 @@ describe('Countdown', () => {
 });
 
 describe('Armed', () => {
+  it('omits the arming time while the service is down', async () => {
+    const app = await renderArmed();
+    app.phone.alarmService.refusesStart = true;
+
+    await app.runAction(() => app.phone.terminateProcess());
+    await app.runAction(() => app.phone.launchApp());
+
+    expect(screen.getByText('Not protected')).toBeVisible();
+    expect(screen.queryByText(/^Since/)).toBeNull();
+  });
+
   it('lists only the triggers that were usable at arming', async () => {
     await renderArmed();
 

@@ -29,13 +29,15 @@ export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
   const title = t(
     isServiceDown(armState) ? 'arming.notProtected' : 'states.Armed',
   );
-  useAnnouncement(title);
+  const problemMessages = problems.map(problem => t(`problems.${problem}`));
+  useAnnouncement([title, ...problemMessages].join('\n'));
 
   function getSubtitle(): string | undefined {
     if (isStartDeferred) {
       return t('arming.deferredStart');
     }
-    return armedAt === null
+    // Below "Not protected", the arming time would read as the start of the gap.
+    return armedAt === null || isServiceDown(armState)
       ? undefined
       : t(isScheduled ? 'alarm.armed.scheduledSince' : 'alarm.armed.since', {
           time: formatTime(armedAt),
@@ -54,20 +56,20 @@ export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
     >
       <Hero>
         <ProgressRing
-          size={isShort ? 112 : 190}
+          size={isShort ? 96 : 190}
           tone={tone}
           progress={isStartDeferred ? 0 : 1}
         >
           <Icon
             name="shield-halved"
-            size={isShort ? 40 : 64}
+            size={isShort ? 36 : 64}
             color={`${tone}Text`}
           />
         </ProgressRing>
         <Headline title={title} subtitle={getSubtitle()} />
       </Hero>
-      {problems.map(problem => (
-        <NoticeBanner key={problem} message={t(`problems.${problem}`)} />
+      {problemMessages.map(message => (
+        <NoticeBanner key={message} message={message} />
       ))}
       <OwnerContactCard variant="quiet" />
       <ActiveTriggersCard />

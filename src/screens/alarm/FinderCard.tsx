@@ -12,6 +12,8 @@ import { useWindowClass } from '../../theme/useWindowClass';
 export interface FinderCardProps extends OwnerContact {
   /** `quiet` is for a screen with another main action; `flat` has no outline. */
   variant?: 'outlined' | 'quiet' | 'flat';
+  /** Replaces the first line, so that the number and the button stay in view. */
+  error?: string;
   /** Without it the button is inert, as in a preview. */
   onCallPress?(): void;
 }
@@ -22,6 +24,7 @@ export function FinderCard({
   phone,
   message,
   variant = 'outlined',
+  error,
   onCallPress,
 }: FinderCardProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +47,13 @@ export function FinderCard({
       ]}
     >
       <View accessible>
-        {request}
+        {error === undefined ? (
+          request
+        ) : (
+          <AppText role="alert" variant="label" color="warningText" isCentered>
+            {error}
+          </AppText>
+        )}
         {name !== '' && (
           <AppText variant={isCompact ? 'label' : 'heading'} isCentered>
             {name}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callOwner } from '../../alarm/callOwner';
-import { NoticeBanner } from '../../components/NoticeBanner';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServices } from '../../services/ServicesContext';
 import { useRecord } from '../../services/useRecord';
@@ -28,11 +27,11 @@ export function OwnerContactCard({
   }
 
   return (
-    <>
-      {errorMessage !== undefined && (
-        <NoticeBanner icon="phone-slash" message={errorMessage} />
-      )}
-      <FinderCard {...contact} variant={variant} onCallPress={startCall} />
-    </>
+    <FinderCard
+      {...contact}
+      variant={variant}
+      error={errorMessage}
+      onCallPress={startCall}
+    />
   );
 }

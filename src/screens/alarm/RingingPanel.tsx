@@ -10,15 +10,14 @@ import { useWindowClass } from '../../theme/useWindowClass';
 import { OwnerContactCard } from './OwnerContactCard';
 import { SirenPauseNotice } from './SirenPauseNotice';
 
-const ONE_LINE_TITLE_LENGTH = 22;
-
 export function RingingPanel(): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
   const { message } = useRecord('ownerContact');
+  const { callPauseStartMs } = useRecord('armState');
   const title = t('alarm.ringingTitle');
   const hasRoomForIcon =
-    !isShort || (message === '' && title.length <= ONE_LINE_TITLE_LENGTH);
+    !isShort || (message === '' && callPauseStartMs === null);
   useAnnouncement(title);
   return (
     <View style={[styles.panel, isShort && styles.shortPanel]}>
@@ -36,6 +35,6 @@ export function RingingPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  shortPanel: { gap: spacing.xs },
+  shortPanel: { gap: spacing.sm },
   icon: { alignItems: 'center' },
 });

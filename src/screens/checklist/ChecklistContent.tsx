@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   requiresExactAlarmsFirst,
   type ChecklistRow,
@@ -11,7 +10,7 @@ import { Card } from '../../components/Card';
 import { useShowDialog } from '../../components/DialogProvider';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
-import { usePalette } from '../../theme/PaletteContext';
+import { LoadingState } from '../../components/LoadingState';
 import { ProgressSummary } from './ProgressSummary';
 import { StatusRow } from './StatusRow';
 import { useChecklist } from './useChecklist';
@@ -20,7 +19,6 @@ import { useSystemActions } from './useSystemActions';
 /** The checklist as children of a `Screen`; onboarding shows it too. */
 export function ChecklistContent(): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const navigation = useNavigation();
   const showDialog = useShowDialog();
   const { fixRequirement } = useSystemActions();
@@ -89,15 +87,7 @@ export function ChecklistContent(): ReactElement {
     );
   }
   if (!isLoaded) {
-    return (
-      <View
-        accessible
-        aria-label={t('checklist.loading')}
-        style={styles.loading}
-      >
-        <ActivityIndicator size="large" color={palette.accentText} />
-      </View>
-    );
+    return <LoadingState label={t('checklist.loading')} />;
   }
   const isComplete = fixCount === 0;
   return (
@@ -133,7 +123,3 @@ export function ChecklistContent(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { flexGrow: 1, justifyContent: 'center' },
-});

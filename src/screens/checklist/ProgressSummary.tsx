@@ -26,14 +26,20 @@ export function ProgressSummary({
   return (
     <View style={styles.summary}>
       <ProgressRing
-        size={RING_SIZE * fontScale}
+        size={RING_SIZE}
         progress={doneCount / totalCount}
         tone={isComplete ? 'accent' : 'warning'}
       >
         {isComplete ? (
           <Icon name="check" size={28} color="accentText" />
         ) : (
-          <AppText aria-hidden variant="title" fontLanguage="en" isLeftToRight>
+          <AppText
+            aria-hidden
+            variant="title"
+            fontLanguage="en"
+            allowFontScaling={false}
+            isLeftToRight
+          >
             {doneCount}/{totalCount}
           </AppText>
         )}

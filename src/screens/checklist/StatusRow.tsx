@@ -7,7 +7,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { spacing } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { useBrand } from './useBrand';
 
 const ROW_ICONS: Record<ChecklistRow['id'], IconName> = {
@@ -37,6 +39,8 @@ export function StatusRow({
 }: StatusRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const backgroundColor = usePalette().rowBackground;
+  const { isNarrow } = useWindowClass();
   const title = t(`checklist.rows.${id}.title`, {
     brand: useBrand().displayName,
   });
@@ -46,23 +50,29 @@ export function StatusRow({
     subtitle: t(`checklist.rows.${id}.reason`),
   };
   if (!isMet) {
-    return (
-      <ListRow
-        {...content}
-        iconColor="warningText"
-        trailing={
-          <Button
-            isCompact
-            label={t('common.fix')}
-            aria-label={t('checklist.fixRow', { title })}
-            onPress={onFixPress}
-          />
-        }
+    const fixButton = (
+      <Button
+        isCompact
+        label={t('common.fix')}
+        aria-label={t('checklist.fixRow', { title })}
+        onPress={onFixPress}
       />
     );
+    return (
+      <View style={[styles.unmetRow, { backgroundColor }]}>
+        <ListRow
+          {...content}
+          iconColor="warningText"
+          trailing={!isNarrow && fixButton}
+        />
+        {isNarrow && <View style={styles.stackedButton}>{fixButton}</View>}
+      </View>
+    );
   }
+
   // The guide stays reachable so that the owner can undo a confirmation.
   const isOwnerConfirmed = id === 'vendorSteps';
+  const status = t(isOwnerConfirmed ? 'vendorGuide.done' : 'checklist.rowMet');
   return (
     <ListRow
       {...content}
@@ -70,11 +80,17 @@ export function StatusRow({
         isOwnerConfirmed ? () => navigation.navigate('VendorGuide') : undefined
       }
       trailing={
-        <View style={styles.status}>
+        <View
+          accessible={!isOwnerConfirmed}
+          aria-label={status}
+          style={styles.status}
+        >
           <Icon name="check" size={14} color="accentText" />
-          <AppText variant="label" color="accentText">
-            {t(isOwnerConfirmed ? 'vendorGuide.done' : 'checklist.rowMet')}
-          </AppText>
+          {!isNarrow && (
+            <AppText variant="label" color="accentText">
+              {status}
+            </AppText>
+          )}
           {isOwnerConfirmed && (
             <Icon name="chevron-right" size={12} color="textSecondary" />
           )}
@@ -85,5 +101,7 @@ export function StatusRow({
 }
 
 const styles = StyleSheet.create({
+  unmetRow: { borderRadius: radii.row },
+  stackedButton: { padding: spacing.sm, paddingTop: 0 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

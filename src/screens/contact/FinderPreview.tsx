@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { PillSelector } from '../../components/PillSelector';
 import type { OwnerContact } from '../../store/ownerContactStore';
 import { radii, spacing } from '../../theme/metrics';
@@ -42,7 +44,15 @@ export function FinderPreview({ contact }: FinderPreviewProps): ReactElement {
           ]}
         >
           {isAlarmScreen ? (
-            <FinderCard {...contact} />
+            <>
+              <View style={styles.alarmTitle}>
+                <Icon name="bell" size={20} />
+                <AppText variant="button" isCentered>
+                  {t('alarm.ringingTitle')}
+                </AppText>
+              </View>
+              <FinderCard {...contact} />
+            </>
           ) : (
             <NotificationPreview contact={contact} />
           )}
@@ -53,5 +63,6 @@ export function FinderPreview({ contact }: FinderPreviewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  surface: { padding: spacing.md, borderRadius: radii.row },
+  surface: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.row },
+  alarmTitle: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
 });

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatPhoneNumber } from '../../alarm/finderText';
 import { createAlarmSnapshot } from '../../alarm/outputs/alarmSnapshot';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
+import { preventWrapping } from '../../components/preventWrapping';
 import { useRecord } from '../../services/useRecord';
 import type { OwnerContact } from '../../store/ownerContactStore';
 import { radii, spacing } from '../../theme/metrics';
@@ -31,6 +33,10 @@ export function NotificationPreview({
     },
     t,
   );
+  const title = text.notificationTitle.replace(
+    formatPhoneNumber(contact.phone),
+    preventWrapping,
+  );
   return (
     <View style={styles.lockScreen}>
       <Icon name="lock" color="textSecondary" />
@@ -41,8 +47,13 @@ export function NotificationPreview({
             {t('common.appName')}
           </AppText>
         </View>
-        <AppText variant="label">{text.notificationTitle}</AppText>
-        <AppText color="textSecondary">{text.notificationBody}</AppText>
+        <AppText variant="label">{title}</AppText>
+        {/* The owner's lines and the app's can differ in writing direction. */}
+        {text.notificationBody.split('\n').map((line, index) => (
+          <AppText key={index} color="textSecondary" style={styles.line}>
+            {line}
+          </AppText>
+        ))}
       </View>
     </View>
   );
@@ -56,5 +67,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.card,
   },
+  line: { alignSelf: 'flex-start', writingDirection: 'auto' },
   appRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatPhoneNumber, isolateLeftToRight } from '../../alarm/finderText';
+import { preventWrapping } from '../../components/preventWrapping';
 import type { LimitedText } from '../../validation/limitedText';
 import type {
   PhoneNumber,
@@ -7,7 +8,8 @@ import type {
 } from '../../validation/phoneNumber';
 
 function getPlaceholders({ e164 }: PhoneNumber): { phoneNumber: string } {
-  return { phoneNumber: isolateLeftToRight(formatPhoneNumber(e164)) };
+  const formattedNumber = preventWrapping(formatPhoneNumber(e164));
+  return { phoneNumber: isolateLeftToRight(formattedNumber) };
 }
 
 export function getLengthError(

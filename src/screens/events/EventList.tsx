@@ -17,6 +17,11 @@ interface EventListProps {
 // useWallTimeMs renders the list each minute, which changes no row.
 const MemoizedEventRow = memo(EventRow);
 
+/** Spanish, French and Portuguese dates start in lowercase. */
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function EventList({ events }: EventListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime, getDayIndex } = useDateFormatter();
@@ -33,7 +38,7 @@ export function EventList({ events }: EventListProps): ReactElement {
       case 1:
         return t('events.yesterday');
       default:
-        return formatDate(data[0].startedAt);
+        return capitalizeFirstLetter(formatDate(data[0].startedAt));
     }
   }
 

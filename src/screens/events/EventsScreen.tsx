@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { usePalette } from '../../theme/PaletteContext';
 import { EventList } from './EventList';
 import { useEvents } from './useEvents';
 
@@ -14,7 +13,6 @@ export function EventsScreen({
   navigation,
 }: ScreenProps<'Events'>): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const events = useEvents();
   const isEmpty = events?.length === 0;
   return (
@@ -22,15 +20,7 @@ export function EventsScreen({
       header={<ScreenHeader title={t('events.title')} />}
       isScrollable={isEmpty}
     >
-      {events === null && (
-        <View
-          accessible
-          aria-label={t('events.loading')}
-          style={styles.loading}
-        >
-          <ActivityIndicator size="large" color={palette.accentText} />
-        </View>
-      )}
+      {events === null && <LoadingState label={t('events.loading')} />}
       {isEmpty && (
         <EmptyState
           icon="clock-rotate-left"
@@ -49,7 +39,3 @@ export function EventsScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { flex: 1, justifyContent: 'center' },
-});

@@ -28,8 +28,8 @@ export function PhotoGrid({ photos }: PhotoGridProps): ReactElement {
   const navigation = useNavigation();
   const { formatTime } = useDateFormatter();
   const backgroundColor = usePalette().rowBackground;
-  const { isNarrow } = useWindowClass();
-  const columnCount = Math.min(photos.length, isNarrow ? 2 : 3);
+  const { isVeryNarrow } = useWindowClass();
+  const columnCount = Math.min(photos.length, isVeryNarrow ? 2 : 3);
   const { width, aspectRatio } = CELL_LAYOUTS[columnCount - 1];
   return (
     <View style={styles.grid}>
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
   tile: { flexGrow: 1, borderRadius: radii.row, overflow: 'hidden' },
-  caption: { padding: spacing.sm },
+  caption: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
@@ -97,15 +96,8 @@ export function PinCreation({
         {!isShort && <IconBadge icon="key" size={72} />}
         <Headline
           title={title}
-          subtitle={
-            error ? (
-              <AppText role="alert" color="dangerText">
-                {error}
-              </AppText>
-            ) : (
-              hint
-            )
-          }
+          subtitle={error ?? hint}
+          subtitleColor={error ? 'dangerText' : 'textSecondary'}
         />
       </Hero>
     </Screen>

@@ -5,11 +5,15 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { ProgressRing } from '../../components/ProgressRing';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../services/useRecord';
 import { spacing } from '../../theme/metrics';
+import { PaletteContext } from '../../theme/PaletteContext';
+import { darkPalette } from '../../theme/palettes';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { ProFeatureList } from './ProFeatureList';
 import { PurchaseOffer } from './PurchaseOffer';
@@ -20,6 +24,7 @@ export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
   const { isShort } = useWindowClass();
   const { pro, isPending } = useRecord('entitlement');
   const { runningAction, runAction } = usePurchaseActions();
+  useAnnouncement(t(isPending ? 'pro.pendingTitle' : 'pro.title'));
 
   function renderPurchaseState(): ReactElement {
     if (pro) {
@@ -67,8 +72,19 @@ export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
       }
     >
       <View aria-live="polite" style={styles.heading}>
-        <Icon name="crown" size={48} color="proText" />
-        <AppText role="heading" variant="headline" isCentered>
+        {/* The light palette's gold is a text color, too dark for an illustration. */}
+        <PaletteContext value={darkPalette}>
+          <ProgressRing size={isShort ? 72 : 112} progress={1} tone="pro">
+            <Icon name="crown" size={isShort ? 22 : 40} color="proText" />
+          </ProgressRing>
+        </PaletteContext>
+        <AppText
+          role="heading"
+          variant="headline"
+          fontLanguage="en"
+          style={!isShort && styles.title}
+          isCentered
+        >
           {t('pro.title')}
         </AppText>
         <AppText
@@ -93,4 +109,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingBottom: spacing.sm,
   },
+  title: { marginTop: spacing.sm },
 });

@@ -15,7 +15,7 @@ import { WeekChart } from './WeekChart';
 export function NextStartCard(): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayAndTime } = useDateFormatter();
-  const { isShort } = useWindowClass();
+  const { isNarrow, isShort } = useWindowClass();
   const { rules } = useRecord('schedule');
   const status = useScheduleStatus();
 
@@ -43,7 +43,7 @@ export function NextStartCard(): ReactElement {
           <AppText variant="caption" color="textSecondary">
             {t('schedule.nextStart')}
           </AppText>
-          <AppText variant="title">{text}</AppText>
+          <AppText variant={isNarrow ? 'button' : 'title'}>{text}</AppText>
         </View>
       </View>
       {/* In a short window the chart would push the rules out of view. */}

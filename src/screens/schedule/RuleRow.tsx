@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasWeekday } from '../../alarm/schedule/weekdays';
 import { LinkRow } from '../../components/LinkRow';
+import { preventWrapping } from '../../components/preventWrapping';
 import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
@@ -18,6 +19,9 @@ import { useOpenPro } from '../pro/useOpenPro';
 import { useNextStartNote } from './useNextStartNote';
 import { useRuleActions } from './useRuleActions';
 import { useWeekdays } from './useWeekdays';
+
+/** The no-break space keeps the dot from starting a line. */
+const DAY_SEPARATOR = '\u00a0· ';
 
 /** A link to the rule's editor, and a separate switch that enables the rule. */
 export function RuleRow({ rule }: { rule: ScheduleRule }): ReactElement {
@@ -37,11 +41,11 @@ export function RuleRow({ rule }: { rule: ScheduleRule }): ReactElement {
   const days =
     dayNames.length === daysInWeek
       ? t('schedule.everyDay')
-      : dayNames.join(' · ');
+      : dayNames.join(DAY_SEPARATOR);
   const icon = rule.chargingOnly ? 'plug' : 'clock';
   const timeRange = t('schedule.timeRange', {
-    start: formatTimeOfDay(rule.start),
-    end: formatTimeOfDay(rule.end),
+    start: preventWrapping(formatTimeOfDay(rule.start)),
+    end: preventWrapping(formatTimeOfDay(rule.end)),
   });
 
   function toggleRule(): void {

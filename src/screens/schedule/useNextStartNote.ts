@@ -3,6 +3,7 @@ import {
   findActiveOccurrences,
   findNextStartMs,
 } from '../../alarm/schedule/occurrences';
+import { preventWrapping } from '../../components/preventWrapping';
 import { useServices } from '../../services/ServicesContext';
 import { useDateFormatter } from '../../services/useDateFormatter';
 import type { ScheduleRule } from '../../store/scheduleStore';
@@ -18,5 +19,7 @@ export function useNextStartNote(rule: ScheduleRule): string | null {
   const startMs = isActive ? findNextStartMs([rule], wallTimeMs, clock) : null;
   return startMs === null
     ? null
-    : t('schedule.waitsForNextStart', { time: formatWeekdayAndTime(startMs) });
+    : t('schedule.waitsForNextStart', {
+        time: preventWrapping(formatWeekdayAndTime(startMs)),
+      });
 }

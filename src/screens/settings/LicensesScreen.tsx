@@ -13,6 +13,9 @@ import { ExpandableRow } from './ExpandableRow';
 /** Keeps the "@" of a scoped package name on its left in a right-to-left layout. */
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
+/** Lets a long URL wrap after a slash. */
+const BREAKABLE_SLASH = '/\u200b';
+
 function renderNotice({ name, license, text }: LicenseNotice): ReactElement {
   return (
     <ExpandableRow
@@ -27,7 +30,7 @@ function renderNotice({ name, license, text }: LicenseNotice): ReactElement {
         isLeftToRight
         style={styles.notice}
       >
-        {text}
+        {text.replace(/\//g, BREAKABLE_SLASH)}
       </AppText>
     </ExpandableRow>
   );

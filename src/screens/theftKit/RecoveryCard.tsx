@@ -6,8 +6,9 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import type { IconName } from '../../components/Icon';
 import { useServices } from '../../services/ServicesContext';
 import { useRecord } from '../../services/useRecord';
-import { radii } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { useTrySave } from '../useTrySave';
 import type { RecoverySection, RecoveryStep } from './recoverySteps';
 import { StepLink } from './StepLink';
@@ -32,6 +33,7 @@ export function RecoveryCard({ section }: RecoveryCardProps): ReactElement {
   const { stores } = useServices();
   const { stepsDone } = useRecord('theftKit');
   const backgroundColor = usePalette().rowBackground;
+  const hasIcons = !useWindowClass().isNarrow;
   const trySave = useTrySave();
 
   function toggleStep(stepId: RecoveryStep['id']): void {
@@ -47,17 +49,26 @@ export function RecoveryCard({ section }: RecoveryCardProps): ReactElement {
         <View key={id} style={[styles.step, { backgroundColor }]}>
           <ChoiceRow
             role="checkbox"
-            icon={STEP_ICONS[id]}
+            icon={hasIcons ? STEP_ICONS[id] : undefined}
             title={t(`theftKit.steps.${id}.title`)}
             subtitle={t(`theftKit.steps.${id}.detail`)}
             isChecked={stepsDone.includes(id)}
             onPress={() => toggleStep(id)}
           />
-          {url !== null && <StepLink url={url} />}
+          {url !== null && (
+            <View style={[styles.link, hasIcons && styles.indentedLink]}>
+              <StepLink url={url} />
+            </View>
+          )}
         </View>
       ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ step: { borderRadius: radii.row } });
+const styles = StyleSheet.create({
+  step: { borderRadius: radii.row },
+  link: { paddingStart: spacing.md, paddingEnd: spacing.md },
+  // Aligns with the text of a ListRow that has an icon.
+  indentedLink: { paddingStart: 48 },
+});

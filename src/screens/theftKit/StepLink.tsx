@@ -47,9 +47,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    // Aligns with the text of a ListRow that has an icon.
-    marginStart: 48,
-    marginEnd: spacing.md,
     borderTopWidth: 1,
   },
   address: { flexShrink: 1 },
