@@ -1,4 +1,8 @@
-import { addSampleContact, SAMPLE_CONTACT } from '../../dev/sampleData';
+import {
+  addSampleContact,
+  SAMPLE_CONTACT,
+  SAMPLE_RULES,
+} from '../../dev/sampleData';
 import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import { injectRenderError } from '../../dev/testing/injectRenderError';
 import type { TestAppOptions } from '../../dev/testing/TestApp';
@@ -91,6 +95,30 @@ export const alarmScenes: Scene[] = [
     },
   },
   {
+    name: 'armed-scheduled',
+    isPro: true,
+    rules: [{ ...SAMPLE_RULES[0], start: '12:01', chargingOnly: false }],
+    async runSteps(app) {
+      await app.runAction(() => app.phone.deviceMonitor.lockPhone());
+      await app.advanceTimeMs(70_000);
+      await app.runAction(() => {
+        app.phone.deviceMonitor.unlockPhone();
+        app.phone.launchApp();
+      });
+    },
+  },
+  {
+    name: 'armed-unprotected',
+    async runSteps(app) {
+      await app.armPhone();
+      app.phone.alarmService.refusesStart = true;
+      await app.runAction(() => {
+        app.phone.terminateProcess();
+        app.phone.launchApp();
+      });
+    },
+  },
+  {
     name: 'disarming',
     ...TYPICAL_OWNER,
     async runSteps(app) {
@@ -153,6 +181,14 @@ export const alarmScenes: Scene[] = [
   },
   { name: 'stolen', ...TYPICAL_OWNER, runSteps: showStolenNotice },
   { name: 'stolen-maximum', ...MAXIMUM_CONTENT, runSteps: showStolenNotice },
+  {
+    name: 'stolen-lockout',
+    async runSteps(app) {
+      await app.startRinging();
+      await app.advanceTimeMs(60_000);
+      await app.enterPin(WRONG_PIN.repeat(4));
+    },
+  },
   { name: 'recovery', setUp: injectRenderError },
   {
     name: 'recovery-armed',

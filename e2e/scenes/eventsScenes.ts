@@ -34,7 +34,6 @@ export const eventsScenes: Scene[] = [
   { name: 'empty', runSteps: openEvents },
   {
     name: 'list',
-    isInAllLanguages: true,
     setUp: addSampleEvents,
     runSteps: openEvents,
   },
@@ -78,5 +77,13 @@ export const eventsScenes: Scene[] = [
     },
   },
   { name: 'photo', setUp: addSampleEvents, runSteps: openPhoto },
+  {
+    name: 'photo-delete',
+    setUp: addSampleEvents,
+    async runSteps(app) {
+      await openPhoto(app);
+      await app.pressControl('photos.delete');
+    },
+  },
   { name: 'photo-missing', setUp: addEventsWithoutFiles, runSteps: openPhoto },
 ];

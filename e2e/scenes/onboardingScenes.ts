@@ -24,6 +24,14 @@ export const onboardingScenes: Scene[] = [
     },
   },
   {
+    name: 'pin-longest',
+    isOnboarded: false,
+    async runSteps(app) {
+      await app.pressControl('common.continue');
+      await app.enterPin(TEST_PIN.repeat(2));
+    },
+  },
+  {
     name: 'pin-confirmation',
     isOnboarded: false,
     runSteps: openPinConfirmation,

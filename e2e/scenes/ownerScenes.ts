@@ -35,7 +35,7 @@ export const ownerScenes: Scene[] = [
       await fillContact(app, '98765');
       await app.typeText(
         'contact.name',
-        'Venkatanarasimharajuvaripeta Subrahmanyam Rao',
+        'Annapurna Venkatanarasimha Subrahmanyam Reddy',
       );
     },
   },

@@ -18,7 +18,7 @@ async function openSound(app: SceneApp): Promise<void> {
 }
 
 export const proScenes: Scene[] = [
-  { name: 'price', isInAllLanguages: true, runSteps: openPro },
+  { name: 'price', runSteps: openPro },
   {
     name: 'loading',
     setUp(phone) {
@@ -43,6 +43,13 @@ export const proScenes: Scene[] = [
   { name: 'buying', runSteps: app => buyPro(app, 'hang') },
   { name: 'pending', runSteps: app => buyPro(app, 'pending') },
   { name: 'owned', runSteps: app => buyPro(app, 'succeed') },
+  {
+    name: 'nothing-to-restore',
+    async runSteps(app) {
+      await openPro(app);
+      await app.pressControl('pro.restore');
+    },
+  },
   {
     name: 'sound-playing',
     isPro: true,

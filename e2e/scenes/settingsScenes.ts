@@ -20,7 +20,7 @@ async function submitCurrentPin(app: SceneApp, pin: string): Promise<void> {
 }
 
 export const settingsScenes: Scene[] = [
-  { name: 'free', isInAllLanguages: true, runSteps: openSettings },
+  { name: 'free', runSteps: openSettings },
   {
     name: 'pro',
     isPro: true,

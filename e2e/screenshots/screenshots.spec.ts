@@ -3,6 +3,8 @@ import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { INJECTED_ERROR_MESSAGE } from '../../dev/testing/injectRenderError';
 import { exposeInput } from './exposeInput';
+import { findMisorderedText } from './findMisorderedText';
+import { measureKeypad } from './measureKeypad';
 import {
   isSceneSelected,
   listAreas,
@@ -12,9 +14,18 @@ import {
 } from './variants';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
-const MAX_PAGE_COUNT = 5;
+const MAX_PAGE_COUNT = 7;
 
-/** Writes one image per page of the scene, and returns its clipped texts. */
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  await page.setViewportSize(variant.viewport);
+  await page.emulateMedia({ colorScheme: variant.theme });
+  await page.evaluate(async fontScale => {
+    await window.scenePage.updateLayout(fontScale);
+    await window.scenePage.scrollToPage(0);
+  }, variant.fontScale);
+}
+
+/** Writes one image per page of the scene, and returns its clipped or misordered texts. */
 async function captureVariant(
   page: Page,
   directory: string,
@@ -25,13 +36,6 @@ async function captureVariant(
   readdirSync(directory)
     .filter(fileName => fileName.startsWith(`${baseName}.`))
     .forEach(fileName => rmSync(join(directory, fileName)));
-
-  await page.setViewportSize(variant.viewport);
-  await page.emulateMedia({ colorScheme: variant.theme });
-  await page.evaluate(
-    fontScale => window.scenePage.updateLayout(fontScale),
-    variant.fontScale,
-  );
 
   const maxPageCount = variant.isLayoutChecked ? MAX_PAGE_COUNT : 1;
   for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex += 1) {
@@ -49,7 +53,10 @@ async function captureVariant(
   }
 
   const clippedTexts = variant.isLayoutChecked
-    ? await page.evaluate(() => window.scenePage.findClippedText())
+    ? [
+        ...(await page.evaluate(() => window.scenePage.findClippedText())),
+        ...(await findMisorderedText(page)),
+      ]
     : [];
   return clippedTexts.map(description => `${baseName}: ${description}\n`);
 }
@@ -58,6 +65,8 @@ for (const area of listAreas()) {
   test(`captures the ${area} scenes`, async ({ page }) => {
     const directory = join(OUTPUT_DIRECTORY, area);
     const clippedTexts: string[] = [];
+    const keypadLines: string[] = [];
+    const alarmKeypadBoundsBySize: Record<string, string> = {};
     let sceneLabel = 'page load';
     let errorCount = 0;
 
@@ -65,6 +74,22 @@ for (const area of listAreas()) {
       if (!String(error).includes(INJECTED_ERROR_MESSAGE)) {
         errorCount += 1;
         console.error(`${area}/${sceneLabel}: ${error}`);
+      }
+    }
+
+    async function checkKeypad({ size, theme }: Variant): Promise<void> {
+      const keypad = await measureKeypad(page);
+      if (!keypad) {
+        return;
+      }
+      const label = `${sceneLabel}.${size}.${theme}`;
+      keypadLines.push(`${label}: ${keypad.bounds}\n`);
+      expect.soft(keypad.unusableKeys, `${label}: unusable keys`).toEqual([]);
+      if (area === 'alarm') {
+        alarmKeypadBoundsBySize[size] ??= keypad.bounds;
+        expect
+          .soft(keypad.bounds, `${label}: keypad position`)
+          .toBe(alarmKeypadBoundsBySize[size]);
       }
     }
 
@@ -99,6 +124,8 @@ for (const area of listAreas()) {
           recordError(error);
         }
         for (const variant of listVariants()) {
+          await applyVariant(page, variant);
+          await checkKeypad(variant);
           clippedTexts.push(
             ...(await captureVariant(page, directory, sceneLabel, variant)),
           );
@@ -107,6 +134,7 @@ for (const area of listAreas()) {
     }
 
     writeFileSync(join(directory, 'clipped-text.txt'), clippedTexts.join(''));
+    writeFileSync(join(directory, 'keypad-bounds.txt'), keypadLines.join(''));
     process.stdout.write(clippedTexts.join(''));
     expect(errorCount, 'errors printed above').toBe(0);
   });
