@@ -6,6 +6,7 @@ import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
 import { Icon } from '../../components/Icon';
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { preventWrapping } from '../../components/preventWrapping';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -40,7 +41,7 @@ export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
     return armedAt === null || isServiceDown(armState)
       ? undefined
       : t(isScheduled ? 'alarm.armed.scheduledSince' : 'alarm.armed.since', {
-          time: formatTime(armedAt),
+          time: preventWrapping(formatTime(armedAt)),
         });
   }
 
