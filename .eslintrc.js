@@ -34,7 +34,10 @@ const timerGlobals = ['setTimeout', 'setInterval'].map(name => ({
     'React Native suspends timers without a resumed activity. Use Clock.startTimer.',
 }));
 
-/** The directories of src, from the top layer down. A layer must not import one above it. */
+/**
+ * The directories of src, from the top layer down. A layer must not import one above it.
+ * A headless layer runs without an activity, so it must not import React or views either.
+ */
 const layers = [
   { directories: ['screens', 'navigation'] },
   { directories: ['hooks'] },

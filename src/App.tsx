@@ -6,12 +6,12 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { BackButtonContext } from './components/useBackButton';
+import { useRecord } from './hooks/useRecord';
 import { LanguageContext } from './i18n/LanguageContext';
 import { findPreferredLanguage, getLayoutDirection } from './i18n/languages';
 import { RootSwitch } from './navigation/RootSwitch';
 import type { AppServices } from './services/createAppServices';
 import { ServicesContext } from './services/ServicesContext';
-import { useRecord } from './services/useRecord';
 import { PaletteContext } from './theme/PaletteContext';
 import { darkPalette, lightPalette } from './theme/palettes';
 

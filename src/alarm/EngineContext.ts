@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { Stores } from '../store/createStores';
-import type { RetryingWriter } from './retryingWriter';
+import type { RetryingWriter } from '../store/retryingWriter';
 import type { AlarmInput } from './stateMachine/AlarmInput';
 
 /** The dependencies of every monitor, output and scheduler. */

@@ -1,3 +1,4 @@
+import { runIsolated } from '../async/runIsolated';
 import type { ArmState } from '../store/armStateStore';
 import { createEffectRunner } from './effectRunner';
 import type { EngineContext } from './EngineContext';
@@ -18,7 +19,6 @@ import { createSnapshotPublisher } from './outputs/snapshotPublisher';
 import { createTorchOutput } from './outputs/torchOutput';
 import { createVibrationOutput } from './outputs/vibrationOutput';
 import { createVolumeOutput } from './outputs/volumeOutput';
-import { runIsolated } from './runIsolated';
 import type { Scheduler } from './schedule/scheduler';
 import { isRinging } from './statePredicates';
 

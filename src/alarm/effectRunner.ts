@@ -1,7 +1,7 @@
+import { runIsolated } from '../async/runIsolated';
 import type { CancelTimer } from '../platform/Clock';
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { ArmState } from '../store/armStateStore';
-import { runIsolated } from './runIsolated';
 
 const START_RETRY_DELAY_MS = 1000;
 

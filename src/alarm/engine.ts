@@ -1,3 +1,4 @@
+import { createRetryingWriter } from '../store/retryingWriter';
 import type { EngineContext } from './EngineContext';
 import { createInputLoop } from './inputLoop';
 import {
@@ -7,7 +8,6 @@ import {
 } from './pin/authenticator';
 import { createPinCredential } from './pin/pinCredential';
 import { recoverFromPreviousProcess } from './processRecovery';
-import { createRetryingWriter } from './retryingWriter';
 
 /** The commands that screens give to the alarm. They read its state from `stores.armState`. */
 export interface AlarmEngine {

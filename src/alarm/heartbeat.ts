@@ -1,10 +1,10 @@
 import { v4 as createUuid } from 'uuid';
+import { startPeriodicTask } from '../async/periodicTask';
 import type { Clock } from '../platform/Clock';
 import type { Interruption } from '../store/eventSchema';
 import type { Recovery } from '../store/recoveryStore';
 import type { Effect } from './effectRunner';
 import type { EngineContext } from './EngineContext';
-import { startPeriodicTask } from './periodicTask';
 import { isServiceDown } from './statePredicates';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;

@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
+import { runIsolated } from '../async/runIsolated';
 import type { CancelTimer } from '../platform/Clock';
 import { createDeviceSync } from './deviceSync';
 import type { EngineContext } from './EngineContext';
 import { recordHeartbeat } from './heartbeat';
 import { getLockoutRemainingMs } from './pin/lockout';
 import { readDeviceState } from './readDeviceState';
-import { runIsolated } from './runIsolated';
 import { createScheduler, type Scheduler } from './schedule/scheduler';
 import type { AlarmInput, Environment } from './stateMachine/AlarmInput';
 import { getEndedEvent } from './stateMachine/eventTransitions';

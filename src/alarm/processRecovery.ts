@@ -1,8 +1,8 @@
+import { runIsolated } from '../async/runIsolated';
 import type { EngineContext } from './EngineContext';
 import { getInterruption, readHeartbeat } from './heartbeat';
 import { restoreAlarmVolume } from './outputs/volumeOutput';
 import { restoreAttempts } from './pin/lockout';
-import { runIsolated } from './runIsolated';
 import { hasCoverageGap } from './schedule/occurrences';
 import { isSirenAudible } from './statePredicates';
 

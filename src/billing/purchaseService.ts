@@ -1,11 +1,11 @@
-import { startPeriodicTask } from '../alarm/periodicTask';
-import { createRetryingWriter } from '../alarm/retryingWriter';
-import { runIsolated } from '../alarm/runIsolated';
+import { startPeriodicTask } from '../async/periodicTask';
+import { runIsolated } from '../async/runIsolated';
 import type { PurchaseResult } from '../platform/Billing';
 import type { CancelTimer } from '../platform/Clock';
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { Stores } from '../store/createStores';
 import type { Entitlement } from '../store/entitlementStore';
+import { createRetryingWriter } from '../store/retryingWriter';
 import { applyStoreTimeout } from './storeTimeout';
 
 export const ACKNOWLEDGEMENT_RETRY_INTERVAL_MS = 5 * 60_000;

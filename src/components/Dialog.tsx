@@ -14,7 +14,7 @@ import { TitledMessage, type TitledMessageProps } from './TitledMessage';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
 
-export interface DialogAction {
+interface DialogAction {
   label: string;
   variant?: ButtonVariant;
   onPress(): void;

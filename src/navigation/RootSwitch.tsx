@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { DialogProvider } from '../components/DialogProvider';
 import { ToastHost } from '../components/Toast';
+import { useRecord } from '../hooks/useRecord';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { ErrorBoundary } from '../screens/recovery/ErrorBoundary';
 import { useServices } from '../services/ServicesContext';
-import { useRecord } from '../services/useRecord';
 import { AppNavigator } from './AppNavigator';
 
 /**

@@ -46,7 +46,7 @@ export const TYPEFACES: Record<LanguageCode, Typeface> = {
   ar: { ...TALL_SCRIPT, name: 'NotoSansArabic' },
 };
 
-export interface FontStyle {
+interface FontStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

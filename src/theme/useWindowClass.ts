@@ -7,7 +7,7 @@ const MIN_REGULAR_WIDTH = 350;
 const MIN_GRID_WIDTH = 300;
 const MIN_REGULAR_HEIGHT = 730;
 
-export interface WindowClass {
+interface WindowClass {
   /** True when two columns or a large headline would break words apart. */
   isNarrow: boolean;
   /** True when even a grid of short labels needs fewer columns. It ignores the language. */

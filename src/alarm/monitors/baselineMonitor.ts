@@ -1,10 +1,10 @@
+import { createDebouncer } from '../../async/debouncer';
 import type { DeviceState, Earphones } from '../../platform/DeviceMonitor';
 import type { Baseline } from '../../store/armStateStore';
 import type { Trigger } from '../../types/alarm';
 import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
 import { isMonitoring } from '../statePredicates';
-import { createDebouncer } from './debouncer';
 import { subscribeIsolated } from './subscribeIsolated';
 
 interface BaselineRule {

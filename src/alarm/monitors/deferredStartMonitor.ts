@@ -1,3 +1,4 @@
+import { runIsolated } from '../../async/runIsolated';
 import type { AccelerometerSample } from '../../platform/Accelerometer';
 import type { CancelTimer } from '../../platform/Clock';
 import type { DeviceState } from '../../platform/DeviceMonitor';
@@ -6,7 +7,6 @@ import { isPhoneInUse } from '../devicePredicates';
 import type { Effect, StopEffect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
 import { createMotionDetector, getMotionThresholdG } from '../motionDetector';
-import { runIsolated } from '../runIsolated';
 import { subscribeIsolated } from './subscribeIsolated';
 
 export const REST_DURATION_MS = 5000;

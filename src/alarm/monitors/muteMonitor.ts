@@ -1,6 +1,6 @@
+import { startPeriodicTask } from '../../async/periodicTask';
 import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
-import { startPeriodicTask } from '../periodicTask';
 import { reportProblem } from './reportProblem';
 
 const CHECK_INTERVAL_MS = 30_000;

@@ -1,6 +1,6 @@
+import { createDebouncer } from '../../async/debouncer';
 import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
-import { createDebouncer } from './debouncer';
 import { subscribeIsolated } from './subscribeIsolated';
 
 const FAR_DURATION_MS = 1000;

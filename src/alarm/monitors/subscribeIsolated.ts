@@ -1,6 +1,6 @@
+import { runIsolated } from '../../async/runIsolated';
 import type { ErrorLog } from '../../platform/ErrorLog';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
-import { runIsolated } from '../runIsolated';
 
 /**
  * Logs what `listener` throws, and never calls it after unsubscribing:

@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
+import { runIsolated } from '../../async/runIsolated';
 import type { AccelerometerSample } from '../../platform/Accelerometer';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { Interruption } from '../../store/eventSchema';
 import type { EngineContext } from '../EngineContext';
-import { runIsolated } from '../runIsolated';
 import { reportProblem } from './reportProblem';
 
 const CHECK_INTERVAL_MS = 1000;

@@ -1,7 +1,7 @@
+import { runIsolated } from '../../async/runIsolated';
 import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
 import { subscribeToDeviceChanges } from '../monitors/deviceChanges';
-import { runIsolated } from '../runIsolated';
 
 /** Launches the alarm screen when `isNeeded` becomes true, then at each screen-on and call end. */
 export function createAlarmScreenOutput(

@@ -1,7 +1,7 @@
+import { runIsolated } from '../../async/runIsolated';
 import type { OpenEvent } from '../../store/eventSchema';
 import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
-import { runIsolated } from '../runIsolated';
 import { takeIntruderPhoto, type PhotoRequest } from './intruderPhoto';
 
 export const PHOTO_REQUEST_TIMEOUT_MS = 10_000;

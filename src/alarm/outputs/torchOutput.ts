@@ -1,7 +1,7 @@
+import { startPeriodicTask } from '../../async/periodicTask';
+import { runIsolated } from '../../async/runIsolated';
 import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
-import { startPeriodicTask } from '../periodicTask';
-import { runIsolated } from '../runIsolated';
 import { isRinging } from '../statePredicates';
 import type { PhotoQueue } from './photoQueue';
 

@@ -1,8 +1,8 @@
+import { runIsolated } from '../../async/runIsolated';
 import type { CancelTimer } from '../../platform/Clock';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { EngineContext } from '../EngineContext';
 import { readDeviceState } from '../readDeviceState';
-import { runIsolated } from '../runIsolated';
 import { isSetUp, readEffectiveSettings } from '../storedSettings';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { skipActiveOccurrences } from './scheduleEditing';

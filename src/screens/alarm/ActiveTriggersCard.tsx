@@ -7,7 +7,7 @@ import {
 import { Card } from '../../components/Card';
 import { ListRow, type RowContentProps } from '../../components/ListRow';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
-import { useRecord } from '../../services/useRecord';
+import { useRecord } from '../../hooks/useRecord';
 
 export function ActiveTriggersCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { isRinging } from '../../alarm/statePredicates';
 import { useBackButton } from '../../components/useBackButton';
-import { useIsForeground } from '../../services/useIsForeground';
-import { useRecord } from '../../services/useRecord';
+import { useIsForeground } from '../../hooks/useIsForeground';
+import { useRecord } from '../../hooks/useRecord';
 import type { ArmState } from '../../store/armStateStore';
 import { PaletteContext } from '../../theme/PaletteContext';
 import {

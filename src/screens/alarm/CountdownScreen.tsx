@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
 import { Screen } from '../../components/Screen';
+import { useRecord } from '../../hooks/useRecord';
+import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
-import { useRemainingSeconds } from '../../services/useRemainingSeconds';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { CountdownRing } from './CountdownRing';
 

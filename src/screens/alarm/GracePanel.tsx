@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
-import { useRecord } from '../../services/useRecord';
-import { useRemainingSeconds } from '../../services/useRemainingSeconds';
+import { useRecord } from '../../hooks/useRecord';
+import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { CountdownRing } from './CountdownRing';
 

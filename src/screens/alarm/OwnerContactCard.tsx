@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callOwner } from '../../alarm/callOwner';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
 import { FinderCard, type FinderCardProps } from './FinderCard';
 
 /** The `FinderCard` with the stored contact and a working call button. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Headline } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useRecord } from '../../services/useRecord';
+import { useRecord } from '../../hooks/useRecord';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { OwnerContactCard } from './OwnerContactCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { useRecord } from '../../services/useRecord';
+import { useRecord } from '../../hooks/useRecord';
 
 export function SirenPauseNotice(): ReactElement | null {
   const { t } = useTranslation();

@@ -11,10 +11,10 @@ import { useShowDialog } from '../../components/DialogProvider';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
 import { LoadingState } from '../../components/LoadingState';
+import { useSystemActions } from '../../hooks/useSystemActions';
 import { ProgressSummary } from './ProgressSummary';
 import { StatusRow } from './StatusRow';
 import { useChecklist } from './useChecklist';
-import { useSystemActions } from './useSystemActions';
 
 /** The checklist as children of a `Screen`; onboarding shows it too. */
 export function ChecklistContent(): ReactElement {

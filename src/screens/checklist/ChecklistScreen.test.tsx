@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { addSampleContact } from '../../../dev/sampleData';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import type { TestAppOptions } from '../../../dev/testing/TestApp';
+import { STATUS_TIMEOUT_MS } from '../../hooks/useSystemStatus';
 import type { SystemRequirement } from '../../platform/SystemSettings';
-import { STATUS_TIMEOUT_MS } from './useSystemStatus';
 
 async function openChecklist(options?: TestAppOptions) {
   const app = await renderApp(options);

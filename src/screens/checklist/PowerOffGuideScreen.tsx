@@ -7,11 +7,11 @@ import { ListRow } from '../../components/ListRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useDeviceState } from '../../services/useDeviceState';
+import { useDeviceState } from '../../hooks/useDeviceState';
+import { useSystemActions } from '../../hooks/useSystemActions';
 import { PowerOffSteps } from './PowerOffSteps';
 import { StatusRow } from './StatusRow';
 import { useBrand } from './useBrand';
-import { useSystemActions } from './useSystemActions';
 
 export function PowerOffGuideScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { useSystemActions } from '../../hooks/useSystemActions';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { GuideStep } from './GuideStep';
-import { useSystemActions } from './useSystemActions';
 
 export function PowerOffSteps({
   searchTermId,

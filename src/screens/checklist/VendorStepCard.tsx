@@ -7,10 +7,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceIndicator } from '../../components/ChoiceIndicator';
 import { Touchable } from '../../components/Touchable';
+import { useSystemActions } from '../../hooks/useSystemActions';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { GuideStep } from './GuideStep';
-import { useSystemActions } from './useSystemActions';
 
 interface VendorStepCardProps {
   step: VendorStep;

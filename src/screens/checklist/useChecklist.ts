@@ -1,9 +1,9 @@
 import { buildChecklist, type Checklist } from '../../checklist/checklist';
 import { getVendorSteps } from '../../checklist/vendorSteps';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useRecord } from '../../services/useRecord';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useRecord } from '../../hooks/useRecord';
+import { useSystemStatus } from '../../hooks/useSystemStatus';
 import { useBrand } from './useBrand';
-import { useSystemStatus } from './useSystemStatus';
 
 const EMPTY_CHECKLIST: Checklist = {
   rows: [],

@@ -9,19 +9,19 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useRecord } from '../../hooks/useRecord';
+import { useCallPermission } from '../../hooks/useRuntimePermission';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
 import type { OwnerContact } from '../../store/ownerContactStore';
 import {
   parseContactForm,
   type ContactDraft,
 } from '../../validation/contactForm';
-import { useTrySave } from '../useTrySave';
 import { ContactFields, type ContactFieldsHandle } from './ContactFields';
 import { getPhoneError } from './fieldMessages';
 import { FinderPreview } from './FinderPreview';
-import { useCallPermission } from './useCallPermission';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 function createDraft(contact: OwnerContact): ContactDraft {
   return { ...contact, phone: formatPhoneNumber(contact.phone) };

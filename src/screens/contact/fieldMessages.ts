@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
-import { formatPhoneNumber, isolateLeftToRight } from '../../alarm/finderText';
-import { preventWrapping } from '../../components/preventWrapping';
+import { formatPhoneNumber } from '../../alarm/finderText';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
+import { preventWrapping } from '../../i18n/preventWrapping';
 import type { LimitedText } from '../../validation/limitedText';
 import type {
   PhoneNumber,

@@ -5,16 +5,16 @@ import { IconButton } from '../../components/IconButton';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useConfirmDeletion } from '../../hooks/useConfirmDeletion';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useRecord } from '../../hooks/useRecord';
+import { useShareSheet } from '../../hooks/useShareSheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { useDateFormatter } from '../../services/useDateFormatter';
-import { useRecord } from '../../services/useRecord';
 import { createEventReport } from './createEventReport';
 import { getEventPhotos } from './eventPresentation';
 import { EventSummary } from './EventSummary';
-import { useConfirmDeletion } from './useConfirmDeletion';
 import { useEvent } from './useEvents';
-import { useShareSheet } from './useShareSheet';
 
 export function EventDetailScreen({
   navigation,

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
-import { useDateFormatter } from '../../services/useDateFormatter';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { LoggedEvent } from '../../store/eventSchema';
 import { spacing } from '../../theme/metrics';
 import {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
-import { useDateFormatter } from '../../services/useDateFormatter';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { IntruderPhoto } from '../../store/eventSchema';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
-import { Thumbnail } from './Thumbnail';
+import { Thumbnail } from '../photos/Thumbnail';
 
 /** For one, two and three columns. */
 const CELL_LAYOUTS = [

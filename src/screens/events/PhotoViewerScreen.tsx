@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { useDateFormatter } from '../../services/useDateFormatter';
 import { spacing } from '../../theme/metrics';
+import { FullScreenPhoto } from '../photos/FullScreenPhoto';
 import { getEventPhotos } from './eventPresentation';
-import { FullScreenPhoto } from './FullScreenPhoto';
 import { useEvent } from './useEvents';
 
 export function PhotoViewerScreen({

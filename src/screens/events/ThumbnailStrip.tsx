@@ -5,7 +5,7 @@ import type { IntruderPhoto } from '../../store/eventSchema';
 import { spacing } from '../../theme/metrics';
 import { darkPalette } from '../../theme/palettes';
 import { useWindowClass } from '../../theme/useWindowClass';
-import { Thumbnail } from './Thumbnail';
+import { Thumbnail } from '../photos/Thumbnail';
 
 interface ThumbnailStripProps {
   photos: IntruderPhoto[];

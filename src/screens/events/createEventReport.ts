@@ -3,13 +3,12 @@ import type { DateFormatter } from '../../i18n/dateFormatter';
 import type { SharedContent } from '../../platform/ExternalApps';
 import type { LoggedEvent } from '../../store/eventSchema';
 import type { TheftKit } from '../../store/theftKitStore';
-import { listImeiLines } from '../theftKit/imeiFields';
+import { joinParagraphs, listImeiLines } from '../theftKit/sharedText';
 import {
   getEventPhotos,
   getEventTitle,
   listEventDetails,
 } from './eventPresentation';
-import { joinParagraphs } from './joinParagraphs';
 
 export function createEventReport(
   event: LoggedEvent,

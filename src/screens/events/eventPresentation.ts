@@ -21,7 +21,7 @@ const CAUSE_ICONS: Record<EventCause, IconName> = {
   sensorStalled: 'wave-square',
 };
 
-export interface EventDetail {
+interface EventDetail {
   icon: IconName;
   label: string;
   value: string;

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect } from 'react';
+import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
 import type { LoggedEvent } from '../../store/eventSchema';
 
 /** The event list, newest first, or null while it loads. */

@@ -11,13 +11,13 @@ import { LinkRow } from '../../components/LinkRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TileGrid } from '../../components/TileGrid';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
+import { useDeviceState } from '../../hooks/useDeviceState';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useRecord } from '../../hooks/useRecord';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useDeviceState } from '../../services/useDeviceState';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useRecord } from '../../services/useRecord';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { TRIGGERS, type Trigger } from '../../types/alarm';
-import { useTrySave } from '../useTrySave';
 import { TriggerCaveats } from './TriggerCaveats';
 import { TriggerTile } from './TriggerTile';
 

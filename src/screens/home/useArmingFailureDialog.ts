@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowDialog } from '../../components/DialogProvider';
+import { useIsForeground } from '../../hooks/useIsForeground';
+import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../services/ServicesContext';
-import { useIsForeground } from '../../services/useIsForeground';
-import { useRecord } from '../../services/useRecord';
 
 /** Explains a refused arming, also one from the widget or the schedule, once the app is visible. */
 export function useArmingFailureDialog(): void {

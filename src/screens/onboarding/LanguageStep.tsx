@@ -7,10 +7,10 @@ import { Headline } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { LanguagePicker } from '../../components/LanguagePicker';
 import { Screen } from '../../components/Screen';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useLanguage } from '../../i18n/LanguageContext';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
-import { useTrySave } from '../useTrySave';
 import type { StepProps } from './StepProps';
 
 export function LanguageStep({ header, onComplete }: StepProps): ReactElement {

@@ -3,14 +3,14 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useBackButton } from '../../components/useBackButton';
+import { useIsFingerprintAvailable } from '../../hooks/useIsFingerprintAvailable';
+import { useRecord } from '../../hooks/useRecord';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
-import { useIsFingerprintAvailable } from '../alarm/useIsFingerprintAvailable';
-import { useTrySave } from '../useTrySave';
+import { PinCreation } from '../pin/PinCreation';
 import { ChecklistStep } from './ChecklistStep';
 import { FingerprintStep } from './FingerprintStep';
 import { LanguageStep } from './LanguageStep';
-import { PinCreation } from './PinCreation';
 import { StepHeader } from './StepHeader';
 
 const STEPS = ['language', 'pin', 'fingerprint', 'checklist'] as const;

@@ -5,7 +5,7 @@ import { getMotionThresholdG } from '../../alarm/motionDetector';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import { MotionMeter } from './MotionMeter';

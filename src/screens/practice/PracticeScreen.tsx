@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../services/ServicesContext';
-import { SensitivityCard } from '../home/SensitivityCard';
+import { SensitivityCard } from '../settings/SensitivityCard';
 import { MotionTestPanel } from './MotionTestPanel';
 import { ProximityRow } from './ProximityRow';
 import { SirenTestRow } from './SirenTestRow';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../services/ServicesContext';
-import { useIsScreenVisible } from '../../services/useIsScreenVisible';
 import { MIN_TOUCH_TARGET } from '../../theme/metrics';
 import { NoPocketSensorRow } from '../pro/NoPocketSensorRow';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useServices } from '../../services/ServicesContext';
-import { useIsScreenVisible } from '../../services/useIsScreenVisible';
-import { useRemainingSeconds } from '../../services/useRemainingSeconds';
 import {
   PRACTICE_COUNTDOWN_MS,
   startMotionTest,

@@ -7,9 +7,9 @@ import { Hero } from '../../components/Hero';
 import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { useBackButton } from '../../components/useBackButton';
-import { useRecord } from '../../services/useRecord';
+import { useRecord } from '../../hooks/useRecord';
 import { useWindowClass } from '../../theme/useWindowClass';
-import { PinPrompt } from '../alarm/PinPrompt';
+import { PinPrompt } from '../pin/PinPrompt';
 
 interface RecoveryScreenProps {
   onRetry(): void;

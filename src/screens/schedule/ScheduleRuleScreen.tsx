@@ -6,11 +6,11 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useConfirmDeletion } from '../../hooks/useConfirmDeletion';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRecord } from '../../services/useRecord';
 import type { ScheduleRule } from '../../store/scheduleStore';
-import { useDiscardConfirmation } from '../contact/useDiscardConfirmation';
-import { useConfirmDeletion } from '../events/useConfirmDeletion';
 import { RuleForm } from './RuleForm';
 import { useRuleActions } from './useRuleActions';
 

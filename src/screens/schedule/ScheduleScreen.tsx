@@ -6,11 +6,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useOpenPro } from '../../hooks/useOpenPro';
+import { useRecord } from '../../hooks/useRecord';
+import { useSystemActions } from '../../hooks/useSystemActions';
+import { useSystemStatus } from '../../hooks/useSystemStatus';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRecord } from '../../services/useRecord';
-import { useSystemActions } from '../checklist/useSystemActions';
-import { useSystemStatus } from '../checklist/useSystemStatus';
-import { useOpenPro } from '../pro/useOpenPro';
 import { NextStartCard } from './NextStartCard';
 import { RuleRow } from './RuleRow';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useDateFormatter } from '../../services/useDateFormatter';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ScheduleRule } from '../../store/scheduleStore';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';

@@ -3,11 +3,11 @@ import {
   findActiveOccurrences,
   findNextStartMs,
 } from '../../alarm/schedule/occurrences';
-import { preventWrapping } from '../../components/preventWrapping';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useWallTimeMs } from '../../hooks/useWallTimeMs';
+import { preventWrapping } from '../../i18n/preventWrapping';
 import { useServices } from '../../services/ServicesContext';
-import { useDateFormatter } from '../../services/useDateFormatter';
 import type { ScheduleRule } from '../../store/scheduleStore';
-import { useWallTimeMs } from './useWallTimeMs';
 
 /** Says that `rule`, if saved now, waits for its next start. Null outside its range. */
 export function useNextStartNote(rule: ScheduleRule): string | null {

@@ -1,7 +1,7 @@
 import { removeRule, upsertRule } from '../../alarm/schedule/scheduleEditing';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
 import type { ScheduleRule } from '../../store/scheduleStore';
-import { useTrySave } from '../useTrySave';
 
 /** Each action shows a toast and returns false when its write fails. */
 interface RuleActions {

@@ -2,9 +2,9 @@ import {
   findActiveOccurrences,
   findNextStartMs,
 } from '../../alarm/schedule/occurrences';
+import { useRecord } from '../../hooks/useRecord';
+import { useWallTimeMs } from '../../hooks/useWallTimeMs';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
-import { useWallTimeMs } from './useWallTimeMs';
 
 type ScheduleStatus =
   | { kind: 'off' }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../services/useDateFormatter';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useScheduleStatus } from './useScheduleStatus';
 
 /** The schedule's state in one line, such as "Next: Mon 10:00 PM". */

@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useMemo } from 'react';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../services/ServicesContext';
-import { useDateFormatter } from '../../services/useDateFormatter';
 
 interface NamedWeekday {
   /** 0 is Sunday, 6 is Saturday. */

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useRecord } from '../../services/useRecord';
+import { useRecord } from '../../hooks/useRecord';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { GRACE_SECONDS_RANGE } from '../../store/settingsStore';
 import { useSoundName } from '../sound/useSoundName';
 import { DurationRow } from './DurationRow';
 import { IntruderPhotoRow } from './IntruderPhotoRow';
 import { SpokenWarningRow } from './SpokenWarningRow';
-import { useSaveSettings } from './useSaveSettings';
 
 export function AlarmCard(): ReactElement {
   const { t } = useTranslation();

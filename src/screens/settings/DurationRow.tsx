@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { SliderRow } from '../../components/SliderRow';
 import { spacing } from '../../theme/metrics';
+import { ProLockedRow } from '../pro/ProLockedRow';
 import { ExpandableRow } from './ExpandableRow';
-import { ProLockedRow } from './ProLockedRow';
 
 interface DurationRowProps {
   icon: IconName;

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useSystemActions } from '../checklist/useSystemActions';
-import { useSystemStatus } from '../checklist/useSystemStatus';
-import { ProSwitchRow } from './ProSwitchRow';
-import { useSaveSettings } from './useSaveSettings';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSystemActions } from '../../hooks/useSystemActions';
+import { useSystemStatus } from '../../hooks/useSystemStatus';
+import { ProSwitchRow } from '../pro/ProSwitchRow';
 
 export function IntruderPhotoRow(): ReactElement {
   const { t } = useTranslation();

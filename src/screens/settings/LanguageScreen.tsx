@@ -5,9 +5,9 @@ import { LanguagePicker } from '../../components/LanguagePicker';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useRecord } from '../../hooks/useRecord';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useLanguage } from '../../i18n/LanguageContext';
-import { useRecord } from '../../services/useRecord';
-import { useSaveSettings } from './useSaveSettings';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useTrySave } from '../useTrySave';
-import { ProSwitchRow } from './ProSwitchRow';
+import { ProSwitchRow } from '../pro/ProSwitchRow';
 
 /** Renders nothing on a phone without a proximity sensor. */
 export function PocketModeRow(): ReactElement | null {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useDeviceQuery } from '../../hooks/useDeviceQuery';
+import { useDeviceState } from '../../hooks/useDeviceState';
+import { useRecord } from '../../hooks/useRecord';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSystemActions } from '../../hooks/useSystemActions';
 import { useServices } from '../../services/ServicesContext';
-import { useDeviceState } from '../../services/useDeviceState';
-import { useRecord } from '../../services/useRecord';
-import { useDeviceQuery } from '../checklist/useDeviceQuery';
-import { useSystemActions } from '../checklist/useSystemActions';
-import { useSaveSettings } from './useSaveSettings';
 
 export function SecurityCard(): ReactElement {
   const { t } = useTranslation();

@@ -6,21 +6,21 @@ import { LinkRow } from '../../components/LinkRow';
 import { PillSelector } from '../../components/PillSelector';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useRecord } from '../../hooks/useRecord';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useLanguage } from '../../i18n/LanguageContext';
 import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languages';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useRecord } from '../../services/useRecord';
 import {
   AUTO_STOP_MINUTES,
   COUNTDOWN_SECONDS_RANGE,
   THEME_PREFERENCES,
 } from '../../store/settingsStore';
-import { SensitivityCard } from '../home/SensitivityCard';
 import { AlarmCard } from './AlarmCard';
 import { DurationRow } from './DurationRow';
 import { PocketModeRow } from './PocketModeRow';
 import { SecurityCard } from './SecurityCard';
-import { useSaveSettings } from './useSaveSettings';
+import { SensitivityCard } from './SensitivityCard';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { useDeviceQuery } from '../../hooks/useDeviceQuery';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useLanguage } from '../../i18n/LanguageContext';
 import { useServices } from '../../services/ServicesContext';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useDeviceQuery } from '../checklist/useDeviceQuery';
-import { ProSwitchRow } from './ProSwitchRow';
-import { useSaveSettings } from './useSaveSettings';
+import { ProSwitchRow } from '../pro/ProSwitchRow';
 
 export function SpokenWarningRow(): ReactElement {
   const { t } = useTranslation();

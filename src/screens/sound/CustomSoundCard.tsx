@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { useRecord } from '../../services/useRecord';
+import { useRecord } from '../../hooks/useRecord';
 import { getCustomSoundId, MAX_SOUND_FILE_MEGABYTES } from './customSound';
 import { SoundImportRow } from './SoundImportRow';
 import { SoundRow } from './SoundRow';

@@ -4,10 +4,10 @@ import { ActivityIndicator } from 'react-native';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow, type RowContentProps } from '../../components/ListRow';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useOpenPro } from '../../hooks/useOpenPro';
+import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
 import { usePalette } from '../../theme/PaletteContext';
-import { useOpenPro } from '../pro/useOpenPro';
 import {
   importCustomSound,
   MAX_SOUND_FILE_MEGABYTES,

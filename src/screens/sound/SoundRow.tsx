@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { LinkRow } from '../../components/LinkRow';
 import type { RowContentProps } from '../../components/ListRow';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useRecord } from '../../services/useRecord';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useOpenPro } from '../../hooks/useOpenPro';
+import { useRecord } from '../../hooks/useRecord';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
 import {
   DEFAULT_ALARM_SETTINGS,
   type Settings,
 } from '../../store/settingsStore';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
-import { useOpenPro } from '../pro/useOpenPro';
-import { useSaveSettings } from '../settings/useSaveSettings';
 import { PreviewButton, type PreviewButtonProps } from './PreviewButton';
 
 interface SoundRowProps

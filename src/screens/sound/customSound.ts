@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
-import { runIsolated } from '../../alarm/runIsolated';
+import { runIsolated } from '../../async/runIsolated';
 import type { AppServices } from '../../services/createAppServices';
 
 export const MAX_SOUND_FILE_MEGABYTES = 20;
-export const MAX_SOUND_FILE_BYTES = MAX_SOUND_FILE_MEGABYTES * 1024 * 1024;
+const MAX_SOUND_FILE_BYTES = MAX_SOUND_FILE_MEGABYTES * 1024 * 1024;
 
 export type CustomSoundId = 'ringtone' | 'file';
 type SoundImportResult =

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../services/ServicesContext';
-import { useIsScreenVisible } from '../../services/useIsScreenVisible';
 
 /** Test-loads the custom sound at `uri` each time the calling screen becomes visible. */
 export function useIsUnplayable(uri: string | null): boolean {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getSoundSource } from '../../alarm/soundSource';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useRecord } from '../../services/useRecord';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useRecord } from '../../hooks/useRecord';
 
 /** The name of the sound with which the phone would ring now. */
 export function useSoundName(): string {

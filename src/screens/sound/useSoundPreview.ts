@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import { showToast } from '../../components/Toast';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { SoundSource } from '../../platform/SoundPlayer';
 import { useServices } from '../../services/ServicesContext';
-import { useIsScreenVisible } from '../../services/useIsScreenVisible';
 
 /** One loop of the longest bundled sound. */
 export const PREVIEW_DURATION_MS = 4000;

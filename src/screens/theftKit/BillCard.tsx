@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow } from '../../components/ListRow';
-import { useRecord } from '../../services/useRecord';
-import { Thumbnail } from '../events/Thumbnail';
+import { useRecord } from '../../hooks/useRecord';
+import { Thumbnail } from '../photos/Thumbnail';
 import { useBillPhotoSources } from './useBillPhotoSources';
 
 export function BillCard(): ReactElement {

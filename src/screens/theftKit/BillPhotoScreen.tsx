@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useShowDialog } from '../../components/DialogProvider';
+import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
-import { FullScreenPhoto } from '../events/FullScreenPhoto';
+import { FullScreenPhoto } from '../photos/FullScreenPhoto';
 import { saveBillPhotoPath } from './billPhotoStorage';
 import { useBillPhotoSources } from './useBillPhotoSources';
 

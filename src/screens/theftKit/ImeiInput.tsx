@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isolateLeftToRight } from '../../alarm/finderText';
 import { TextField } from '../../components/TextField';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import { IMEI_LENGTH } from '../../validation/imei';
 import type { ImeiField } from './imeiFields';
 import type { ImeiFieldState, ImeiForm } from './useImeiForm';

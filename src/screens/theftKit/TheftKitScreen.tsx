@@ -6,17 +6,17 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useRecord } from '../../hooks/useRecord';
+import { useShareSheet } from '../../hooks/useShareSheet';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
-import { useDiscardConfirmation } from '../contact/useDiscardConfirmation';
-import { useShareSheet } from '../events/useShareSheet';
-import { useTrySave } from '../useTrySave';
 import { BillCard } from './BillCard';
 import { createKitMessage } from './createKitMessage';
 import { IMEI_FIELDS } from './imeiFields';
 import { ImeiInput } from './ImeiInput';
-import { RecoveryCard } from './RecoveryCard';
 import { RECOVERY_SECTIONS } from './recoverySteps';
+import { RecoveryStepsCard } from './RecoveryStepsCard';
 import { useImeiForm } from './useImeiForm';
 
 export function TheftKitScreen(): ReactElement {
@@ -69,7 +69,7 @@ export function TheftKitScreen(): ReactElement {
       </Card>
       <BillCard />
       {RECOVERY_SECTIONS.map(section => (
-        <RecoveryCard key={section.id} section={section} />
+        <RecoveryStepsCard key={section.id} section={section} />
       ))}
     </Screen>
   );

@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { SharedContent } from '../../platform/ExternalApps';
 import type { TheftKit } from '../../store/theftKitStore';
-import { joinParagraphs } from '../events/joinParagraphs';
-import { listImeiLines } from './imeiFields';
 import { AFTER_THEFT_SECTIONS, type RecoveryStep } from './recoverySteps';
+import { joinParagraphs, listImeiLines } from './sharedText';
 
 function listStepLines({ id, url }: RecoveryStep, t: TFunction): string[] {
   return [

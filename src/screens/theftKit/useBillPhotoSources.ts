@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useShowDialog } from '../../components/DialogProvider';
 import type { IconName } from '../../components/Icon';
 import { showToast } from '../../components/Toast';
+import { useSystemActions } from '../../hooks/useSystemActions';
 import { useServices } from '../../services/ServicesContext';
-import { useSystemActions } from '../checklist/useSystemActions';
 import { importBillPhoto } from './billPhotoStorage';
 
 interface BillPhotoSources {

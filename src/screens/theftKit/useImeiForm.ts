@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useRecord } from '../../hooks/useRecord';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
 import type { TheftKit } from '../../store/theftKitStore';
 import { parseImei, type ImeiResult } from '../../validation/imei';
-import { useTrySave } from '../useTrySave';
 import { IMEI_FIELDS, type ImeiField } from './imeiFields';
 
 export interface ImeiFieldState {

@@ -4,10 +4,10 @@ import type {
   CameraPhotoOutput,
   CameraSession,
 } from 'react-native-vision-camera';
+import { rejectAfterTimeout } from '../../../async/rejectAfterTimeout';
 import type { AppVisibility } from '../../AppVisibility';
 import type { Clock } from '../../Clock';
 import type { FrontCamera } from '../../FrontCamera';
-import { rejectAfterTimeout } from '../../rejectAfterTimeout';
 
 /** Auto-exposure needs running frames: an immediate capture is too dark. */
 export const EXPOSURE_DELAY_MS = 1000;

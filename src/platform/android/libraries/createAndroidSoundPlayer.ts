@@ -1,4 +1,5 @@
 import type Sound from 'react-native-sound';
+import { rejectAfterTimeout } from '../../../async/rejectAfterTimeout';
 import type { Clock } from '../../Clock';
 import type {
   Playback,
@@ -6,7 +7,6 @@ import type {
   SoundPlayer,
   SoundSource,
 } from '../../SoundPlayer';
-import { rejectAfterTimeout } from '../../rejectAfterTimeout';
 
 /** The library never calls back when `MediaPlayer.prepareAsync` throws. */
 export const SOUND_LOAD_TIMEOUT_MS = 3000;

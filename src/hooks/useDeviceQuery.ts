@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useServices } from '../../services/ServicesContext';
-import { useIsScreenVisible } from '../../services/useIsScreenVisible';
+import { useServices } from '../services/ServicesContext';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 interface QueryResult<Value> {
   /** Null until the first read ends, and after a failed read. */

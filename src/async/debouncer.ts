@@ -1,4 +1,4 @@
-import type { CancelTimer, Clock } from '../../platform/Clock';
+import type { CancelTimer, Clock } from '../platform/Clock';
 
 interface Debouncer {
   setCondition(isMet: boolean): void;

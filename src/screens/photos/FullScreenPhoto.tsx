@@ -4,8 +4,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useConfirmDeletion } from '../../hooks/useConfirmDeletion';
 import { StoredPhoto } from './StoredPhoto';
-import { useConfirmDeletion } from './useConfirmDeletion';
 
 interface FullScreenPhotoProps {
   title: string;

@@ -1,6 +1,6 @@
-import { useServices } from '../../services/ServicesContext';
-import { useSystemActions } from '../checklist/useSystemActions';
-import { useSystemStatus } from '../checklist/useSystemStatus';
+import { useServices } from '../services/ServicesContext';
+import { useSystemActions } from './useSystemActions';
+import { useSystemStatus } from './useSystemStatus';
 
 interface CallPermission {
   isDenied: boolean;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/Toast';
-import type { SharedContent } from '../../platform/ExternalApps';
-import { useServices } from '../../services/ServicesContext';
+import { showToast } from '../components/Toast';
+import type { SharedContent } from '../platform/ExternalApps';
+import { useServices } from '../services/ServicesContext';
 
 interface ShareSheet {
   isSharing: boolean;

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useShowDialog } from '../../components/DialogProvider';
+import { useShowDialog } from '../components/DialogProvider';
 
 /**
  * Asks before a navigation action removes a screen with unsaved changes. It cannot

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { fixRequirement } from '../../checklist/fixRequirement';
-import { showToast } from '../../components/Toast';
+import { fixRequirement } from '../checklist/fixRequirement';
+import { showToast } from '../components/Toast';
 import type {
   RuntimePermission,
   SystemPage,
   SystemRequirement,
-} from '../../platform/SystemSettings';
-import { useServices } from '../../services/ServicesContext';
+} from '../platform/SystemSettings';
+import { useServices } from '../services/ServicesContext';
 
 /** Each action shows a toast instead of rejecting. */
 interface SystemActions {

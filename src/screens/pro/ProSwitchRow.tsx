@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useRecord } from '../../services/useRecord';
+import { useRecord } from '../../hooks/useRecord';
 import { ProLockedRow } from './ProLockedRow';
 
 /** A switch with Pro, and a link to the Pro screen without it. */

@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { useServices } from './ServicesContext';
+import { useServices } from '../services/ServicesContext';
 import { useIsForeground } from './useIsForeground';
 import { useRecord } from './useRecord';
 

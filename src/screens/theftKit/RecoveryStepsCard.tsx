@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import type { IconName } from '../../components/Icon';
+import { useRecord } from '../../hooks/useRecord';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
-import { useTrySave } from '../useTrySave';
 import type { RecoverySection, RecoveryStep } from './recoverySteps';
 import { StepLink } from './StepLink';
 
@@ -24,11 +24,13 @@ const STEP_ICONS: Record<RecoveryStep['id'], IconName> = {
   reportFraud: 'indian-rupee-sign',
 };
 
-interface RecoveryCardProps {
+interface RecoveryStepsCardProps {
   section: RecoverySection;
 }
 
-export function RecoveryCard({ section }: RecoveryCardProps): ReactElement {
+export function RecoveryStepsCard({
+  section,
+}: RecoveryStepsCardProps): ReactElement {
   const { t } = useTranslation();
   const { stores } = useServices();
   const { stepsDone } = useRecord('theftKit');

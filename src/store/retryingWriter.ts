@@ -1,8 +1,8 @@
 import type { CancelTimer } from '../platform/Clock';
 import type { PlatformServices } from '../platform/PlatformServices';
-import type { LoggedEvent } from '../store/eventSchema';
-import type { EventStore } from '../store/eventStore';
-import type { RecordStore } from '../store/recordStore';
+import type { LoggedEvent } from './eventSchema';
+import type { EventStore } from './eventStore';
+import type { RecordStore } from './recordStore';
 
 export const WRITE_RETRY_INTERVAL_MS = 5000;
 

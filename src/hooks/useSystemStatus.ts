@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { rejectAfterTimeout } from '../../platform/rejectAfterTimeout';
-import type { SystemStatus } from '../../platform/SystemSettings';
-import { useServices } from '../../services/ServicesContext';
+import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
+import type { SystemStatus } from '../platform/SystemSettings';
+import { useServices } from '../services/ServicesContext';
 import { useDeviceQuery, type DeviceQuery } from './useDeviceQuery';
 
 /** Arming waits for the status, so a read that never settles must not block it. */

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useReducer } from 'react';
-import { useServices } from '../../services/ServicesContext';
-import { useIsScreenVisible } from '../../services/useIsScreenVisible';
+import { useServices } from '../services/ServicesContext';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** The current wall time. A visible screen renders again at the start of each minute. */
 export function useWallTimeMs(): number {

@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { useServices } from './ServicesContext';
+import { useServices } from '../services/ServicesContext';
 
 export function useIsForeground(): boolean {
   const { appVisibility } = useServices().platform;

@@ -7,13 +7,13 @@ import { PinDots } from '../../components/PinDots';
 import type { PinKeyProps } from '../../components/PinKey';
 import { PinKeypad } from '../../components/PinKeypad';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsFingerprintAvailable } from '../../hooks/useIsFingerprintAvailable';
+import { useRecord } from '../../hooks/useRecord';
+import { useLockoutSeconds } from '../../hooks/useRemainingSeconds';
 import { useServices } from '../../services/ServicesContext';
-import { useRecord } from '../../services/useRecord';
-import { useLockoutSeconds } from '../../services/useRemainingSeconds';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { LockoutTimer } from './LockoutTimer';
-import { useIsFingerprintAvailable } from './useIsFingerprintAvailable';
 
 interface PinPromptProps {
   /** Called after the correct PIN. The engine disarms by itself. */

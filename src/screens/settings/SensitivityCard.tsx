@@ -5,11 +5,11 @@ import { SENSITIVITY_LEVELS } from '../../alarm/effectiveSettings';
 import { Card } from '../../components/Card';
 import { PillSelector } from '../../components/PillSelector';
 import { SliderRow } from '../../components/SliderRow';
+import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useRecord } from '../../hooks/useRecord';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useEffectiveSettings } from '../../services/useEffectiveSettings';
-import { useRecord } from '../../services/useRecord';
 import { SENSITIVITY_RANGE } from '../../store/settingsStore';
-import { useTrySave } from '../useTrySave';
 
 const LEVELS = ['low', 'medium', 'high'] as const;
 

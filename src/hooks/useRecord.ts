@@ -1,6 +1,6 @@
 import { useStore, type ExtractState } from 'zustand';
+import { useServices } from '../services/ServicesContext';
 import type { Stores } from '../store/createStores';
-import { useServices } from './ServicesContext';
 
 /** Returns the current state of one store and renders again when it changes. */
 export function useRecord<Name extends keyof Stores>(

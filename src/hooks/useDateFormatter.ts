@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { createDateFormatter, type DateFormatter } from '../i18n/dateFormatter';
 import { useLanguage } from '../i18n/LanguageContext';
-import { useServices } from './ServicesContext';
+import { useServices } from '../services/ServicesContext';
 
 export function useDateFormatter(): DateFormatter {
   const { platform } = useServices();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useShowDialog } from '../../components/DialogProvider';
-import { showToast } from '../../components/Toast';
-import { useServices } from '../../services/ServicesContext';
+import { useShowDialog } from '../components/DialogProvider';
+import { showToast } from '../components/Toast';
+import { useServices } from '../services/ServicesContext';
 
 interface DeletionRequest {
   title: string;

@@ -1,4 +1,4 @@
-import type { Clock } from './Clock';
+import type { Clock } from '../platform/Clock';
 
 /** Settles as `promise` does, or rejects once `timeoutMs` has elapsed. */
 export function rejectAfterTimeout<Result>(

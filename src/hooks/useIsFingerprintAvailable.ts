@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../services/ServicesContext';
-import { useIsForeground } from '../../services/useIsForeground';
+import { useServices } from '../services/ServicesContext';
+import { useIsForeground } from './useIsForeground';
 
 /** Reads again on each return to the app, since fingerprints are enrolled in the system settings. */
 export function useIsFingerprintAvailable(): boolean {

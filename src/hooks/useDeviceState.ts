@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { DeviceState } from '../platform/DeviceMonitor';
-import { useServices } from './ServicesContext';
+import { useServices } from '../services/ServicesContext';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** The live device state. System listeners run only while the calling screen is visible. */

@@ -7,12 +7,12 @@ import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
+import { useIsForeground } from '../../hooks/useIsForeground';
+import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useIsForeground } from '../../services/useIsForeground';
 import { useWindowClass } from '../../theme/useWindowClass';
-import { PinPrompt } from '../alarm/PinPrompt';
-import { PinCreation } from '../onboarding/PinCreation';
-import { useTrySave } from '../useTrySave';
+import { PinCreation } from './PinCreation';
+import { PinPrompt } from './PinPrompt';
 
 export function ChangePinScreen(): ReactElement {
   const { t } = useTranslation();
