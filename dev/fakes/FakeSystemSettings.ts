@@ -1,4 +1,5 @@
 import type {
+  PromptResult,
   RuntimePermission,
   SystemPage,
   SystemRequirement,
@@ -8,8 +9,6 @@ import type {
 import type { FakeAppVisibility } from './FakeAppVisibility';
 import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import { applyBehavior, type CallBehavior } from './promises';
-
-export type PromptResult = 'granted' | 'denied' | 'blocked';
 
 export class FakeSystemSettings implements SystemSettings {
   /** Applies to `getStatus` and `openPage`. */

@@ -17,7 +17,7 @@ const TYPICAL_OWNER: TestAppOptions = {
 const POCKET_MODE: TestAppOptions = { isPro: true, triggers: { pocket: true } };
 
 /** Every optional element, with the name and the message at their length limits. */
-const MAXIMUM_CONTENT: TestAppOptions = {
+const MAX_CONTENT: TestAppOptions = {
   settings: { biometricEnabled: true, stopOnUnlock: true },
   setUp: (_phone, stores) =>
     stores.ownerContact.saveChanges({
@@ -138,14 +138,14 @@ export const alarmScenes: Scene[] = [
     },
   },
   { name: 'grace', ...TYPICAL_OWNER, runSteps: startGrace },
-  { name: 'grace-unlock', ...MAXIMUM_CONTENT, runSteps: startGrace },
+  { name: 'grace-unlock', ...MAX_CONTENT, runSteps: startGrace },
   {
     name: 'ringing',
     isInAllLanguages: true,
     ...TYPICAL_OWNER,
     runSteps: startRinging,
   },
-  { name: 'ringing-maximum', ...MAXIMUM_CONTENT, runSteps: startRinging },
+  { name: 'ringing-maximum', ...MAX_CONTENT, runSteps: startRinging },
   {
     name: 'ringing-wrong-pin',
     async runSteps(app) {
@@ -180,7 +180,7 @@ export const alarmScenes: Scene[] = [
     },
   },
   { name: 'stolen', ...TYPICAL_OWNER, runSteps: showStolenNotice },
-  { name: 'stolen-maximum', ...MAXIMUM_CONTENT, runSteps: showStolenNotice },
+  { name: 'stolen-maximum', ...MAX_CONTENT, runSteps: showStolenNotice },
   {
     name: 'stolen-lockout',
     async runSteps(app) {

@@ -9,12 +9,12 @@ async function fillContact(app: SceneApp, phone: string): Promise<void> {
   await app.typeText('contact.message', 'My brother will answer. Thank you!');
 }
 
-function openKit(app: SceneApp): Promise<void> {
+function openTheftKit(app: SceneApp): Promise<void> {
   return app.pressControl('theftKit.title');
 }
 
 async function openBill(app: SceneApp): Promise<void> {
-  await openKit(app);
+  await openTheftKit(app);
   await app.pressControl('theftKit.bill.view');
 }
 
@@ -61,11 +61,11 @@ export const ownerScenes: Scene[] = [
       await app.pressControl('contact.title');
     },
   },
-  { name: 'kit-empty', runSteps: openKit },
+  { name: 'kit-empty', runSteps: openTheftKit },
   {
     name: 'kit-unsent',
     async runSteps(app) {
-      await openKit(app);
+      await openTheftKit(app);
       await app.typeText('theftKit.imei.imei1', '49-015420-323751-8');
       await app.pressControl('theftKit.bill.pick');
       await app.pressControl('theftKit.steps.enableRemoteLock.title');
@@ -74,7 +74,7 @@ export const ownerScenes: Scene[] = [
   {
     name: 'kit-errors',
     async runSteps(app) {
-      await openKit(app);
+      await openTheftKit(app);
       await app.typeText('theftKit.imei.imei1', '490154203237519');
       await app.typeText('theftKit.imei.imei2', '35693803564380');
     },
@@ -84,7 +84,7 @@ export const ownerScenes: Scene[] = [
     async runSteps(app) {
       app.phone.systemSettings.setRequirement('camera', false);
       app.phone.systemSettings.promptResults.camera = 'blocked';
-      await openKit(app);
+      await openTheftKit(app);
       await app.pressControl('theftKit.bill.capture');
     },
   },
@@ -92,7 +92,7 @@ export const ownerScenes: Scene[] = [
     name: 'kit-disk-full',
     async runSteps(app) {
       app.phone.fileStorage.isDiskFull = true;
-      await openKit(app);
+      await openTheftKit(app);
       await app.pressControl('theftKit.bill.pick');
     },
   },

@@ -6,7 +6,7 @@ function openPractice(app: SceneApp): Promise<void> {
   return app.pressControl('practice.title');
 }
 
-async function runTest(app: SceneApp, durationMs: number): Promise<void> {
+async function runMotionTest(app: SceneApp, durationMs: number): Promise<void> {
   await openPractice(app);
   await app.pressControl('practice.start');
   await app.advanceTimeMs(durationMs);
@@ -16,7 +16,7 @@ async function liftDuringTest(
   app: SceneApp,
   durationMs: number,
 ): Promise<void> {
-  await runTest(app, 2 * PRACTICE_COUNTDOWN_MS);
+  await runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS);
   app.phone.accelerometer.liftPhone();
   await app.advanceTimeMs(durationMs);
 }
@@ -26,7 +26,7 @@ export const practiceScenes: Scene[] = [
   {
     name: 'countdown',
     settings: { sensitivity: 8 },
-    runSteps: app => runTest(app, 0),
+    runSteps: app => runMotionTest(app, 0),
   },
   {
     name: 'monitoring',
@@ -40,11 +40,11 @@ export const practiceScenes: Scene[] = [
     runSteps: app => liftDuringTest(app, 1000),
   },
   {
-    name: 'sensor-silent',
+    name: 'sensor-stalled',
     setUp(phone) {
       phone.accelerometer.stall = 'permanent';
     },
-    runSteps: app => runTest(app, 2 * PRACTICE_COUNTDOWN_MS),
+    runSteps: app => runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS),
   },
   {
     name: 'no-sensors',

@@ -12,7 +12,7 @@ import { getEndedEvent } from './stateMachine/eventTransitions';
 import { getNextDeadlineMs } from './stateMachine/getNextDeadlineMs';
 import { getNextState } from './stateMachine/getNextState';
 import { isTriggered } from './statePredicates';
-import { isSetUp, readEffectiveSettings } from './storedSettings';
+import { readEffectiveSettings, readIsSetUp } from './storedSettings';
 import { readSensorAvailability } from './triggerAvailability';
 
 interface InputLoop {
@@ -126,7 +126,7 @@ export function createInputLoop(
   }
 
   function requestArming(): void {
-    if (isSetUp(stores)) {
+    if (readIsSetUp(stores)) {
       dispatch({
         type: 'armRequested',
         settings: readEffectiveSettings(stores),

@@ -27,3 +27,11 @@ export function isSirenAudible(armState: ArmState): boolean {
 export function isServiceDown({ problems }: ArmState): boolean {
   return problems.includes('serviceNotRunning');
 }
+
+export function canStopOnUnlock(armState: ArmState): boolean {
+  return isTriggered(armState) && armState.settings.stopOnUnlock;
+}
+
+export function canStopByFingerprint(armState: ArmState): boolean {
+  return requiresAuthentication(armState) && armState.settings.biometricEnabled;
+}

@@ -1,10 +1,16 @@
 import type { EffectiveSettings } from '../store/armStateStore';
 import type { Stores } from '../store/createStores';
+import type { PinRecord } from '../store/pinStore';
+import type { Settings } from '../store/settingsStore';
 import { getEffectiveSettings } from './effectiveSettings';
 
 /** Whether the owner has finished onboarding and has a PIN that can stop the siren. */
-export function isSetUp({ settings, pin }: Stores): boolean {
-  return settings.getState().isOnboarded && pin.getState().credential !== null;
+export function isSetUp(settings: Settings, pin: PinRecord): boolean {
+  return settings.isOnboarded && pin.credential !== null;
+}
+
+export function readIsSetUp({ settings, pin }: Stores): boolean {
+  return isSetUp(settings.getState(), pin.getState());
 }
 
 export function readEffectiveSettings({

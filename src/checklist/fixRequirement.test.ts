@@ -1,7 +1,7 @@
 import { FakePhone } from '../../dev/fakes/FakePhone';
-import type { PromptResult } from '../../dev/fakes/FakeSystemSettings';
 import {
   RUNTIME_PERMISSIONS,
+  type PromptResult,
   type RuntimePermission,
 } from '../platform/SystemSettings';
 import { fixRequirement } from './fixRequirement';

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { HeaderBackButton } from './HeaderBackButton';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ScreenHeaderProps {
@@ -17,16 +16,11 @@ export function ScreenHeader({
   title,
   action,
 }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   useAnnouncement(title);
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="arrow-left"
-        label={t('common.back')}
-        onPress={navigation.goBack}
-      />
+      <HeaderBackButton onPress={navigation.goBack} />
       <View style={styles.title}>
         {title !== undefined && (
           <AppText role="heading" variant="heading" isCentered>

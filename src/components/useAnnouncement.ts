@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has TalkBack read `message` when it first appears and whenever it changes. */
+/** Announces `message` through TalkBack when it first appears and whenever it changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {

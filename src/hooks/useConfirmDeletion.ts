@@ -9,7 +9,7 @@ interface DeletionRequest {
   onConfirm(): Promise<void>;
 }
 
-/** Returns a function that asks first, and shows a toast when `onConfirm` rejects. */
+/** Returns a function that asks for confirmation, and shows a toast when `onConfirm` rejects. */
 export function useConfirmDeletion(): (request: DeletionRequest) => void {
   const { t } = useTranslation();
   const { errorLog } = useServices().platform;

@@ -1,10 +1,13 @@
-import { useStore, type ExtractState } from 'zustand';
+import { useStore } from 'zustand';
 import { useServices } from '../services/ServicesContext';
-import type { Stores } from '../store/createStores';
+import type { Records, RecordStores } from '../store/createStores';
+import type { RecordStore } from '../store/recordStore';
 
-/** Returns the current state of one store and renders again when it changes. */
-export function useRecord<Name extends keyof Stores>(
-  storeName: Name,
-): ExtractState<Stores[Name]> {
-  return useStore(useServices().stores[storeName]);
+/** Returns the current value of one record and renders again when it changes. */
+export function useRecord<Name extends keyof Records>(
+  recordName: Name,
+): Records[Name] {
+  const stores: RecordStores = useServices().stores;
+  const store: RecordStore<Records[Name]> = stores[recordName];
+  return useStore(store);
 }

@@ -1,7 +1,6 @@
 import { useEffect, useReducer } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useIsForeground } from './useIsForeground';
-import { useRecord } from './useRecord';
 
 /** Whole seconds, rounded up, until the monotonic time `deadlineMs`. Renders again at each change. */
 export function useRemainingSeconds(deadlineMs: number): number {
@@ -22,9 +21,4 @@ export function useRemainingSeconds(deadlineMs: number): number {
     }
   }, [clock, deadlineMs, isForeground, remainingSeconds, tickCount]);
   return remainingSeconds;
-}
-
-/** Seconds until a PIN is accepted again; 0 outside a lockout. */
-export function useLockoutSeconds(): number {
-  return useRemainingSeconds(useRecord('pinAttempts').lockout?.deadlineMs ?? 0);
 }

@@ -1,8 +1,9 @@
+import type { RuntimePermission } from '../platform/SystemSettings';
 import { useServices } from '../services/ServicesContext';
 import { useSystemActions } from './useSystemActions';
 import { useSystemStatus } from './useSystemStatus';
 
-interface CallPermission {
+interface PermissionState {
   isDenied: boolean;
   /** Shows the system prompt, if Android still offers it. */
   requestPermission(): Promise<void>;
@@ -10,20 +11,24 @@ interface CallPermission {
   fixPermission(): Promise<void>;
 }
 
-export function useCallPermission(): CallPermission {
+export function useRuntimePermission(
+  permission: RuntimePermission,
+): PermissionState {
   const { systemSettings, errorLog } = useServices().platform;
   const { value: status, refreshValue } = useSystemStatus();
   const { fixRequirement } = useSystemActions();
   return {
-    isDenied: status?.phoneCalls === false,
+    isDenied: status?.[permission] === false,
     async requestPermission() {
       await systemSettings
-        .requestPermission('phoneCalls')
-        .catch(error => errorLog.logError('request call permission', error));
+        .requestPermission(permission)
+        .catch(error =>
+          errorLog.logError(`request ${permission} permission`, error),
+        );
       await refreshValue();
     },
     async fixPermission() {
-      await fixRequirement('phoneCalls');
+      await fixRequirement(permission);
       await refreshValue();
     },
   };

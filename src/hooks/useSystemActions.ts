@@ -1,18 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { fixRequirement } from '../checklist/fixRequirement';
 import { showToast } from '../components/Toast';
-import type {
-  RuntimePermission,
-  SystemPage,
-  SystemRequirement,
-} from '../platform/SystemSettings';
+import type { SystemPage, SystemRequirement } from '../platform/SystemSettings';
 import { useServices } from '../services/ServicesContext';
 
 /** Each action shows a toast instead of rejecting. */
 interface SystemActions {
   fixRequirement(requirement: SystemRequirement): Promise<void>;
-  /** Unlike `fixRequirement`, it never leaves the app. */
-  requestPermission(permission: RuntimePermission): Promise<unknown>;
   openPage(page: SystemPage): Promise<void>;
 }
 
@@ -28,8 +22,6 @@ export function useSystemActions(): SystemActions {
   return {
     fixRequirement: requirement =>
       fixRequirement(systemSettings, requirement).catch(reportFailure),
-    requestPermission: permission =>
-      systemSettings.requestPermission(permission).catch(reportFailure),
     openPage: page => systemSettings.openPage(page).catch(reportFailure),
   };
 }

@@ -30,11 +30,11 @@ import type { RouteParams } from './routes';
 const Stack = createNativeStackNavigator<RouteParams>();
 
 interface AppNavigatorProps {
-  isOnboarded: boolean;
+  isSetUp: boolean;
 }
 
 /** The screens that are reachable while the alarm is Disarmed. */
-export function AppNavigator({ isOnboarded }: AppNavigatorProps): ReactElement {
+export function AppNavigator({ isSetUp }: AppNavigatorProps): ReactElement {
   const palette = usePalette();
   const theme = {
     ...DefaultTheme,
@@ -48,7 +48,7 @@ export function AppNavigator({ isOnboarded }: AppNavigatorProps): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isOnboarded ? (
+        {isSetUp ? (
           <Stack.Screen name="Home" component={HomeScreen} />
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isSetUp } from '../alarm/storedSettings';
 import { DialogProvider } from '../components/DialogProvider';
 import { ToastHost } from '../components/Toast';
 import { useRecord } from '../hooks/useRecord';
@@ -14,8 +15,8 @@ import { AppNavigator } from './AppNavigator';
 export function RootSwitch(): ReactElement {
   const { errorLog } = useServices().platform;
   const { state } = useRecord('armState');
-  const { isOnboarded } = useRecord('settings');
-  const { credential } = useRecord('pin');
+  const settings = useRecord('settings');
+  const pin = useRecord('pin');
   // The boundaries have distinct keys, so an error on one side never hides the other.
   if (state !== 'Disarmed') {
     return (
@@ -27,7 +28,7 @@ export function RootSwitch(): ReactElement {
   return (
     <ErrorBoundary key="disarmed" errorLog={errorLog}>
       <DialogProvider>
-        <AppNavigator isOnboarded={isOnboarded && credential !== null} />
+        <AppNavigator isSetUp={isSetUp(settings, pin)} />
         <ToastHost />
       </DialogProvider>
     </ErrorBoundary>

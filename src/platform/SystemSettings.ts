@@ -7,7 +7,7 @@ export const RUNTIME_PERMISSIONS = [
 export type RuntimePermission = (typeof RUNTIME_PERMISSIONS)[number];
 
 /** `blocked` means that Android no longer shows the prompt. */
-type PromptResult = 'granted' | 'denied' | 'blocked';
+export type PromptResult = 'granted' | 'denied' | 'blocked';
 
 export type SystemRequirement =
   | RuntimePermission

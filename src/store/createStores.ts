@@ -2,35 +2,42 @@ import { createArmStateStore, type ArmState } from './armStateStore';
 import { createChecklistStore, type ChecklistRecord } from './checklistStore';
 import { createEntitlementStore, type Entitlement } from './entitlementStore';
 import {
+  createEventStore,
+  type EventStore,
+  type EventStoreServices,
+} from './eventStore';
+import {
   createOwnerContactStore,
   type OwnerContact,
 } from './ownerContactStore';
 import { createPinAttemptsStore, type PinAttempts } from './pinAttemptsStore';
 import { createPinStore, type PinRecord } from './pinStore';
+import type { RecordStore } from './recordStore';
 import { createRecoveryStore, type Recovery } from './recoveryStore';
 import { createScheduleStore, type Schedule } from './scheduleStore';
 import { createSettingsStore, type Settings } from './settingsStore';
 import { createTheftKitStore, type TheftKit } from './theftKitStore';
 import { createTriggersStore, type TriggerToggles } from './triggersStore';
-import {
-  createEventStore,
-  type EventStore,
-  type EventStoreServices,
-} from './eventStore';
-import type { RecordStore } from './recordStore';
 
-export interface Stores {
-  armState: RecordStore<ArmState>;
-  checklist: RecordStore<ChecklistRecord>;
-  entitlement: RecordStore<Entitlement>;
-  ownerContact: RecordStore<OwnerContact>;
-  pinAttempts: RecordStore<PinAttempts>;
-  pin: RecordStore<PinRecord>;
-  recovery: RecordStore<Recovery>;
-  schedule: RecordStore<Schedule>;
-  settings: RecordStore<Settings>;
-  theftKit: RecordStore<TheftKit>;
-  triggers: RecordStore<TriggerToggles>;
+export interface Records {
+  armState: ArmState;
+  checklist: ChecklistRecord;
+  entitlement: Entitlement;
+  ownerContact: OwnerContact;
+  pinAttempts: PinAttempts;
+  pin: PinRecord;
+  recovery: Recovery;
+  schedule: Schedule;
+  settings: Settings;
+  theftKit: TheftKit;
+  triggers: TriggerToggles;
+}
+
+export type RecordStores = {
+  [Name in keyof Records]: RecordStore<Records[Name]>;
+};
+
+export interface Stores extends RecordStores {
   events: EventStore;
 }
 

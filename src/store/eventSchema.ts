@@ -53,3 +53,7 @@ export type OpenEvent = z.infer<typeof openEventSchema>;
 export type AlarmEvent = z.infer<typeof alarmEventSchema>;
 export type Interruption = z.infer<typeof interruptionSchema>;
 export type LoggedEvent = z.infer<typeof loggedEventSchema>;
+
+export function getEventPhotos(event: LoggedEvent): IntruderPhoto[] {
+  return event.kind === 'alarm' ? event.photos : [];
+}

@@ -1,7 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { createEventPages } from './eventPages';
-import type { IntruderPhoto, LoggedEvent } from './eventSchema';
+import {
+  getEventPhotos,
+  type IntruderPhoto,
+  type LoggedEvent,
+} from './eventSchema';
 import type { StorageServices } from './storedRecord';
 
 /** Logging an event rewrites one page, so its cost does not grow with the history. */
@@ -115,7 +119,7 @@ export function createEventStore(services: EventStoreServices): EventStore {
       return;
     }
     // Files are deleted first: a failure then leaves a record to retry from, not an orphaned photo.
-    const photos = match.event.kind === 'alarm' ? match.event.photos : [];
+    const photos = getEventPhotos(match.event);
     await Promise.all(
       photos.map(photo => fileStorage.deleteFile(photo.filePath)),
     );

@@ -6,7 +6,7 @@ import type { EngineContext } from '../EngineContext';
 import { readDeviceState } from '../readDeviceState';
 import { isMonitoring } from '../statePredicates';
 import { subscribeToDeviceChanges } from './deviceChanges';
-import { handleDeviceUnlock } from './unlockMonitor';
+import { handleSecureUnlock } from './unlockMonitor';
 
 /** Android can report a call or a clock alarm after the screen has turned on for it. */
 const WAKE_REASON_DELAY_MS = 1000;
@@ -65,7 +65,7 @@ function startScreenMonitor(context: EngineContext): StopEffect {
       if (cancelPendingCheck && isSecureUnlock(previous, current)) {
         cancelPendingCheck();
         checkWakeReason();
-        handleDeviceUnlock(context);
+        handleSecureUnlock(context);
       }
     },
   );

@@ -1,16 +1,11 @@
-import type { ArmState } from '../../store/armStateStore';
 import { isSecureUnlock } from '../devicePredicates';
 import type { Effect } from '../effectRunner';
 import type { EngineContext } from '../EngineContext';
 import { acceptAuthentication } from '../pin/authenticator';
-import { isTriggered } from '../statePredicates';
+import { canStopOnUnlock } from '../statePredicates';
 import { subscribeToDeviceChanges } from './deviceChanges';
 
-function canStopOnUnlock(armState: ArmState): boolean {
-  return isTriggered(armState) && armState.settings.stopOnUnlock;
-}
-
-export function handleDeviceUnlock(context: EngineContext): void {
+export function handleSecureUnlock(context: EngineContext): void {
   if (canStopOnUnlock(context.stores.armState.getState())) {
     acceptAuthentication(context, 'deviceUnlock');
   }
@@ -23,7 +18,7 @@ export function createUnlockMonitor(context: EngineContext): Effect {
     startEffect: () =>
       subscribeToDeviceChanges(context.platform, (previous, current) => {
         if (isSecureUnlock(previous, current)) {
-          handleDeviceUnlock(context);
+          handleSecureUnlock(context);
         }
       }),
   };

@@ -1,7 +1,7 @@
 import type { EngineContext } from '../EngineContext';
 import type { Scheduler } from '../schedule/scheduler';
 import { isServiceDown } from '../statePredicates';
-import { isSetUp } from '../storedSettings';
+import { readIsSetUp } from '../storedSettings';
 import { createAlarmSnapshot } from './alarmSnapshot';
 
 interface SnapshotPublisher {
@@ -26,7 +26,7 @@ export function createSnapshotPublisher(
       ...scheduler.getStatus(),
       armState,
       contact: stores.ownerContact.getState(),
-      isSetUp: isSetUp(stores),
+      isSetUp: readIsSetUp(stores),
     };
     const snapshot = createAlarmSnapshot(sources, i18n.t);
     // Each input publishes again, so only a change in the service's status is dispatched.

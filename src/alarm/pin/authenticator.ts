@@ -1,6 +1,6 @@
 import type { EngineContext } from '../EngineContext';
 import type { AuthenticationMethod } from '../stateMachine/AlarmInput';
-import { requiresAuthentication } from '../statePredicates';
+import { canStopByFingerprint } from '../statePredicates';
 import { addFailedAttempt, getLockoutRemainingMs } from './lockout';
 import { matchesCredential } from './pinCredential';
 
@@ -37,10 +37,7 @@ export function submitPin(context: EngineContext, pin: string): PinResult {
 export async function promptFingerprint(context: EngineContext): Promise<void> {
   const { platform, stores, i18n } = context;
   const armState = stores.armState.getState();
-  if (
-    !requiresAuthentication(armState) ||
-    !armState.settings.biometricEnabled
-  ) {
+  if (!canStopByFingerprint(armState)) {
     return;
   }
   const isOwner = await platform.biometrics.authenticateOwner({

@@ -3,7 +3,7 @@ import type { CancelTimer } from '../../platform/Clock';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { EngineContext } from '../EngineContext';
 import { readDeviceState } from '../readDeviceState';
-import { isSetUp, readEffectiveSettings } from '../storedSettings';
+import { readEffectiveSettings, readIsSetUp } from '../storedSettings';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { skipActiveOccurrences } from './scheduleEditing';
 
@@ -41,7 +41,7 @@ export function createScheduler(
       stores.armState.getState().isScheduled;
     return (
       isEntitled &&
-      isSetUp(stores) &&
+      readIsSetUp(stores) &&
       stores.schedule.getState().rules.some(rule => rule.enabled)
     );
   }

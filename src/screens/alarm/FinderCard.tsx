@@ -18,7 +18,7 @@ export interface FinderCardProps extends OwnerContact {
   onCallPress?(): void;
 }
 
-/** What a finder reads: whom to call, and the owner's message. */
+/** Shows the owner's name, number and message to a finder. */
 export function FinderCard({
   name,
   phone,

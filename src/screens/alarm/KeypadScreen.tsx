@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isTriggered } from '../../alarm/statePredicates';
+import { canStopOnUnlock } from '../../alarm/statePredicates';
+import { HeaderBackButton } from '../../components/HeaderBackButton';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
 import { IconBadge } from '../../components/IconBadge';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useRecord } from '../../hooks/useRecord';
 import { useWindowClass } from '../../theme/useWindowClass';
@@ -27,7 +27,7 @@ export function KeypadScreen({ onCancel }: KeypadScreenProps): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
   const armState = useRecord('armState');
-  const { state, isStolenNoticeShown, settings } = armState;
+  const { state, isStolenNoticeShown } = armState;
 
   function renderPanel(): ReactElement {
     if (state === 'Armed') {
@@ -50,19 +50,11 @@ export function KeypadScreen({ onCancel }: KeypadScreenProps): ReactElement {
   return (
     <Screen
       statusBarFill={isStolenNoticeShown ? 'dangerFill' : undefined}
-      header={
-        state === 'Armed' && (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={onCancel}
-          />
-        )
-      }
+      header={state === 'Armed' && <HeaderBackButton onPress={onCancel} />}
       footer={<PinPrompt />}
     >
       {renderPanel()}
-      {settings.stopOnUnlock && isTriggered(armState) && <UnlockPhoneButton />}
+      {canStopOnUnlock(armState) && <UnlockPhoneButton />}
     </Screen>
   );
 }

@@ -16,12 +16,11 @@ export function RingingPanel(): ReactElement {
   const { message } = useRecord('ownerContact');
   const { callPauseStartMs } = useRecord('armState');
   const title = t('alarm.ringingTitle');
-  const hasRoomForIcon =
-    !isShort || (message === '' && callPauseStartMs === null);
+  const showsIcon = !isShort || (message === '' && callPauseStartMs === null);
   useAnnouncement(title);
   return (
     <View style={[styles.panel, isShort && styles.shortPanel]}>
-      {hasRoomForIcon && (
+      {showsIcon && (
         <View style={styles.icon}>
           <Icon name="bell" size={isShort ? 28 : 48} />
         </View>

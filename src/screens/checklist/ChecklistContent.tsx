@@ -105,7 +105,7 @@ export function ChecklistContent(): ReactElement {
         }
       />
       {renderGroup(
-        t('checklist.needsYou'),
+        t('checklist.unmetTitle'),
         rows.filter(row => !row.isMet),
       )}
       {renderGroup(

@@ -5,18 +5,16 @@ import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useRecord } from '../../hooks/useRecord';
-import { useTrySave } from '../../hooks/useTrySave';
-import { useServices } from '../../services/ServicesContext';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { ProgressSummary } from './ProgressSummary';
 import { useBrand } from './useBrand';
 import { VendorStepCard } from './VendorStepCard';
 
 export function VendorGuideScreen(): ReactElement {
   const { t } = useTranslation();
-  const { checklist } = useServices().stores;
   const { confirmedStepIds } = useRecord('checklist');
   const { vendor, displayName } = useBrand();
-  const trySave = useTrySave();
+  const saveChecklist = useSaveRecord('checklist');
   const steps = getVendorSteps(vendor, confirmedStepIds);
   const remainingCount = steps.filter(step => !step.isConfirmed).length;
   const isComplete = remainingCount === 0;
@@ -26,7 +24,7 @@ export function VendorGuideScreen(): ReactElement {
     const nextStepIds = step.isConfirmed
       ? confirmedStepIds.filter(stepId => stepId !== step.id)
       : [...confirmedStepIds, step.id];
-    trySave(() => checklist.saveChanges({ confirmedStepIds: nextStepIds }));
+    saveChecklist({ confirmedStepIds: nextStepIds });
   }
 
   return (

@@ -29,7 +29,7 @@ export function ContactFields({
   ref,
 }: ContactFieldsProps): ReactElement {
   const { t } = useTranslation();
-  // A number is incomplete, not wrong, while it is being typed.
+  // The phone error stays hidden until the field loses focus or the form is submitted.
   const [isTypingPhone, setIsTypingPhone] = useState(false);
   const inputRefs = {
     name: useRef<TextInput>(null),

@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRecord } from '../../hooks/useRecord';
-import { useCallPermission } from '../../hooks/useRuntimePermission';
+import { useRuntimePermission } from '../../hooks/useRuntimePermission';
 import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
 import type { OwnerContact } from '../../store/ownerContactStore';
@@ -31,7 +31,7 @@ export function OwnerContactScreen(): ReactElement {
   const { t } = useTranslation();
   const { platform, stores } = useServices();
   const savedContact = useRecord('ownerContact');
-  const callPermission = useCallPermission();
+  const callPermission = useRuntimePermission('phoneCalls');
   const showDialog = useShowDialog();
   const trySave = useTrySave();
   const fieldsRef = useRef<ContactFieldsHandle>(null);

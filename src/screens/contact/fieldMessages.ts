@@ -22,7 +22,7 @@ export function getLengthError(
     : undefined;
 }
 
-/** Says how a complete number was understood. */
+/** Shows the parsed form of a valid number, and the default hint otherwise. */
 export function getPhoneHint(
   { phoneNumber }: PhoneNumberResult,
   t: TFunction,

@@ -11,8 +11,8 @@ import { useRecord } from '../../hooks/useRecord';
 import { useShareSheet } from '../../hooks/useShareSheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { getEventPhotos } from '../../store/eventSchema';
 import { createEventReport } from './createEventReport';
-import { getEventPhotos } from './eventPresentation';
 import { EventSummary } from './EventSummary';
 import { useEvent } from './useEvents';
 

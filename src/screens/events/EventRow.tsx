@@ -4,12 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow } from '../../components/ListRow';
-import type { LoggedEvent } from '../../store/eventSchema';
-import {
-  getEventPhotos,
-  getEventTitle,
-  getEventTone,
-} from './eventPresentation';
+import { getEventPhotos, type LoggedEvent } from '../../store/eventSchema';
+import { getEventTitle, getEventTone } from './eventPresentation';
 import { formatDuration } from './formatDuration';
 import { ThumbnailStrip } from './ThumbnailStrip';
 

@@ -6,11 +6,10 @@ import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { LoggedEvent } from '../../store/eventSchema';
+import { getEventPhotos, type LoggedEvent } from '../../store/eventSchema';
 import { spacing } from '../../theme/metrics';
 import {
   getEventIcon,
-  getEventPhotos,
   getEventTitle,
   getEventTone,
   listEventDetails,

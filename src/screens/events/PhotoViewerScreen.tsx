@@ -6,9 +6,9 @@ import { IconButton } from '../../components/IconButton';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { getEventPhotos } from '../../store/eventSchema';
 import { spacing } from '../../theme/metrics';
 import { FullScreenPhoto } from '../photos/FullScreenPhoto';
-import { getEventPhotos } from './eventPresentation';
 import { useEvent } from './useEvents';
 
 export function PhotoViewerScreen({

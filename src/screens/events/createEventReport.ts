@@ -1,14 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { DateFormatter } from '../../i18n/dateFormatter';
 import type { SharedContent } from '../../platform/ExternalApps';
-import type { LoggedEvent } from '../../store/eventSchema';
+import { getEventPhotos, type LoggedEvent } from '../../store/eventSchema';
 import type { TheftKit } from '../../store/theftKitStore';
 import { joinParagraphs, listImeiLines } from '../theftKit/sharedText';
-import {
-  getEventPhotos,
-  getEventTitle,
-  listEventDetails,
-} from './eventPresentation';
+import { getEventTitle, listEventDetails } from './eventPresentation';
 
 export function createEventReport(
   event: LoggedEvent,

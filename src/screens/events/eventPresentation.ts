@@ -5,7 +5,6 @@ import type { DateFormatter } from '../../i18n/dateFormatter';
 import type {
   AlarmEvent,
   Interruption,
-  IntruderPhoto,
   LoggedEvent,
 } from '../../store/eventSchema';
 import type { Tone } from '../../theme/palettes';
@@ -45,10 +44,6 @@ export function getEventTone(event: LoggedEvent): Tone {
     return 'warning';
   }
   return event.outcome === 'OwnerGrace' ? 'accent' : 'danger';
-}
-
-export function getEventPhotos(event: LoggedEvent): IntruderPhoto[] {
-  return event.kind === 'alarm' ? event.photos : [];
 }
 
 /** The facts that the detail screen and the police report both list. */

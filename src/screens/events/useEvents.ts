@@ -1,19 +1,19 @@
 import { useDeferredValue, useEffect } from 'react';
-import { useRecord } from '../../hooks/useRecord';
+import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import type { LoggedEvent } from '../../store/eventSchema';
 
 /** The event list, newest first, or null while it loads. */
 export function useEvents(): LoggedEvent[] | null {
-  const { loadEvents } = useServices().stores.events;
-  const { events } = useRecord('events');
+  const eventStore = useServices().stores.events;
+  const { events } = useStore(eventStore);
   // loadEvents blocks the thread, so it waits until the loading state is on screen.
   const isFirstRender = useDeferredValue(false, true);
   useEffect(() => {
     if (events === null && !isFirstRender) {
-      loadEvents();
+      eventStore.loadEvents();
     }
-  }, [events, isFirstRender, loadEvents]);
+  }, [events, eventStore, isFirstRender]);
   return events;
 }
 

@@ -10,16 +10,16 @@ import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
 
 const BUTTON_SIZE = 144;
-const MAXIMUM_BUTTON_SIZE = 240;
+const MAX_BUTTON_SIZE = 240;
 const RING_MARGIN = 23;
-const MAXIMUM_LARGE_LABEL_LENGTH = 9;
+const MAX_LARGE_LABEL_LENGTH = 9;
 
 export function ArmButton({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const { accentFill } = usePalette();
   const { wordWidthScale } = useWindowClass();
   const label = t('home.arm');
-  const size = Math.min(BUTTON_SIZE * wordWidthScale, MAXIMUM_BUTTON_SIZE);
+  const size = Math.min(BUTTON_SIZE * wordWidthScale, MAX_BUTTON_SIZE);
   return (
     <ProgressRing size={size + 2 * RING_MARGIN} progress={0}>
       <Touchable
@@ -35,9 +35,7 @@ export function ArmButton({ onPress }: { onPress(): void }): ReactElement {
           color="textOnFill"
         />
         <AppText
-          variant={
-            label.length > MAXIMUM_LARGE_LABEL_LENGTH ? 'button' : 'title'
-          }
+          variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'button' : 'title'}
           color="textOnFill"
           isCentered
         >

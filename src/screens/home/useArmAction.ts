@@ -4,7 +4,7 @@ import { useShowDialog } from '../../components/DialogProvider';
 import { useServices } from '../../services/ServicesContext';
 import type { ChecklistState } from '../checklist/useChecklist';
 
-/** Returns the Arm action, which asks first when the siren or the PIN screen would not work. */
+/** Returns the Arm action, which needs confirmation if the siren or the PIN screen is blocked. */
 export function useArmAction({
   refreshChecklist,
 }: ChecklistState): () => Promise<void> {

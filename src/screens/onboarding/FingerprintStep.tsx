@@ -7,8 +7,7 @@ import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useTrySave } from '../../hooks/useTrySave';
-import { useServices } from '../../services/ServicesContext';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import type { StepProps } from './StepProps';
 
 export function FingerprintStep({
@@ -16,13 +15,12 @@ export function FingerprintStep({
   onComplete,
 }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const { settings } = useServices().stores;
-  const trySave = useTrySave();
+  const saveSettings = useSaveRecord('settings');
   const title = t('onboarding.fingerprintTitle');
   useAnnouncement(title);
 
   function saveChoice(biometricEnabled: boolean): void {
-    if (trySave(() => settings.saveChanges({ biometricEnabled }))) {
+    if (saveSettings({ biometricEnabled })) {
       onComplete();
     }
   }

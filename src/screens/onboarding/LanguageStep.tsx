@@ -7,16 +7,14 @@ import { Headline } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { LanguagePicker } from '../../components/LanguagePicker';
 import { Screen } from '../../components/Screen';
-import { useTrySave } from '../../hooks/useTrySave';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useLanguage } from '../../i18n/LanguageContext';
-import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
 import type { StepProps } from './StepProps';
 
 export function LanguageStep({ header, onComplete }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const { settings } = useServices().stores;
-  const trySave = useTrySave();
+  const saveSettings = useSaveRecord('settings');
   return (
     <Screen
       header={header}
@@ -33,9 +31,7 @@ export function LanguageStep({ header, onComplete }: StepProps): ReactElement {
       <Card title={t('onboarding.chooseLanguage')}>
         <LanguagePicker
           value={useLanguage()}
-          onChange={language =>
-            trySave(() => settings.saveChanges({ language }))
-          }
+          onChange={language => saveSettings({ language })}
         />
       </Card>
     </Screen>

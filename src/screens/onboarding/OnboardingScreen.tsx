@@ -5,6 +5,7 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { useBackButton } from '../../components/useBackButton';
 import { useIsFingerprintAvailable } from '../../hooks/useIsFingerprintAvailable';
 import { useRecord } from '../../hooks/useRecord';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
 import { PinCreation } from '../pin/PinCreation';
@@ -18,8 +19,9 @@ type Step = (typeof STEPS)[number];
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { engine, stores } = useServices();
+  const { engine } = useServices();
   const trySave = useTrySave();
+  const saveSettings = useSaveRecord('settings');
   const { isOnboarded } = useRecord('settings');
   const { credential } = useRecord('pin');
   const isFingerprintAvailable = useIsFingerprintAvailable();
@@ -71,9 +73,7 @@ export function OnboardingScreen(): ReactElement {
       return (
         <ChecklistStep
           header={header}
-          onComplete={() =>
-            trySave(() => stores.settings.saveChanges({ isOnboarded: true }))
-          }
+          onComplete={() => saveSettings({ isOnboarded: true })}
         />
       );
   }

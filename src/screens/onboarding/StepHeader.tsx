@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { HeaderBackButton } from '../../components/HeaderBackButton';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 
@@ -20,13 +20,7 @@ export function StepHeader({
   const { accentText, border } = usePalette();
   return (
     <View style={styles.header}>
-      {stepIndex > 0 && (
-        <IconButton
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={onBackPress}
-        />
-      )}
+      {stepIndex > 0 && <HeaderBackButton onPress={onBackPress} />}
       <View
         accessible
         role="progressbar"

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { requiresAuthentication } from '../../alarm/statePredicates';
+import { canStopByFingerprint } from '../../alarm/statePredicates';
 import { AppText } from '../../components/AppText';
 import { PinDots } from '../../components/PinDots';
 import type { PinKeyProps } from '../../components/PinKey';
@@ -9,7 +9,7 @@ import { PinKeypad } from '../../components/PinKeypad';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsFingerprintAvailable } from '../../hooks/useIsFingerprintAvailable';
 import { useRecord } from '../../hooks/useRecord';
-import { useLockoutSeconds } from '../../hooks/useRemainingSeconds';
+import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
@@ -26,9 +26,9 @@ export function PinPrompt({ onAccept }: PinPromptProps): ReactElement {
   const { engine } = useServices();
   const { isShort } = useWindowClass();
   const armState = useRecord('armState');
-  const { failCount } = useRecord('pinAttempts');
+  const { failCount, lockout } = useRecord('pinAttempts');
   const pinLength = useRecord('pin').credential?.pinLength ?? 0;
-  const lockoutSeconds = useLockoutSeconds();
+  const lockoutSeconds = useRemainingSeconds(lockout?.deadlineMs ?? 0);
   const isFingerprintAvailable = useIsFingerprintAvailable();
   const [digits, setDigits] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
@@ -36,9 +36,7 @@ export function PinPrompt({ onAccept }: PinPromptProps): ReactElement {
   const isLockedOut = lockoutSeconds > 0;
   const failureText = t('pin.wrongCount', { count: failCount });
   const acceptsFingerprint =
-    isFingerprintAvailable &&
-    armState.settings.biometricEnabled &&
-    requiresAuthentication(armState);
+    isFingerprintAvailable && canStopByFingerprint(armState);
   const fingerprintKey: PinKeyProps = {
     icon: 'fingerprint',
     label: t('pin.useFingerprint'),

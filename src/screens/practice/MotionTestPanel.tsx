@@ -19,7 +19,7 @@ const PHASE_APPEARANCES: Record<
   countdown: { tone: 'accent' },
   monitoring: { tone: 'accent', icon: 'mobile-screen' },
   triggered: { tone: 'danger', icon: 'bell' },
-  sensorSilent: { tone: 'warning', icon: 'triangle-exclamation' },
+  sensorStalled: { tone: 'warning', icon: 'triangle-exclamation' },
 };
 
 export function MotionTestPanel(): ReactElement {

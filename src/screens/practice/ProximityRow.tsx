@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { TRIGGER_ICONS } from '../../components/triggerIcons';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../services/ServicesContext';
 import { MIN_TOUCH_TARGET } from '../../theme/metrics';
@@ -43,7 +44,7 @@ export function ProximityRow(): ReactElement {
   return (
     <ListRow
       aria-live="polite"
-      icon="person-walking"
+      icon={TRIGGER_ICONS.pocket}
       title={t(`practice.proximity.${reading}`)}
       subtitle={t(
         hasChanged ? 'practice.proximity.works' : 'practice.proximity.hint',

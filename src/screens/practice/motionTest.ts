@@ -10,7 +10,7 @@ export const PRACTICE_COUNTDOWN_MS = 3000;
 export const SAMPLE_TIMEOUT_MS = 2000;
 
 export type MotionTestPhase =
-  'countdown' | 'monitoring' | 'triggered' | 'sensorSilent';
+  'countdown' | 'monitoring' | 'triggered' | 'sensorStalled';
 
 interface MotionTestOptions {
   sensitivity: number;
@@ -21,7 +21,7 @@ interface MotionTestOptions {
 
 /**
  * Arms the motion detector alone, with no output. As in a real arming, the last second of the
- * countdown is the baseline. The sensor stops at `triggered` and at `sensorSilent`.
+ * countdown is the baseline. The sensor stops at `triggered` and at `sensorStalled`.
  */
 export function startMotionTest(
   { accelerometer, clock }: Pick<PlatformServices, 'accelerometer' | 'clock'>,
@@ -42,7 +42,7 @@ export function startMotionTest(
   function startSampleTimeout(): void {
     hasNewSample = false;
     cancelTimer = clock.startTimer(SAMPLE_TIMEOUT_MS, () =>
-      hasNewSample ? startSampleTimeout() : finishTest('sensorSilent'),
+      hasNewSample ? startSampleTimeout() : finishTest('sensorStalled'),
     );
   }
 

@@ -5,13 +5,14 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow, type RowContentProps } from '../../components/ListRow';
+import { TRIGGER_ICONS } from '../../components/triggerIcons';
 import { useServices } from '../../services/ServicesContext';
 import { NoPocketSensorRow } from './NoPocketSensorRow';
 
 /** `previewRoute` lets the owner look at a feature before paying for it. */
 const FEATURES = [
   { name: 'photo', icon: 'camera', previewRoute: null },
-  { name: 'pocket', icon: 'person-walking', previewRoute: 'Practice' },
+  { name: 'pocket', icon: TRIGGER_ICONS.pocket, previewRoute: 'Practice' },
   { name: 'schedule', icon: 'calendar-days', previewRoute: 'Schedule' },
   { name: 'sounds', icon: 'volume-high', previewRoute: 'Sound' },
   { name: 'speech', icon: 'comment', previewRoute: null },

@@ -44,7 +44,7 @@ export function ScheduleRuleScreen({
   const hasNoDays = rule.days === 0;
 
   useDiscardConfirmation(!isFinished && !shallow(rule, initialRule));
-  // Leaving waits for the render that lifts the discard confirmation.
+  // goBack must follow the render that disables the discard confirmation.
   useEffect(() => {
     if (isFinished) {
       navigation.goBack();

@@ -9,7 +9,7 @@ import { preventWrapping } from '../../i18n/preventWrapping';
 import { useServices } from '../../services/ServicesContext';
 import type { ScheduleRule } from '../../store/scheduleStore';
 
-/** Says that `rule`, if saved now, waits for its next start. Null outside its range. */
+/** Returns the notice that `rule`, if saved now, waits for its next start. Null outside its range. */
 export function useNextStartNote(rule: ScheduleRule): string | null {
   const { t } = useTranslation();
   const { clock } = useServices().platform;

@@ -1,5 +1,5 @@
 import { removeRule, upsertRule } from '../../alarm/schedule/scheduleEditing';
-import { useTrySave } from '../../hooks/useTrySave';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useServices } from '../../services/ServicesContext';
 import type { ScheduleRule } from '../../store/scheduleStore';
 
@@ -11,12 +11,11 @@ interface RuleActions {
 
 export function useRuleActions(): RuleActions {
   const { platform, stores } = useServices();
-  const { getState, saveChanges } = stores.schedule;
-  const trySave = useTrySave();
+  const { getState } = stores.schedule;
+  const saveSchedule = useSaveRecord('schedule');
   return {
     saveRule: rule =>
-      trySave(() => saveChanges(upsertRule(getState(), rule, platform.clock))),
-    deleteRule: ruleId =>
-      trySave(() => saveChanges(removeRule(getState(), ruleId))),
+      saveSchedule(upsertRule(getState(), rule, platform.clock)),
+    deleteRule: ruleId => saveSchedule(removeRule(getState(), ruleId)),
   };
 }

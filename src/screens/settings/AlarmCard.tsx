@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useRecord } from '../../hooks/useRecord';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { GRACE_SECONDS_RANGE } from '../../store/settingsStore';
 import { useSoundName } from '../sound/useSoundName';
 import { DurationRow } from './DurationRow';
@@ -18,7 +18,7 @@ export function AlarmCard(): ReactElement {
   const settings = useRecord('settings');
   const isPro = useRecord('entitlement').pro;
   const soundName = useSoundName();
-  const saveSettings = useSaveSettings();
+  const saveSettings = useSaveRecord('settings');
   return (
     <Card title={t('settings.alarm')}>
       <DurationRow

@@ -2,24 +2,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
-import { useSystemActions } from '../../hooks/useSystemActions';
-import { useSystemStatus } from '../../hooks/useSystemStatus';
+import { useRuntimePermission } from '../../hooks/useRuntimePermission';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { ProSwitchRow } from '../pro/ProSwitchRow';
 
 export function IntruderPhotoRow(): ReactElement {
   const { t } = useTranslation();
   const isOn = useEffectiveSettings().intruderPhoto;
-  const saveSettings = useSaveSettings();
-  const { value: status, refreshValue: refreshStatus } = useSystemStatus();
-  const { requestPermission, fixRequirement } = useSystemActions();
+  const saveSettings = useSaveRecord('settings');
+  const cameraPermission = useRuntimePermission('camera');
   const [isPrompting, setIsPrompting] = useState(false);
 
   async function saveIntruderPhoto(intruderPhoto: boolean): Promise<void> {
     if (saveSettings({ intruderPhoto }) && intruderPhoto) {
       setIsPrompting(true);
-      await requestPermission('camera');
-      await refreshStatus();
+      await cameraPermission.requestPermission();
       setIsPrompting(false);
     }
   }
@@ -33,11 +30,11 @@ export function IntruderPhotoRow(): ReactElement {
         isOn={isOn}
         onChange={saveIntruderPhoto}
       />
-      {isOn && !isPrompting && status?.camera === false && (
+      {isOn && !isPrompting && cameraPermission.isDenied && (
         <NoticeBanner
           title={t('settings.cameraDeniedTitle')}
           message={t('settings.cameraDeniedMessage')}
-          onPress={() => fixRequirement('camera').then(refreshStatus)}
+          onPress={cameraPermission.fixPermission}
         />
       )}
     </>

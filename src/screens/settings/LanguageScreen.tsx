@@ -6,14 +6,14 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useRecord } from '../../hooks/useRecord';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useLanguage } from '../../i18n/LanguageContext';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();
   const currentLanguage = useLanguage();
   const followsPhone = useRecord('settings').language === null;
-  const saveSettings = useSaveSettings();
+  const saveSettings = useSaveRecord('settings');
   return (
     <Screen header={<ScreenHeader title={t('settings.language')} />}>
       <Card>

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
-import { useTrySave } from '../../hooks/useTrySave';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useServices } from '../../services/ServicesContext';
 import { ProSwitchRow } from '../pro/ProSwitchRow';
 
 /** Renders nothing on a phone without a proximity sensor. */
 export function PocketModeRow(): ReactElement | null {
   const { t } = useTranslation();
-  const { platform, stores } = useServices();
+  const { proximitySensor } = useServices().platform;
   const isOn = useEffectiveSettings().triggers.pocket;
-  const trySave = useTrySave();
-  if (!platform.proximitySensor.isAvailable()) {
+  const saveTriggers = useSaveRecord('triggers');
+  if (!proximitySensor.isAvailable()) {
     return null;
   }
   return (
@@ -21,9 +21,7 @@ export function PocketModeRow(): ReactElement | null {
       title={t('triggers.names.pocket')}
       subtitle={t(isOn ? 'home.pocketOn' : 'home.pocketOff')}
       isOn={isOn}
-      onChange={pocket =>
-        trySave(() => stores.triggers.saveChanges({ pocket }))
-      }
+      onChange={pocket => saveTriggers({ pocket })}
     />
   );
 }

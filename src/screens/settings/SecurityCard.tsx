@@ -1,30 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useDeviceQuery } from '../../hooks/useDeviceQuery';
 import { useDeviceState } from '../../hooks/useDeviceState';
+import { useIsFingerprintAvailable } from '../../hooks/useIsFingerprintAvailable';
 import { useRecord } from '../../hooks/useRecord';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useSystemActions } from '../../hooks/useSystemActions';
-import { useServices } from '../../services/ServicesContext';
 
 export function SecurityCard(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { biometrics } = useServices().platform;
   const settings = useRecord('settings');
   const { isDeviceSecure } = useDeviceState();
   const { fixRequirement, openPage } = useSystemActions();
-  const saveSettings = useSaveSettings();
-  const checkFingerprint = useCallback(
-    () => biometrics.isAvailable(),
-    [biometrics],
-  );
-  const isFingerprintMissing =
-    useDeviceQuery('check fingerprint', checkFingerprint).value === false;
+  const saveSettings = useSaveRecord('settings');
+  const isFingerprintMissing = useIsFingerprintAvailable() === false;
   return (
     <Card title={t('settings.security')}>
       {isDeviceSecure ? (

@@ -7,8 +7,7 @@ import { PillSelector } from '../../components/PillSelector';
 import { SliderRow } from '../../components/SliderRow';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { useRecord } from '../../hooks/useRecord';
-import { useTrySave } from '../../hooks/useTrySave';
-import { useServices } from '../../services/ServicesContext';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { SENSITIVITY_RANGE } from '../../store/settingsStore';
 
 const LEVELS = ['low', 'medium', 'high'] as const;
@@ -23,13 +22,12 @@ export function SensitivityCard({
 }: SensitivityCardProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { settings } = useServices().stores;
   const { sensitivity } = useEffectiveSettings();
   const entitlement = useRecord('entitlement');
-  const trySave = useTrySave();
+  const saveSettings = useSaveRecord('settings');
 
   function saveSensitivity(value: number): void {
-    trySave(() => settings.saveChanges({ sensitivity: value }));
+    saveSettings({ sensitivity: value });
   }
 
   return (

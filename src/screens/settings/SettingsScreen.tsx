@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { useRecord } from '../../hooks/useRecord';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useLanguage } from '../../i18n/LanguageContext';
 import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languages';
 import {
@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactElement {
   const settings = useRecord('settings');
   const effectiveSettings = useEffectiveSettings();
   const isPro = useRecord('entitlement').pro;
-  const saveSettings = useSaveSettings();
+  const saveSettings = useSaveRecord('settings');
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <AlarmCard />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useDeviceQuery } from '../../hooks/useDeviceQuery';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useLanguage } from '../../i18n/LanguageContext';
 import { useServices } from '../../services/ServicesContext';
 import { ProSwitchRow } from '../pro/ProSwitchRow';
@@ -13,14 +13,14 @@ export function SpokenWarningRow(): ReactElement {
   const { speech } = useServices().platform;
   const language = useLanguage();
   const isOn = useEffectiveSettings().spokenWarning;
-  const saveSettings = useSaveSettings();
-  const checkVoice = useCallback(
+  const saveSettings = useSaveRecord('settings');
+  const readHasVoice = useCallback(
     () => speech.hasOfflineVoice(language),
     [language, speech],
   );
   // Checked without Pro too, so that the owner knows before paying.
   const isVoiceMissing =
-    useDeviceQuery('check offline voice', checkVoice).value === false;
+    useDeviceQuery('check offline voice', readHasVoice).value === false;
   return (
     <>
       <ProSwitchRow

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakePhone } from '../../../dev/fakes/FakePhone';
-import type { PromptResult } from '../../../dev/fakes/FakeSystemSettings';
 import {
   pressButton,
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
+import type { PromptResult } from '../../platform/SystemSettings';
 
 async function openProSettings(setUp?: (phone: FakePhone) => void) {
   const app = await renderApp({ isPro: true, setUp });

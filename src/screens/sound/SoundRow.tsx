@@ -6,7 +6,7 @@ import type { RowContentProps } from '../../components/ListRow';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { useOpenPro } from '../../hooks/useOpenPro';
 import { useRecord } from '../../hooks/useRecord';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import {
   DEFAULT_ALARM_SETTINGS,
   type Settings,
@@ -32,7 +32,7 @@ export function SoundRow({
 }: SoundRowProps): ReactElement {
   const openPro = useOpenPro();
   const { rowBackground } = usePalette();
-  const saveSettings = useSaveSettings();
+  const saveSettings = useSaveRecord('settings');
   const isChosen = useEffectiveSettings().soundId === soundId;
   const isLocked =
     !useRecord('entitlement').pro && soundId !== DEFAULT_ALARM_SETTINGS.soundId;

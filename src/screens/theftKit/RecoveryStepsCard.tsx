@@ -5,8 +5,7 @@ import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import type { IconName } from '../../components/Icon';
 import { useRecord } from '../../hooks/useRecord';
-import { useTrySave } from '../../hooks/useTrySave';
-import { useServices } from '../../services/ServicesContext';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
@@ -32,17 +31,16 @@ export function RecoveryStepsCard({
   section,
 }: RecoveryStepsCardProps): ReactElement {
   const { t } = useTranslation();
-  const { stores } = useServices();
   const { stepsDone } = useRecord('theftKit');
   const backgroundColor = usePalette().rowBackground;
   const hasIcons = !useWindowClass().isNarrow;
-  const trySave = useTrySave();
+  const saveKit = useSaveRecord('theftKit');
 
   function toggleStep(stepId: RecoveryStep['id']): void {
     const nextStepsDone = stepsDone.includes(stepId)
       ? stepsDone.filter(id => id !== stepId)
       : [...stepsDone, stepId];
-    trySave(() => stores.theftKit.saveChanges({ stepsDone: nextStepsDone }));
+    saveKit({ stepsDone: nextStepsDone });
   }
 
   return (

@@ -10,7 +10,7 @@ import type { TestAppOptions } from '../../../dev/testing/TestApp';
 
 const IMEI = '490154203237518';
 
-async function openKit(setUp?: TestAppOptions['setUp']) {
+async function openTheftKit(setUp?: TestAppOptions['setUp']) {
   const app = await renderApp({ setUp });
   await pressButton(/Theft kit/);
   return app;
@@ -25,20 +25,20 @@ describe('IMEI', () => {
   test.each(['49-015420-323751-8', '490154203237518/01'])(
     'stores %s as 15 digits',
     async text => {
-      const app = await openKit();
+      const app = await openTheftKit();
       enterImei(text);
       expect(app.stores.theftKit.getState().imei1).toBe(IMEI);
     },
   );
 
   test('shows no length error while it is being typed', async () => {
-    await openKit();
+    await openTheftKit();
     fireEvent.changeText(screen.getByLabelText('IMEI 1'), '4901');
     expect(screen.queryByText(/This has 4/)).toBeNull();
   });
 
   test('reports 14 digits and keeps the typed text and the stored value', async () => {
-    const app = await openKit(addSampleTheftKit);
+    const app = await openTheftKit(addSampleTheftKit);
     enterImei('49015420323751');
     expect(
       screen.getByRole('alert', { name: /This has 14/ }),
@@ -50,7 +50,7 @@ describe('IMEI', () => {
   });
 
   test('rejects the same IMEI twice', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     enterImei(IMEI);
     enterImei(IMEI, 'IMEI 2');
     expect(
@@ -60,20 +60,20 @@ describe('IMEI', () => {
   });
 
   test('is removed when its field is left empty', async () => {
-    const app = await openKit(addSampleTheftKit);
+    const app = await openTheftKit(addSampleTheftKit);
     enterImei('');
     expect(app.stores.theftKit.getState().imei1).toBeNull();
   });
 
   test('is removed when the screen closes with its field emptied and focused', async () => {
-    const app = await openKit(addSampleTheftKit);
+    const app = await openTheftKit(addSampleTheftKit);
     fireEvent.changeText(screen.getByLabelText('IMEI 1'), '');
     await pressButton('Back');
     expect(app.stores.theftKit.getState().imei1).toBeNull();
   });
 
   test('is marked as unsaved after a failed write', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     app.phone.storage.failsWrites = true;
     enterImei(IMEI);
     expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('IMEI', () => {
   });
 
   test('asks before Back drops an incomplete IMEI', async () => {
-    await openKit();
+    await openTheftKit();
     enterImei('4901');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('IMEI', () => {
 
 describe('bill photo', () => {
   async function openBill() {
-    const app = await openKit(addSampleTheftKit);
+    const app = await openTheftKit(addSampleTheftKit);
     await pressButton(/View or replace/);
     return { app, originalKit: app.stores.theftKit.getState() };
   }
@@ -103,7 +103,7 @@ describe('bill photo', () => {
   test.each([/Take a photo/, /Choose from gallery/])(
     'is stored by %s',
     async name => {
-      const app = await openKit();
+      const app = await openTheftKit();
       await pressButton(name);
       expect(app.phone.fileStorage.listFilePaths()).toEqual([
         app.stores.theftKit.getState().billPhotoPath,
@@ -112,7 +112,7 @@ describe('bill photo', () => {
   );
 
   test('offers the system settings when the camera is denied', async () => {
-    const app = await openKit(({ systemSettings }) => {
+    const app = await openTheftKit(({ systemSettings }) => {
       systemSettings.setRequirement('camera', false);
       systemSettings.promptResults.camera = 'denied';
     });
@@ -145,7 +145,7 @@ describe('bill photo', () => {
   });
 
   test('reports a full disk', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     app.phone.fileStorage.isDiskFull = true;
     await pressButton(/Choose from gallery/);
     expect(screen.getByText(/Could not add the photo/)).toBeOnTheScreen();
@@ -171,7 +171,7 @@ describe('bill photo', () => {
 
 describe('recovery steps', () => {
   test('stay checked after a restart', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     await pressControl('checkbox', /^Block the SIM/);
     await app.restartApp();
     await pressButton(/Theft kit/);
@@ -181,14 +181,14 @@ describe('recovery steps', () => {
   });
 
   test('can be unchecked', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     await pressControl('checkbox', /^Block the SIM/);
     await pressControl('checkbox', /^Block the SIM/);
     expect(app.stores.theftKit.getState().stepsDone).toEqual([]);
   });
 
   test('open their link', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     await pressControl('link', /sancharsaathi/);
     expect(app.phone.externalApps.openedUrls).toEqual([
       'https://sancharsaathi.gov.in',
@@ -196,7 +196,7 @@ describe('recovery steps', () => {
   });
 
   test('name the address when no app opens it', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     app.phone.externalApps.behavior = 'fail';
     await pressControl('link', /android\.com\/lock/);
     expect(
@@ -207,7 +207,7 @@ describe('recovery steps', () => {
 
 describe('sending', () => {
   test('shares the IMEIs, the steps and the bill photo', async () => {
-    const app = await openKit(addSampleTheftKit);
+    const app = await openTheftKit(addSampleTheftKit);
     await pressButton('Send to myself');
     expect(app.phone.externalApps.sharedContents).toEqual([
       {
@@ -221,7 +221,7 @@ describe('sending', () => {
   });
 
   test('shares the text when the bill file is missing', async () => {
-    const app = await openKit(addSampleTheftKit);
+    const app = await openTheftKit(addSampleTheftKit);
     app.phone.fileStorage.files = {};
     await pressButton('Send to myself');
     expect(app.phone.externalApps.sharedContents).toMatchObject([
@@ -230,7 +230,7 @@ describe('sending', () => {
   });
 
   test('is refused while an IMEI is invalid', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     enterImei('490154203237519');
     await pressButton('Send to myself');
     expect(screen.getByText(/Check it before you send/)).toBeOnTheScreen();
@@ -238,7 +238,7 @@ describe('sending', () => {
   });
 
   test('is prompted from a change until the kit is sent', async () => {
-    await openKit();
+    await openTheftKit();
     enterImei(IMEI);
     expect(screen.getByText('Changes not sent yet')).toBeOnTheScreen();
     await pressButton('Send to myself');
@@ -246,7 +246,7 @@ describe('sending', () => {
   });
 
   test('is still prompted after the share sheet is dismissed', async () => {
-    const app = await openKit();
+    const app = await openTheftKit();
     app.phone.externalApps.dismissesShareSheet = true;
     await pressButton(/Take a photo/);
     await pressButton('Send to myself');

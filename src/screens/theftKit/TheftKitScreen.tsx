@@ -8,8 +8,8 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRecord } from '../../hooks/useRecord';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useShareSheet } from '../../hooks/useShareSheet';
-import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
 import { BillCard } from './BillCard';
 import { createKitMessage } from './createKitMessage';
@@ -24,7 +24,7 @@ export function TheftKitScreen(): ReactElement {
   const store = useServices().stores.theftKit;
   const { hasUnsentChanges } = useRecord('theftKit');
   const { isSharing, shareContent } = useShareSheet();
-  const trySave = useTrySave();
+  const saveKit = useSaveRecord('theftKit');
   const imeiForm = useImeiForm();
   useDiscardConfirmation(imeiForm.hasUnsavedText);
 
@@ -32,7 +32,7 @@ export function TheftKitScreen(): ReactElement {
     if (!imeiForm.finishEditing()) {
       showToast(t('theftKit.imei.fixBeforeSending'), 'danger');
     } else if (await shareContent(createKitMessage(store.getState(), t))) {
-      trySave(() => store.saveChanges({ hasUnsentChanges: false }));
+      saveKit({ hasUnsentChanges: false });
     }
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useRecord } from '../../hooks/useRecord';
-import { useTrySave } from '../../hooks/useTrySave';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useServices } from '../../services/ServicesContext';
 import type { TheftKit } from '../../store/theftKitStore';
 import { parseImei, type ImeiResult } from '../../validation/imei';
@@ -44,7 +44,7 @@ export function useImeiForm(): ImeiForm {
   const navigation = useNavigation();
   const store = useServices().stores.theftKit;
   const kit = useRecord('theftKit');
-  const trySave = useTrySave();
+  const saveKit = useSaveRecord('theftKit');
   const [typedField, setTypedField] = useState<ImeiField | null>(null);
   const [texts, setTexts] = useState({
     imei1: kit.imei1 ?? '',
@@ -64,9 +64,7 @@ export function useImeiForm(): ImeiForm {
   function storeImei(field: ImeiField, imei: string | null): boolean {
     return (
       imei === store.getState()[field] ||
-      trySave(() =>
-        store.saveChanges({ [field]: imei, hasUnsentChanges: true }),
-      )
+      saveKit({ [field]: imei, hasUnsentChanges: true })
     );
   }
 
