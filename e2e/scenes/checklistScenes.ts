@@ -1,5 +1,9 @@
 import { addSampleContact } from '../../dev/sampleData';
 import type { SceneApp } from '../../dev/scenePage/SceneApp';
+import {
+  revokeRequirements,
+  setVendor,
+} from '../../dev/testing/checklistSetUp';
 import type { SystemRequirement } from '../../src/platform/SystemSettings';
 import type { Scene } from './Scene';
 
@@ -11,24 +15,6 @@ const FRESH_INSTALL_FIXES: SystemRequirement[] = [
   'batteryExemption',
   'hibernationExemption',
 ];
-
-function revokeRequirements(requirements: SystemRequirement[]): Scene['setUp'] {
-  return ({ systemSettings }) => {
-    for (const requirement of requirements) {
-      systemSettings.setRequirement(requirement, false);
-    }
-  };
-}
-
-function setVendor(
-  manufacturer: string,
-  confirmedStepIds: string[] = [],
-): Scene['setUp'] {
-  return (phone, stores) => {
-    phone.deviceInfo.manufacturer = manufacturer;
-    stores.checklist.saveChanges({ confirmedStepIds });
-  };
-}
 
 function openChecklist(app: SceneApp): Promise<void> {
   return app.pressControl('checklist.title');

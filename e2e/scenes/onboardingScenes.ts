@@ -1,4 +1,5 @@
 import type { SceneApp } from '../../dev/scenePage/SceneApp';
+import { revokeRequirements } from '../../dev/testing/checklistSetUp';
 import { TEST_PIN, WRONG_PIN } from '../../dev/testPins';
 import type { Scene } from './Scene';
 
@@ -48,10 +49,7 @@ export const onboardingScenes: Scene[] = [
   {
     name: 'checklist',
     isOnboarded: false,
-    setUp(phone) {
-      phone.systemSettings.setRequirement('notifications', false);
-      phone.systemSettings.setRequirement('batteryExemption', false);
-    },
+    setUp: revokeRequirements(['notifications', 'batteryExemption']),
     async runSteps(app) {
       await createPin(app);
       await app.pressControl('common.notNow');

@@ -220,9 +220,8 @@ describe('restorePurchase', () => {
     'keeps Pro when the store behavior is %s',
     async behavior => {
       const app = await startApp({ isPro: true });
-      const onFailure = jest.fn();
       app.phone.billing.behavior = behavior;
-      app.services.purchases.restorePurchase().catch(onFailure);
+      app.services.purchases.restorePurchase().catch(() => {});
       await app.advanceTimeMs(STORE_TIMEOUT_MS);
       expect(getEntitlement(app).pro).toBe(true);
     },

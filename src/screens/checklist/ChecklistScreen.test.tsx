@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addSampleContact } from '../../../dev/sampleData';
+import { revokeRequirements } from '../../../dev/testing/checklistSetUp';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import type { TestAppOptions } from '../../../dev/testing/TestApp';
 import { STATUS_TIMEOUT_MS } from '../../hooks/useSystemStatus';
@@ -12,12 +13,7 @@ async function openChecklist(options?: TestAppOptions) {
 }
 
 function openChecklistWithout(...requirements: SystemRequirement[]) {
-  return openChecklist({
-    setUp: ({ systemSettings }) =>
-      requirements.forEach(requirement =>
-        systemSettings.setRequirement(requirement, false),
-      ),
-  });
+  return openChecklist({ setUp: revokeRequirements(requirements) });
 }
 
 describe('checklist rows', () => {

@@ -27,7 +27,7 @@ async function saveText(label: string, text: string) {
 }
 
 describe('phone number', () => {
-  test.each([
+  it.each([
     '+91 98765-43210',
     '0091 9876543210',
     '098765 43210',
@@ -39,7 +39,7 @@ describe('phone number', () => {
     expect(app.stores.ownerContact.getState().phone).toBe('+919876543210');
   });
 
-  test('reads a national number in the region of the SIM, not of the locale', async () => {
+  it('reads a national number in the region of the SIM, not of the locale', async () => {
     const app = await openContact(({ deviceInfo }) => {
       deviceInfo.regionCode = 'US';
       deviceInfo.simRegionCode = 'IN';
@@ -48,29 +48,39 @@ describe('phone number', () => {
     expect(app.stores.ownerContact.getState().phone).toBe('+919172345678');
   });
 
-  test('shows how a national number was understood', async () => {
+  it('shows how a national number was understood', async () => {
     await openContact();
     typeText(PHONE_LABEL, '098765 43210');
     expect(
       screen.getByText(/\+91 98765 43210.*For another country/),
-    ).toBeOnTheScreen();
+    ).toBeVisible();
   });
 
-  test('shows no error while the number is being typed', async () => {
+  it('shows no error while the number is being typed', async () => {
     await openContact();
     typeText(PHONE_LABEL, '98765');
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  test('keeps the typed text and the stored number when the number is invalid', async () => {
+  it('reports a number that is too short', async () => {
+    await openContact(addSampleContact);
+    await saveText(PHONE_LABEL, '98765');
+    expect(screen.getByRole('alert', { name: /too short/ })).toBeVisible();
+  });
+
+  it('keeps the typed text when the number is invalid', async () => {
+    await openContact(addSampleContact);
+    await saveText(PHONE_LABEL, '98765');
+    expect(screen.getByLabelText(PHONE_LABEL)).toHaveDisplayValue('98765');
+  });
+
+  it('keeps the stored number when the new one is invalid', async () => {
     const app = await openContact(addSampleContact);
     await saveText(PHONE_LABEL, '98765');
-    expect(screen.getByRole('alert', { name: /too short/ })).toBeOnTheScreen();
-    expect(screen.getByLabelText(PHONE_LABEL)).toHaveDisplayValue('98765');
     expect(app.stores.ownerContact.getState().phone).toBe('+919876543210');
   });
 
-  test('stores a number outside the numbering plan only after confirmation', async () => {
+  it('stores a number outside the numbering plan only after confirmation', async () => {
     const app = await openContact();
     await saveText(PHONE_LABEL, '+44 7700 900123');
     expect(app.stores.ownerContact.getState().phone).toBe('');
@@ -78,7 +88,7 @@ describe('phone number', () => {
     expect(app.stores.ownerContact.getState().phone).toBe('+447700900123');
   });
 
-  test('removes the number when the field is emptied', async () => {
+  it('removes the number when the field is emptied', async () => {
     const app = await openContact(addSampleContact);
     await saveText(PHONE_LABEL, '');
     expect(app.stores.ownerContact.getState().phone).toBe('');
@@ -88,33 +98,43 @@ describe('phone number', () => {
 describe('name and message', () => {
   const MARKUP_MESSAGE = 'Call {{name}} or $t(x), <b>now</b>';
 
-  test('keeps a name that exceeds the limit by an emoji and reports the excess', async () => {
+  it('reports an emoji beyond the limit as one excess character', async () => {
     const name = `${'a'.repeat(40)}👨‍👩‍👧‍👦`;
     await openContact();
     await saveText(NAME_LABEL, name);
     expect(
       screen.getByRole('alert', { name: /Remove 1 character\./ }),
-    ).toBeOnTheScreen();
+    ).toBeVisible();
+  });
+
+  it('keeps the typed name when it exceeds the limit', async () => {
+    const name = `${'a'.repeat(40)}👨‍👩‍👧‍👦`;
+    await openContact();
+    await saveText(NAME_LABEL, name);
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue(name);
   });
 
-  test.each(['Alarm screen', 'Lock screen'])(
+  it.each(['Alarm screen', 'Lock screen'])(
     'shows an unsaved message as typed in the %s preview',
     async previewName => {
       await openContact();
       typeText(MESSAGE_LABEL, MARKUP_MESSAGE);
       await pressControl('radio', previewName);
-      expect(
-        screen.getByText(MARKUP_MESSAGE, { exact: false }),
-      ).toBeOnTheScreen();
+      expect(screen.getByText(MARKUP_MESSAGE, { exact: false })).toBeVisible();
     },
   );
 
-  test('shows a saved message to a finder as typed', async () => {
+  it('shows a saved message as typed on the alarm screen', async () => {
     const app = await openContact();
     await saveText(MESSAGE_LABEL, MARKUP_MESSAGE);
     await app.startRinging();
-    expect(screen.getByText(MARKUP_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(MARKUP_MESSAGE)).toBeVisible();
+  });
+
+  it('shows a saved message as typed in the notification', async () => {
+    const app = await openContact();
+    await saveText(MESSAGE_LABEL, MARKUP_MESSAGE);
+    await app.startRinging();
     expect(app.phone.alarmService.snapshot?.text.notificationBody).toContain(
       MARKUP_MESSAGE,
     );
@@ -122,7 +142,7 @@ describe('name and message', () => {
 });
 
 describe('call permission', () => {
-  test('is requested when a number is saved', async () => {
+  it('is requested when a number is saved', async () => {
     const app = await openContact();
     await saveText(PHONE_LABEL, '98765 43210');
     expect(app.phone.systemSettings.requestedPermissions).toEqual([
@@ -130,13 +150,13 @@ describe('call permission', () => {
     ]);
   });
 
-  test('is not requested without a number', async () => {
+  it('is not requested without a number', async () => {
     const app = await openContact();
     await saveText(NAME_LABEL, 'Asha');
     expect(app.phone.systemSettings.requestedPermissions).toEqual([]);
   });
 
-  test('links to the system page when it is blocked', async () => {
+  it('links to the system page when it is blocked', async () => {
     const app = await openContact(({ systemSettings }) => {
       systemSettings.setRequirement('phoneCalls', false);
       systemSettings.promptResults.phoneCalls = 'blocked';
@@ -148,7 +168,7 @@ describe('call permission', () => {
 });
 
 describe('unsaved text', () => {
-  test('survives a failed write', async () => {
+  it('survives a failed write', async () => {
     const app = await openContact();
     app.phone.storage.failsWrites = true;
     await saveText(NAME_LABEL, 'Asha');
@@ -163,30 +183,30 @@ describe('unsaved text', () => {
     return app;
   }
 
-  test('survives Back when the owner keeps editing', async () => {
+  it('survives Back when the owner keeps editing', async () => {
     await leaveWithUnsavedName();
     await pressButton('Keep editing');
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Asha');
   });
 
-  test('is dropped when the owner discards it', async () => {
+  it('is dropped when the owner discards it', async () => {
     const app = await leaveWithUnsavedName();
     await pressButton('Discard');
     expect(screen.queryByLabelText(NAME_LABEL)).toBeNull();
     expect(app.stores.ownerContact.getState().name).toBe('');
   });
 
-  test('does not block the alarm screen with its dialog', async () => {
+  it('does not block the alarm screen with its dialog', async () => {
     const app = await leaveWithUnsavedName();
     await app.armPhone();
-    expect(screen.getByRole('button', { name: 'Disarm' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Disarm' })).toBeVisible();
     expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
-  test('raises no dialog once it is saved', async () => {
+  it('raises no dialog once it is saved', async () => {
     await openContact();
     await saveText(PHONE_LABEL, '098765 43210');
     await pressButton('Back');
-    expect(screen.getByRole('button', { name: 'Events' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Events' })).toBeVisible();
   });
 });

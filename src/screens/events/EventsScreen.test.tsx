@@ -21,12 +21,12 @@ async function openPhoto(name: string) {
 }
 
 describe('event list', () => {
-  test('shows an empty state without events', async () => {
+  it('shows an empty state without events', async () => {
     await openEvents(() => {});
-    expect(screen.getByText('No alarms yet')).toBeOnTheScreen();
+    expect(screen.getByText('No alarms yet')).toBeVisible();
   });
 
-  test('lists the days newest first', async () => {
+  it('lists the days newest first', async () => {
     await openEvents();
     const [, ...dayHeadings] = screen.getAllByRole('heading');
     expect(dayHeadings.map(heading => heading.props.children)).toEqual([
@@ -37,7 +37,7 @@ describe('event list', () => {
     ]);
   });
 
-  test.each([
+  it.each([
     [
       'an alarm',
       /Charger unplugged.*11:13.*Stopped with PIN.*2 wrong PINs.*3 photos/s,
@@ -45,10 +45,10 @@ describe('event list', () => {
     ['an interruption', /3:02.*Unprotected for 4 minutes/],
   ])('summarizes %s in its row', async (_kind, name) => {
     await openEvents();
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name })).toBeVisible();
   });
 
-  test('mounts only the first rows of a day with 500 events', async () => {
+  it('mounts only the first rows of a day with 500 events', async () => {
     await openEvents((phone, stores) => {
       for (let index = 0; index < 500; index += 1) {
         stores.events.saveEvent({
@@ -67,14 +67,14 @@ describe('event list', () => {
 });
 
 describe('event detail', () => {
-  test('keeps the event when the deletion is canceled', async () => {
+  it('keeps the event when the deletion is canceled', async () => {
     const app = await openAlarm();
     await pressButton('Delete event');
     await pressButton('Cancel');
     expect(app.readAlarmEvents()[0].trigger).toBe('charger');
   });
 
-  test('deletes an interruption and no other event', async () => {
+  it('deletes an interruption and no other event', async () => {
     const app = await openEvents();
     const expectedEvents = app
       .readEvents()
@@ -85,7 +85,7 @@ describe('event detail', () => {
     expect(app.readEvents()).toEqual(expectedEvents);
   });
 
-  test('reports a failed deletion', async () => {
+  it('reports a failed deletion', async () => {
     const app = await openAlarm();
     app.phone.storage.failsWrites = true;
     await pressButton('Delete event');
@@ -93,7 +93,7 @@ describe('event detail', () => {
     expect(screen.getByText(/Could not delete/)).toBeOnTheScreen();
   });
 
-  test('shares the trigger, time, IMEIs and photos', async () => {
+  it('shares the trigger, time, IMEIs and photos', async () => {
     const app = await openAlarm((phone, stores) => {
       addSampleEvents(phone, stores);
       addSampleTheftKit(phone, stores);
@@ -112,7 +112,7 @@ describe('event detail', () => {
     ]);
   });
 
-  test('shares the remaining photos, with a warning, when a file is missing', async () => {
+  it('shares the remaining photos, with a warning, when a file is missing', async () => {
     const app = await openAlarm();
     await app.phone.fileStorage.deleteFile(
       app.readAlarmEvents()[0].photos[0].filePath,
@@ -122,38 +122,44 @@ describe('event detail', () => {
     expect(screen.getByText(/was left out/)).toBeOnTheScreen();
   });
 
-  test('reports a failed share', async () => {
+  it('reports a failed share', async () => {
     const app = await openAlarm();
     app.phone.externalApps.behavior = 'fail';
     await pressButton('Share for a police report');
     expect(screen.getByText(/Could not share/)).toBeOnTheScreen();
   });
 
-  test('links to the theft kit when no IMEI is stored', async () => {
+  it('links to the theft kit when no IMEI is stored', async () => {
     await openAlarm();
     await pressButton(/Add your IMEI/);
-    expect(screen.getByLabelText('IMEI 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('IMEI 1')).toBeVisible();
   });
 });
 
 describe('photo viewer', () => {
-  test('moves to the next photo', async () => {
+  it('moves to the next photo', async () => {
     await openPhoto('Photo 2 of 3');
     await pressButton('Next photo');
-    expect(screen.getByRole('img', { name: 'Photo 3 of 3' })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'Photo 3 of 3' })).toBeVisible();
   });
 
-  test('deletes only the displayed photo', async () => {
+  it('deletes only the displayed photo', async () => {
     const app = await openPhoto('Photo 3 of 3');
     const [first, second, third] = app.readAlarmEvents()[0].photos;
     await pressButton('Delete photo');
     await pressButton('Delete');
     expect(app.readAlarmEvents()[0].photos).toEqual([first, second]);
     expect(app.phone.fileStorage.listFilePaths()).not.toContain(third.filePath);
-    expect(screen.getByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
   });
 
-  test('returns to the event after deleting its only photo', async () => {
+  it('shows the previous photo after the last one is deleted', async () => {
+    await openPhoto('Photo 3 of 3');
+    await pressButton('Delete photo');
+    await pressButton('Delete');
+    expect(screen.getByRole('img', { name: 'Photo 2 of 2' })).toBeVisible();
+  });
+
+  it('returns to the event after deleting its only photo', async () => {
     await openEvents();
     await pressButton(/Taken out of pocket/);
     await pressButton('Photo 1 of 1');
@@ -161,13 +167,18 @@ describe('photo viewer', () => {
     await pressButton('Delete');
     expect(
       screen.getByRole('heading', { name: 'Taken out of pocket' }),
-    ).toBeOnTheScreen();
+    ).toBeVisible();
   });
 
-  test('explains an unreadable file and keeps its record', async () => {
+  it('explains an unreadable file', async () => {
+    await openPhoto('Photo 1 of 3');
+    fireEvent(screen.getByRole('img', { name: 'Photo 1 of 3' }), 'error');
+    expect(screen.getByText('Photo not found')).toBeVisible();
+  });
+
+  it('keeps the record of an unreadable file', async () => {
     const app = await openPhoto('Photo 1 of 3');
     fireEvent(screen.getByRole('img', { name: 'Photo 1 of 3' }), 'error');
-    expect(screen.getByText('Photo not found')).toBeOnTheScreen();
     expect(app.readAlarmEvents()[0].photos).toHaveLength(3);
   });
 });

@@ -3,7 +3,7 @@ import { formatDuration } from './formatDuration';
 
 const { t } = createI18n('en');
 
-test.each([
+it.each([
   [0, '1 second'],
   [59_999, '59 seconds'],
   [60_000, '1 minute'],

@@ -23,11 +23,11 @@ function countEventsPerDay(timeZone: string, isoTimes: string[]): number[] {
   return groupEventsByDay(events, getDayIndex).map(({ data }) => data.length);
 }
 
-test('returns no section for no events', () => {
+it('returns no section for no events', () => {
   expect(countEventsPerDay('UTC', [])).toEqual([]);
 });
 
-test('splits at local midnight', () => {
+it('splits at local midnight', () => {
   expect(
     countEventsPerDay('Asia/Kolkata', [
       '2027-01-11T09:00+05:30',
@@ -37,7 +37,7 @@ test('splits at local midnight', () => {
   ).toEqual([2, 1]);
 });
 
-test('keeps a 25-hour day in one section', () => {
+it('keeps a 25-hour day in one section', () => {
   expect(
     countEventsPerDay('Europe/Berlin', [
       '2026-10-25T23:59+01:00',
@@ -53,12 +53,12 @@ describe('with 10000 events', () => {
   const getDayIndex = (wallTimeMs: number) =>
     Math.floor(wallTimeMs / (24 * millisecondsInHour));
 
-  test('keeps every event in order', () => {
+  it('keeps every event in order', () => {
     const sections = groupEventsByDay(events, getDayIndex);
     expect(sections.flatMap(({ data }) => data)).toEqual(events);
   });
 
-  test('calls getDayIndex once per event', () => {
+  it('calls getDayIndex once per event', () => {
     const getDayIndexSpy = jest.fn(getDayIndex);
     groupEventsByDay(events, getDayIndexSpy);
     expect(getDayIndexSpy).toHaveBeenCalledTimes(10_000);

@@ -4,6 +4,7 @@ import {
   addSampleTheftKit,
   SAMPLE_RULES,
 } from '../../../dev/sampleData';
+import { revokeRequirements } from '../../../dev/testing/checklistSetUp';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import type { TestApp } from '../../../dev/testing/TestApp';
 import type { SystemRequirement } from '../../platform/SystemSettings';
@@ -11,12 +12,7 @@ import type { SystemRequirement } from '../../platform/SystemSettings';
 const MUTED_WARNING = 'Do Not Disturb would mute the siren.';
 
 function renderWithout(...requirements: SystemRequirement[]): Promise<TestApp> {
-  return renderApp({
-    setUp: phone =>
-      requirements.forEach(requirement =>
-        phone.systemSettings.setRequirement(requirement, false),
-      ),
-  });
+  return renderApp({ setUp: revokeRequirements(requirements) });
 }
 
 describe('warnings', () => {

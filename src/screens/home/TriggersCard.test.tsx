@@ -18,10 +18,14 @@ it('saves a trigger that is switched on', async () => {
   expect(getSwitch('SIM card')).toBeChecked();
 });
 
-it('keeps an unavailable trigger switched on and shows the reason', async () => {
+it('keeps an unavailable trigger switched on', async () => {
   await renderApp();
 
   expect(getSwitch('Charger')).toBeChecked();
+});
+
+it('shows why a trigger is unavailable', async () => {
+  await renderApp();
   expect(getSwitch('Charger')).toHaveTextContent(/Not plugged in/);
 });
 
@@ -52,6 +56,13 @@ it('leaves the trigger unchanged when the write fails', async () => {
   await pressControl('switch', 'Motion');
 
   expect(getSwitch('Motion')).toBeChecked();
+});
+
+it('reports a failed write', async () => {
+  const app = await renderApp();
+  app.phone.storage.failsWrites = true;
+
+  await pressControl('switch', 'Motion');
   expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
 });
 

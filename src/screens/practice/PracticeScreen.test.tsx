@@ -41,21 +41,25 @@ describe('motion test', () => {
     await liftPhone(app);
     app.phone.accelerometer.putPhoneDown();
     await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS);
-    expect(screen.getByText('Now pick it up')).toBeOnTheScreen();
+    expect(screen.getByText('Now pick it up')).toBeVisible();
   });
 
   it('shows that a lift would have fired the alarm', async () => {
     await liftPhone(await startMonitoring());
-    expect(
-      screen.getByText('The alarm would have gone off.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('The alarm would have gone off.')).toBeVisible();
   });
 
-  it('neither sounds nor logs an alarm', async () => {
+  it('plays no sound after a lift', async () => {
     const app = await startMonitoring();
     await liftPhone(app);
     await app.advanceTimeMs(10_000);
     expect(app.phone.soundPlayer.requestedSources).toEqual([]);
+  });
+
+  it('logs no event after a lift', async () => {
+    const app = await startMonitoring();
+    await liftPhone(app);
+    await app.advanceTimeMs(10_000);
     expect(app.readEvents()).toEqual([]);
   });
 
@@ -71,13 +75,13 @@ describe('motion test', () => {
   it('restarts the countdown when the sensitivity changes', async () => {
     await startMonitoring();
     await pressControl('radio', 'High');
-    expect(screen.getByText('Put the phone down')).toBeOnTheScreen();
+    expect(screen.getByText('Put the phone down')).toBeVisible();
   });
 
   it('restarts the countdown on Try again', async () => {
     await liftPhone(await startMonitoring());
     await pressButton('Try again');
-    expect(screen.getByText('Put the phone down')).toBeOnTheScreen();
+    expect(screen.getByText('Put the phone down')).toBeVisible();
   });
 
   it.each<[string, (app: TestApp) => Promise<void>]>([
@@ -96,9 +100,7 @@ describe('motion test', () => {
     const app = await startMonitoring();
     await app.runAction(() => app.phone.leaveApp());
     await app.runAction(() => app.phone.launchApp());
-    expect(
-      screen.getByRole('button', { name: 'Start test' }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start test' })).toBeVisible();
   });
 
   it('reports a sensor that delivers no first sample', async () => {
@@ -106,21 +108,21 @@ describe('motion test', () => {
     app.phone.accelerometer.stall = 'permanent';
     await pressButton('Start test');
     await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS + SAMPLE_TIMEOUT_MS);
-    expect(screen.getByText(/sensor is not responding/)).toBeOnTheScreen();
+    expect(screen.getByText(/sensor is not responding/)).toBeVisible();
   });
 
   it('reports a sensor that stops during the test', async () => {
     const app = await startMonitoring();
     app.phone.accelerometer.stall = 'permanent';
     await app.advanceTimeMs(2 * SAMPLE_TIMEOUT_MS);
-    expect(screen.getByText(/sensor is not responding/)).toBeOnTheScreen();
+    expect(screen.getByText(/sensor is not responding/)).toBeVisible();
   });
 
   it('reports a phone without an accelerometer', async () => {
     await openPractice(phone => {
       phone.accelerometer.hasSensor = false;
     });
-    expect(screen.getByText('No motion sensor')).toBeOnTheScreen();
+    expect(screen.getByText('No motion sensor')).toBeVisible();
   });
 });
 
@@ -128,8 +130,8 @@ describe('proximity reading', () => {
   it('confirms pocket mode, without Pro, once the sensor is covered', async () => {
     const app = await openPractice();
     await app.runAction(() => app.phone.proximitySensor.setCovered(true));
-    expect(screen.getByText('Pocket sensor: covered')).toBeOnTheScreen();
-    expect(screen.getByText(/Pocket mode works/)).toBeOnTheScreen();
+    expect(screen.getByText('Pocket sensor: covered')).toBeVisible();
+    expect(screen.getByText(/Pocket mode works/)).toBeVisible();
   });
 
   it.each([true, false])(
@@ -150,15 +152,20 @@ describe('proximity reading', () => {
     await openPractice(phone => {
       phone.proximitySensor.hardware = 'absent';
     });
-    expect(screen.getByText(/lacks the sensor/)).toBeOnTheScreen();
+    expect(screen.getByText(/lacks the sensor/)).toBeVisible();
   });
 });
 
 describe('siren test', () => {
-  it('plays at PREVIEW_VOLUME without the volume lock', async () => {
+  it('plays at PREVIEW_VOLUME', async () => {
     const app = await openPractice();
     await pressButton('Play Classic siren');
     expect(app.phone.soundPlayer.audibleSound?.volume).toBe(PREVIEW_VOLUME);
+  });
+
+  it('does not acquire the volume lock', async () => {
+    const app = await openPractice();
+    await pressButton('Play Classic siren');
     expect(app.phone.volumeLock.isLocked).toBe(false);
   });
 
@@ -166,6 +173,6 @@ describe('siren test', () => {
     await openPractice(phone =>
       phone.systemSettings.setRequirement('audibleAlarms', false),
     );
-    expect(screen.getByText(/is muting the siren/)).toBeOnTheScreen();
+    expect(screen.getByText(/is muting the siren/)).toBeVisible();
   });
 });

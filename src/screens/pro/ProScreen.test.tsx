@@ -44,7 +44,7 @@ it('loads the price on retry after a failure', async () => {
 it('shows the owned state after a purchase', async () => {
   await openPro('succeed');
   await pressButton(BUY_LABEL);
-  expect(screen.getByText(OWNED_TEXT)).toBeOnTheScreen();
+  expect(screen.getByText(OWNED_TEXT)).toBeVisible();
 });
 
 it('offers the purchase again, with no error, after a cancel', async () => {
@@ -64,13 +64,13 @@ it('shows a toast when the purchase fails', async () => {
 it('replaces the Buy button while a payment is pending', async () => {
   await openPro('pending');
   await pressButton(BUY_LABEL);
-  expect(screen.getByText('Payment pending')).toBeOnTheScreen();
+  expect(screen.getByText('Payment pending')).toBeVisible();
   expect(screen.queryByRole('button', { name: BUY_LABEL })).toBeNull();
 });
 
 it('shows the owned state without a store call', async () => {
   const app = await openPro('fail', { isPro: true });
-  expect(screen.getByText(OWNED_TEXT)).toBeOnTheScreen();
+  expect(screen.getByText(OWNED_TEXT)).toBeVisible();
   expect(app.phone.billing.calls).toEqual([]);
 });
 
@@ -93,5 +93,5 @@ it('warns before the purchase when the phone has no proximity sensor', async () 
       phone.proximitySensor.hardware = 'absent';
     },
   });
-  expect(screen.getByText(/lacks the sensor/)).toBeOnTheScreen();
+  expect(screen.getByText(/lacks the sensor/)).toBeVisible();
 });

@@ -31,7 +31,7 @@ function getRules(app: TestApp) {
   return app.stores.schedule.getState().rules;
 }
 
-it('replaces the rule and returns to the list on Save', async () => {
+it('replaces the rule on Save', async () => {
   const app = await openRule();
   await pickHour(/Disarm at/, '07');
   await pressControl('checkbox', 'Sunday');
@@ -39,7 +39,14 @@ it('replaces the rule and returns to the list on Save', async () => {
   expect(getRules(app)).toEqual([
     { ...MONDAY_NIGHT_RULE, end: '07:00', days: 0b0000011 },
   ]);
-  expect(screen.getByRole('heading', { name: 'Rules' })).toBeOnTheScreen();
+});
+
+it('returns to the list on Save', async () => {
+  await openRule();
+  await pickHour(/Disarm at/, '07');
+  await pressControl('checkbox', 'Sunday');
+  await pressButton('Save');
+  expect(screen.getByRole('heading', { name: 'Rules' })).toBeVisible();
 });
 
 it('keeps the time when the picker is canceled', async () => {
@@ -63,7 +70,7 @@ it.each([
 
 it('shows the overnight hint only while the end is before the start', async () => {
   await openRule();
-  expect(screen.getByText(/Runs overnight/)).toBeOnTheScreen();
+  expect(screen.getByText(/Runs overnight/)).toBeVisible();
   await pickHour(/Disarm at/, '23');
   expect(screen.queryByText(/Runs overnight/)).toBeNull();
 });
@@ -71,23 +78,21 @@ it('shows the overnight hint only while the end is before the start', async () =
 it('refuses equal start and end times', async () => {
   await openRule();
   await pickHour(/Disarm at/, '22');
-  expect(screen.getByText('Choose two different times.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose two different times.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 it('refuses a rule without days', async () => {
   await openRule();
   await pressControl('checkbox', 'Monday');
-  expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose at least one day.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 it('says that a rule inside its own range waits for its next start', async () => {
   await openRule();
   await pickHour(/Arm at/, '09');
-  expect(
-    screen.getByText(/This rule waits until Mon,? 9:00/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/This rule waits until Mon,? 9:00/)).toBeVisible();
 });
 
 it('keeps the edits on the screen when the write fails', async () => {
@@ -110,7 +115,7 @@ it('asks before Back discards an edit', async () => {
 it('goes back without a question when nothing changed', async () => {
   await openRule();
   await pressButton('Back');
-  expect(screen.getByRole('heading', { name: 'Rules' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Rules' })).toBeVisible();
 });
 
 it('deletes the rule only after confirmation', async () => {
@@ -118,5 +123,5 @@ it('deletes the rule only after confirmation', async () => {
   await pressButton('Delete rule');
   expect(getRules(app)).toHaveLength(1);
   await pressButton('Delete');
-  expect(screen.getByText('Never forget to arm')).toBeOnTheScreen();
+  expect(screen.getByText('Never forget to arm')).toBeVisible();
 });

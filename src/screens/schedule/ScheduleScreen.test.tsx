@@ -46,18 +46,18 @@ describe('the summary on Home', () => {
 
 it('shows the empty state without rules', async () => {
   await openSchedule();
-  expect(screen.getByText('Never forget to arm')).toBeOnTheScreen();
+  expect(screen.getByText('Never forget to arm')).toBeVisible();
 });
 
 it('shows the earliest next start of all rules', async () => {
   await openSchedule({ rules: SAMPLE_RULES });
-  expect(screen.getByText(/^Mon,? 10:00\sPM$/i)).toBeOnTheScreen();
+  expect(screen.getByText(/^Mon,? 10:00\sPM$/i)).toBeVisible();
 });
 
 it('shows the next start once a waiting rule ends', async () => {
   const app = await openSchedule(WAITING_FOR_CHARGER);
   await app.advanceTimeMs(millisecondsInHour);
-  expect(screen.getByText(/^Tue,? 11:00\sAM$/i)).toBeOnTheScreen();
+  expect(screen.getByText(/^Tue,? 11:00\sAM$/i)).toBeVisible();
 });
 
 it('disables a rule with its switch', async () => {
@@ -84,6 +84,6 @@ it('locks the stored rules without Pro', async () => {
   await renderApp({ rules: [NIGHT_RULE] });
   await pressButton(/StayPut Pro/);
   await pressButton(/Schedule/);
-  expect(screen.getByText(/only run with Pro/)).toBeOnTheScreen();
+  expect(screen.getByText(/only run with Pro/)).toBeVisible();
   expect(screen.queryByRole('switch')).toBeNull();
 });

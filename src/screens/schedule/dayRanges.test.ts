@@ -1,3 +1,5 @@
+import { createRule } from '../../../dev/testing/scheduleRules';
+import { toggleWeekday } from '../../alarm/schedule/weekdays';
 import type { ScheduleRule } from '../../store/scheduleStore';
 import { listDayRanges } from './dayRanges';
 
@@ -5,14 +7,7 @@ const SUNDAY = 0;
 const SATURDAY = 6;
 
 function createSaturdayRule(start: string, end: string): ScheduleRule {
-  return {
-    id: 'rule',
-    days: 0b1000000,
-    start,
-    end,
-    chargingOnly: false,
-    enabled: true,
-  };
+  return createRule({ days: toggleWeekday(0, SATURDAY), start, end });
 }
 
 it('returns a daytime range on its own day only', () => {

@@ -23,10 +23,15 @@ async function openSoundWithoutPro(settings?: Partial<Settings>) {
 }
 
 describe('choosing a sound', () => {
-  it('saves a bundled sound without playing it', async () => {
+  it('saves a bundled sound', async () => {
     const app = await openSound();
     await pressControl('radio', 'Air horn');
     expect(app.stores.settings.getState().soundId).toBe('air_horn');
+  });
+
+  it('does not play the chosen sound', async () => {
+    const app = await openSound();
+    await pressControl('radio', 'Air horn');
     expect(app.phone.soundPlayer.audibleSound).toBeNull();
   });
 
@@ -34,7 +39,7 @@ describe('choosing a sound', () => {
     await openSound();
     await pressButton(/Choose a ringtone/);
     await pressButton('Back');
-    expect(screen.getByText('Morning Bells')).toBeOnTheScreen();
+    expect(screen.getByText('Morning Bells')).toBeVisible();
   });
 
   it('keeps an imported file selectable after a bundled sound is chosen', async () => {
@@ -49,12 +54,12 @@ describe('choosing a sound', () => {
     const app = await openSound();
     app.phone.mediaPicker.soundFile = 'oversized';
     await pressButton(/Choose a sound file/);
-    expect(screen.getByText(/That file is over 20 MB/)).toBeOnTheScreen();
+    expect(screen.getByText(/That file is over 20 MB/)).toBeVisible();
   });
 
   it('flags a chosen sound that no longer plays', async () => {
     await openSound({ soundId: 'file', customSoundUri: '/files/missing' });
-    expect(screen.getByText(/No longer plays/)).toBeOnTheScreen();
+    expect(screen.getByText(/No longer plays/)).toBeVisible();
   });
 });
 
@@ -112,9 +117,7 @@ describe('without Pro', () => {
   it('opens the Pro screen from a locked sound', async () => {
     await openSoundWithoutPro();
     await pressButton('Laser');
-    expect(
-      screen.getByRole('heading', { name: 'StayPut Pro' }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'StayPut Pro' })).toBeVisible();
   });
 
   it('keeps the stored Pro sound when the siren is pressed', async () => {

@@ -1,8 +1,25 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { CAPTURE_DURATION_MS } from '../dev/fakes/FakeFrontCamera';
 import { MAX_VOLUME_INDEX } from '../dev/fakes/FakeVolumeLock';
 import { addSampleContact } from '../dev/sampleData';
-import { enterPin, pressButton, renderApp } from '../dev/testing/renderApp';
+import {
+  enterPin,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../dev/testing/renderApp';
 import { TEST_PIN, WRONG_PIN } from '../dev/testPins';
+
+const RULE_START_MS = Date.parse('2027-01-11T22:00:00Z');
+
+const DAYS_EXCEPT_MONDAY = [
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
 
 it('acceptance 1: after onboarding, Home shows Disarmed with no events', async () => {
   await renderApp({ isOnboarded: false });
@@ -106,12 +123,55 @@ it('acceptance 7: after 60 s the stolen notice shows the owner’s number at ful
   expect(app.phone.isFullBrightness).toBe(true);
 });
 
+it('acceptance 8: an alarm with a wrong PIN has two photos, which are deleted with the event', async () => {
+  const app = await renderApp({
+    isPro: true,
+    settings: { intruderPhoto: true },
+  });
+  await app.startRinging();
+  await enterPin(WRONG_PIN);
+  await app.advanceTimeMs(CAPTURE_DURATION_MS);
+  await enterPin(TEST_PIN);
+
+  await pressButton('Events');
+  await pressButton(/Phone moved.*1 wrong PIN.*2 photos/s);
+  expect(
+    screen.getAllByRole('button', { name: /^Photo \d of 2$/ }),
+  ).toHaveLength(2);
+  expect(app.phone.fileStorage.listFilePaths()).toHaveLength(2);
+
+  await pressButton('Delete event');
+  await pressButton('Delete');
+  expect(screen.getByText('No alarms yet')).toBeVisible();
+  expect(app.phone.fileStorage.listFilePaths()).toEqual([]);
+});
+
 it('acceptance 9: the sensitivity slider opens the Pro screen for a free user', async () => {
   await renderApp();
 
   await pressButton('Sensitivity from 1 to 9');
 
   expect(screen.getByRole('heading', { name: 'StayPut Pro' })).toBeVisible();
+});
+
+it('acceptance 10: a Monday 22:00 to 06:00 charging-only rule arms a charging phone at 22:00', async () => {
+  const app = await renderApp({
+    isPro: true,
+    setUp: phone => phone.deviceMonitor.setPluggedIn(true),
+  });
+  await pressButton(/Schedule/);
+  // A new rule runs every day from 22:00 to 06:00.
+  await pressButton('Add rule');
+  for (const dayName of DAYS_EXCEPT_MONDAY) {
+    await pressControl('checkbox', dayName);
+  }
+  await pressControl('switch', /Only while charging/);
+  await pressButton('Save');
+
+  await app.advanceTimeMs(RULE_START_MS - app.phone.clock.getWallTimeMs() - 1);
+  expect(app.armState.state).toBe('Disarmed');
+  await app.advanceTimeMs(1);
+  expect(screen.getByRole('heading', { name: 'Armed' })).toBeVisible();
 });
 
 it('acceptance 11: with auto-stop at 1 min, the phone is silent and Armed after 60 s', async () => {
@@ -123,4 +183,18 @@ it('acceptance 11: with auto-stop at 1 min, the phone is silent and Armed after 
 
   expect(app.phone.isSirenAudible).toBe(false);
   expect(screen.getByRole('heading', { name: 'Armed' })).toBeVisible();
+});
+
+it('acceptance 12: a valid IMEI is saved, and changing its last digit shows an error', async () => {
+  const app = await renderApp();
+  await pressButton(/Theft kit/);
+
+  fireEvent.changeText(screen.getByLabelText('IMEI 1'), '490154203237518');
+  expect(screen.getByText('Saved')).toBeVisible();
+
+  fireEvent.changeText(screen.getByLabelText('IMEI 1'), '490154203237519');
+  expect(screen.getByRole('alert', { name: /check digit/ })).toBeVisible();
+
+  await app.restartApp();
+  expect(app.stores.theftKit.getState().imei1).toBe('490154203237518');
 });
