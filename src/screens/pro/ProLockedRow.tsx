@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { LinkRow } from '../../components/LinkRow';
 import type { RowContentProps } from '../../components/ListRow';
+import { useOpenPro } from '../../hooks/useOpenPro';
 
 export function ProLockedRow(rowProps: RowContentProps): ReactElement {
-  const { navigate } = useNavigation();
-  return <LinkRow {...rowProps} isProLocked onPress={() => navigate('Pro')} />;
+  const openPro = useOpenPro();
+  return <LinkRow {...rowProps} isProLocked onPress={openPro} />;
 }

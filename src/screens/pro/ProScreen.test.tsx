@@ -95,3 +95,11 @@ it('warns before the purchase when the phone has no proximity sensor', async () 
   });
   expect(screen.getByText(/lacks the sensor/)).toBeVisible();
 });
+
+it('is not stacked twice by a locked control in a feature preview', async () => {
+  await openPro('succeed');
+  await pressButton(/Pocket mode/);
+  await pressButton('Sensitivity from 1 to 9');
+  await pressButton('Back');
+  expect(screen.getByText('Disarmed')).toBeVisible();
+});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SENSITIVITY_LEVELS } from '../../alarm/effectiveSettings';
@@ -6,6 +5,7 @@ import { Card } from '../../components/Card';
 import { PillSelector } from '../../components/PillSelector';
 import { SliderRow } from '../../components/SliderRow';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useOpenPro } from '../../hooks/useOpenPro';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { SENSITIVITY_RANGE } from '../../store/settingsStore';
@@ -21,7 +21,7 @@ export function SensitivityCard({
   action,
 }: SensitivityCardProps): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const openPro = useOpenPro();
   const { sensitivity } = useEffectiveSettings();
   const entitlement = useRecord('entitlement');
   const saveSettings = useSaveRecord('settings');
@@ -54,7 +54,7 @@ export function SensitivityCard({
         maximumValue={SENSITIVITY_RANGE.maximum}
         value={sensitivity}
         onChange={saveSensitivity}
-        onLockedPress={entitlement.pro ? undefined : () => navigate('Pro')}
+        onLockedPress={entitlement.pro ? undefined : openPro}
       />
     </Card>
   );

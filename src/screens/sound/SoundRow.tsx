@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
-import { LinkRow } from '../../components/LinkRow';
 import type { RowContentProps } from '../../components/ListRow';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
-import { useOpenPro } from '../../hooks/useOpenPro';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import {
@@ -13,6 +11,7 @@ import {
 } from '../../store/settingsStore';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
+import { ProLockedRow } from '../pro/ProLockedRow';
 import { PreviewButton, type PreviewButtonProps } from './PreviewButton';
 
 interface SoundRowProps
@@ -30,7 +29,6 @@ export function SoundRow({
   preview,
   ...subtitleProps
 }: SoundRowProps): ReactElement {
-  const openPro = useOpenPro();
   const { rowBackground } = usePalette();
   const saveSettings = useSaveRecord('settings');
   const isChosen = useEffectiveSettings().soundId === soundId;
@@ -41,12 +39,7 @@ export function SoundRow({
       <PreviewButton name={name} source={source} preview={preview} />
       <View style={styles.choice}>
         {isLocked ? (
-          <LinkRow
-            {...subtitleProps}
-            title={name}
-            isProLocked
-            onPress={openPro}
-          />
+          <ProLockedRow {...subtitleProps} title={name} />
         ) : (
           <ChoiceRow
             {...subtitleProps}
