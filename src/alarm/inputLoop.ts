@@ -67,8 +67,8 @@ export function createInputLoop(
     if (input.type === 'authenticated' || hasStartFailed) {
       scheduler.skipUntilNextStart();
     }
-    // Recovery must not read the heartbeat of an earlier arming.
-    if (previous.state === 'Disarmed' && next.state !== 'Disarmed') {
+    // Recovery dates an interruption from the heartbeat, which must not precede the stored state.
+    if (next.state !== previous.state && next.state !== 'Disarmed') {
       recordHeartbeat(context);
     }
     writer.updateRecord(stores.armState, next);

@@ -18,6 +18,16 @@ describe('process death while ringing', () => {
     expect(app.phone.isSirenAudible).toBe(true);
   });
 
+  it('dates the interruption after the start of the alarm', async () => {
+    const app = await startApp();
+    await app.startRinging();
+    await app.restartApp();
+    const [interruption] = app.readEvents();
+    expect(interruption.startedAt).toBeGreaterThan(
+      app.armState.event.startedAt,
+    );
+  });
+
   it('restores the original volume after the PIN', async () => {
     const app = await startApp();
     await app.startRinging();
@@ -97,7 +107,7 @@ describe('process death while Armed', () => {
     const app = await armWhilePluggedIn();
     await app.restartApp(20_000);
     expect(app.readEvents()).toMatchObject([
-      { cause: 'appStopped', durationMs: 25_000 },
+      { cause: 'appStopped', durationMs: 20_000 },
     ]);
   });
 });
@@ -144,7 +154,7 @@ describe('reboot', () => {
     const app = await armWhilePluggedIn();
     await rebootAndUnlock(app);
     expect(app.readEvents()).toMatchObject([
-      { cause: 'phoneRestarted', durationMs: 35_000 },
+      { cause: 'phoneRestarted', durationMs: 30_000 },
     ]);
   });
 
