@@ -3,7 +3,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
-import { createAndroidPlatformServices } from './src/platform/android/createAndroidPlatformServices';
+import { createAndroidPlatformServices } from './src/platform/android/platformServices';
 import { createAppServices } from './src/services/createAppServices';
 
 // The foreground service runs this file with no activity, so the engine starts outside React.

@@ -2,8 +2,8 @@ import type {
   Billing,
   ProductResult,
   PurchaseResult,
-} from '../src/platform/Billing';
-import type { Unsubscribe } from '../src/platform/Unsubscribe';
+} from '../src/platform/billing';
+import type { Unsubscribe } from '../src/platform/system';
 import { ListenerSet } from './fakes/ListenerSet';
 
 /** `fail` and `hang` apply to every call, `cancel` and `pending` to `buy` only. */

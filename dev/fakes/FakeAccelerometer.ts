@@ -1,9 +1,9 @@
 import type {
   Accelerometer,
   AccelerometerSample,
-} from '../../src/platform/Accelerometer';
-import type { CancelTimer } from '../../src/platform/Clock';
-import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+} from '../../src/platform/sensors';
+import type { Unsubscribe } from '../../src/platform/system';
+import type { CancelTimer } from '../../src/platform/time';
 import type { FakeClock } from './FakeClock';
 import type { FakeVibrator } from './FakeVibrator';
 import { ListenerSet } from './ListenerSet';

@@ -1,8 +1,8 @@
 import type {
   AlarmService,
   AlarmSnapshot,
-} from '../../src/platform/AlarmService';
-import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+} from '../../src/platform/alarmService';
+import type { Unsubscribe } from '../../src/platform/system';
 import type { FakeAppVisibility } from './FakeAppVisibility';
 import type { FakeClock } from './FakeClock';
 import type { FakeDeviceMonitor } from './FakeDeviceMonitor';

@@ -1,5 +1,4 @@
-import type { AppVisibility } from '../../src/platform/AppVisibility';
-import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+import type { AppVisibility, Unsubscribe } from '../../src/platform/system';
 import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import { ListenerSet } from './ListenerSet';
 

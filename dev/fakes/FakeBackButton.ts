@@ -1,5 +1,4 @@
-import type { BackButton } from '../../src/platform/BackButton';
-import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+import type { BackButton, Unsubscribe } from '../../src/platform/system';
 import { ListenerSet } from './ListenerSet';
 
 export class FakeBackButton implements BackButton {

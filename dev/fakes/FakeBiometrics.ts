@@ -1,7 +1,4 @@
-import type {
-  BiometricPrompt,
-  Biometrics,
-} from '../../src/platform/Biometrics';
+import type { BiometricPrompt, Biometrics } from '../../src/platform/device';
 import type { CallBehavior } from './promises';
 
 export class FakeBiometrics implements Biometrics {

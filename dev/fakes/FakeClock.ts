@@ -1,4 +1,4 @@
-import type { CancelTimer, Clock } from '../../src/platform/Clock';
+import type { CancelTimer, Clock } from '../../src/platform/time';
 import { ListenerSet } from './ListenerSet';
 import { flushMicrotasks } from './promises';
 

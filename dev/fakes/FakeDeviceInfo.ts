@@ -1,4 +1,4 @@
-import type { DeviceInfo } from '../../src/platform/DeviceInfo';
+import type { DeviceInfo } from '../../src/platform/device';
 
 export class FakeDeviceInfo implements DeviceInfo {
   manufacturer = 'Google';

@@ -4,8 +4,8 @@ import type {
   DeviceState,
   Earphones,
   SimSlotState,
-} from '../../src/platform/DeviceMonitor';
-import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+} from '../../src/platform/device';
+import type { Unsubscribe } from '../../src/platform/system';
 import type { FakeClock } from './FakeClock';
 import { ListenerSet } from './ListenerSet';
 

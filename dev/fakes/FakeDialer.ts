@@ -1,4 +1,4 @@
-import type { Dialer } from '../../src/platform/Dialer';
+import type { Dialer } from '../../src/platform/externalApps';
 import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import type { FakeSystemSettings } from './FakeSystemSettings';
 import { applyBehavior, type CallBehavior } from './promises';

@@ -1,4 +1,4 @@
-import type { ErrorLog } from '../../src/platform/ErrorLog';
+import type { ErrorLog } from '../../src/platform/system';
 
 export class FakeErrorLog implements ErrorLog {
   readonly entries: { operation: string; error: unknown }[] = [];

@@ -1,7 +1,7 @@
 import type {
   ExternalApps,
   SharedContent,
-} from '../../src/platform/ExternalApps';
+} from '../../src/platform/externalApps';
 import type { FakeAppVisibility } from './FakeAppVisibility';
 import type { FakeFileStorage } from './FakeFileStorage';
 import { applyBehavior, type CallBehavior } from './promises';

@@ -1,7 +1,7 @@
 import type {
   FailureNotification,
   FailureNotifier,
-} from '../../src/platform/FailureNotifier';
+} from '../../src/platform/alarmService';
 import type { FakeSystemSettings } from './FakeSystemSettings';
 
 export class FakeFailureNotifier implements FailureNotifier {

@@ -1,4 +1,4 @@
-import type { FileStorage } from '../../src/platform/FileStorage';
+import type { FileStorage } from '../../src/platform/storage';
 
 const UNDECODABLE_IMAGE_URI = 'data:image/jpeg;base64,';
 

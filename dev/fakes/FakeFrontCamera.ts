@@ -1,6 +1,6 @@
-import type { AppVisibility } from '../../src/platform/AppVisibility';
-import type { Clock } from '../../src/platform/Clock';
-import type { FrontCamera } from '../../src/platform/FrontCamera';
+import type { FrontCamera } from '../../src/platform/device';
+import type { AppVisibility } from '../../src/platform/system';
+import type { Clock } from '../../src/platform/time';
 import type { FakeFileStorage } from './FakeFileStorage';
 import type { FakeSystemSettings } from './FakeSystemSettings';
 import { applyBehavior, type CallBehavior } from './promises';

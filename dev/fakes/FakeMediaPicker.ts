@@ -2,7 +2,7 @@ import type {
   MediaPicker,
   PickedRingtone,
   PickedSoundFile,
-} from '../../src/platform/MediaPicker';
+} from '../../src/platform/externalApps';
 import type { FakeAppVisibility } from './FakeAppVisibility';
 import type { FakeFileStorage } from './FakeFileStorage';
 import { PLAYABLE_SOUND_CONTENT } from './FakeSoundPlayer';

@@ -1,5 +1,5 @@
 import type { PlatformServices } from '../../src/platform/PlatformServices';
-import type { TimePicker } from '../../src/platform/TimePicker';
+import type { TimePicker } from '../../src/platform/time';
 import { FakeBilling } from '../FakeBilling';
 import { FakeAccelerometer } from './FakeAccelerometer';
 import { FakeAlarmService } from './FakeAlarmService';

@@ -1,5 +1,5 @@
-import type { ProximitySensor } from '../../src/platform/ProximitySensor';
-import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+import type { ProximitySensor } from '../../src/platform/sensors';
+import type { Unsubscribe } from '../../src/platform/system';
 import { ListenerSet } from './ListenerSet';
 
 /** `stuckFar` is a virtual sensor that never reads near outside a call. */

@@ -1,10 +1,10 @@
-import type { Clock } from '../../src/platform/Clock';
 import type {
   Playback,
   PlaybackOptions,
   SoundPlayer,
   SoundSource,
-} from '../../src/platform/SoundPlayer';
+} from '../../src/platform/audio';
+import type { Clock } from '../../src/platform/time';
 import type { FakeFileStorage } from './FakeFileStorage';
 import type { FakeSystemSettings } from './FakeSystemSettings';
 import type { CallBehavior } from './promises';

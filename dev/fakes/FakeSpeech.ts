@@ -1,5 +1,5 @@
-import type { Clock } from '../../src/platform/Clock';
-import type { Speech } from '../../src/platform/Speech';
+import type { Speech } from '../../src/platform/audio';
+import type { Clock } from '../../src/platform/time';
 import type { LanguageCode } from '../../src/types/languages';
 import { applyBehavior, type CallBehavior } from './promises';
 

@@ -1,5 +1,4 @@
-import type { CancelTimer } from '../../src/platform/Clock';
-import type { SystemAlarms } from '../../src/platform/SystemAlarms';
+import type { CancelTimer, SystemAlarms } from '../../src/platform/time';
 import type { FakeClock } from './FakeClock';
 
 export class FakeSystemAlarms implements SystemAlarms {

@@ -5,7 +5,7 @@ import type {
   SystemRequirement,
   SystemSettings,
   SystemStatus,
-} from '../../src/platform/SystemSettings';
+} from '../../src/platform/system';
 import type { FakeAppVisibility } from './FakeAppVisibility';
 import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import { applyBehavior, type CallBehavior } from './promises';

@@ -7,7 +7,7 @@ import {
   TextInput,
   View,
 } from 'react-native';
-import type { TimePickerProps } from '../../src/platform/TimePicker';
+import type { TimePickerProps } from '../../src/platform/time';
 import { leftToRightStyle } from '../../src/theme/metrics';
 
 const PALETTES = {

@@ -1,4 +1,4 @@
-import type { Torch } from '../../src/platform/Torch';
+import type { Torch } from '../../src/platform/device';
 import type { FakeFrontCamera } from './FakeFrontCamera';
 import { applyBehavior, type CallBehavior } from './promises';
 

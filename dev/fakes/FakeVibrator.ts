@@ -1,5 +1,5 @@
-import type { CancelTimer, Clock } from '../../src/platform/Clock';
-import type { Vibrator } from '../../src/platform/Vibrator';
+import type { Vibrator } from '../../src/platform/device';
+import type { CancelTimer, Clock } from '../../src/platform/time';
 
 export class FakeVibrator implements Vibrator {
   behavior: 'succeed' | 'fail' = 'succeed';

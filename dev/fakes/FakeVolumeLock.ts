@@ -1,4 +1,4 @@
-import type { VolumeLock } from '../../src/platform/VolumeLock';
+import type { VolumeLock } from '../../src/platform/audio';
 
 const MIN_VOLUME_INDEX = 1;
 export const DEFAULT_VOLUME_INDEX = 4;

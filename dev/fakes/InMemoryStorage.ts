@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/platform/KeyValueStorage';
+import type { KeyValueStorage } from '../../src/platform/storage';
 
 export class InMemoryStorage implements KeyValueStorage {
   failsWrites = false;

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+import type { Unsubscribe } from '../../src/platform/system';
 
 export class ListenerSet<Value = void> {
   // Each entry is an object, so one function can hold two subscriptions.

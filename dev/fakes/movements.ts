@@ -1,5 +1,5 @@
-import { STANDARD_GRAVITY } from '../../src/alarm/motionDetector';
-import type { AccelerometerSample } from '../../src/platform/Accelerometer';
+import { STANDARD_GRAVITY } from '../../src/alarm/triggers/motionDetector';
+import type { AccelerometerSample } from '../../src/platform/sensors';
 import { getSineValue } from '../signals/basicSignals';
 
 export type Movement = 'resting' | 'lifted' | 'walking';

@@ -1,4 +1,4 @@
-import { isRinging } from '../../src/alarm/statePredicates';
+import { isRinging } from '../../src/alarm/stateMachine/statePredicates';
 import { TRIGGERS } from '../../src/types/alarm';
 import { listLiftsOfSettledPhone } from './invariants';
 import type { StepRecord, Trace, Transition } from './observation';

@@ -3,7 +3,7 @@ import {
   isServiceDown,
   isTriggered,
   requiresAuthentication,
-} from '../../src/alarm/statePredicates';
+} from '../../src/alarm/stateMachine/statePredicates';
 import {
   DEFAULT_VOLUME_INDEX,
   MAX_VOLUME_INDEX,

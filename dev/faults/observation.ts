@@ -1,5 +1,5 @@
 import { getLockoutRemainingMs } from '../../src/alarm/pin/lockout';
-import type { DeviceState } from '../../src/platform/DeviceMonitor';
+import type { DeviceState } from '../../src/platform/device';
 import type { ArmState } from '../../src/store/armStateStore';
 import type { LoggedEvent } from '../../src/store/eventSchema';
 import type { FakePhone } from '../fakes/FakePhone';

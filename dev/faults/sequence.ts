@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import type { DeviceState } from '../../src/platform/DeviceMonitor';
+import type { DeviceState } from '../../src/platform/device';
 import { EVENT_PAGE_SIZE } from '../../src/store/eventStore';
 import type { ScheduleRule } from '../../src/store/scheduleStore';
 import type { AlarmSettings } from '../../src/store/settingsStore';

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { DEFAULT_SOUND_SOURCE } from '../../src/alarm/soundSource';
+import { DEFAULT_SOUND_SOURCE } from '../../src/alarm/outputs/siren';
 import type { BundledSoundId } from '../../src/types/sounds';
 import type { FakePhone } from '../fakes/FakePhone';
 import type { Utterance } from '../fakes/FakeSpeech';

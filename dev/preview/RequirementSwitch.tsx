@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SystemRequirement } from '../../src/platform/SystemSettings';
+import type { SystemRequirement } from '../../src/platform/system';
 import type { FakePhone } from '../fakes/FakePhone';
 import { SwitchInput } from './Inputs';
 

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { convertToLocalDate } from '../../src/platform/localTime';
+import { convertToLocalDate } from '../../src/platform/time';
 import type { FakePhone } from '../fakes/FakePhone';
 
 /** Formats the phone's local time. `pattern` is a date-fns pattern. */

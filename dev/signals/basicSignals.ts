@@ -1,5 +1,8 @@
-import { STANDARD_GRAVITY, type Vector } from '../../src/alarm/motionDetector';
-import type { AccelerometerSample } from '../../src/platform/Accelerometer';
+import {
+  STANDARD_GRAVITY,
+  type Vector,
+} from '../../src/alarm/triggers/motionDetector';
+import type { AccelerometerSample } from '../../src/platform/sensors';
 import { addSignal, sampleSignal, type Signal } from './signal';
 
 export const NO_ACCELERATION: Vector = { x: 0, y: 0, z: 0 };

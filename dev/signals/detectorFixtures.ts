@@ -1,6 +1,6 @@
 import { SENSITIVITY_LEVELS } from '../../src/alarm/effectiveSettings';
-import { createMotionDetector } from '../../src/alarm/motionDetector';
-import type { AccelerometerSample } from '../../src/platform/Accelerometer';
+import { createMotionDetector } from '../../src/alarm/triggers/motionDetector';
+import type { AccelerometerSample } from '../../src/platform/sensors';
 import { createPulse, createRestSamples, createTilt } from './basicSignals';
 import { addSignal, findFirstTriggerMs, type Signal } from './signal';
 

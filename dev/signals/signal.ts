@@ -1,5 +1,8 @@
-import type { MotionDetector, Vector } from '../../src/alarm/motionDetector';
-import type { AccelerometerSample } from '../../src/platform/Accelerometer';
+import type {
+  MotionDetector,
+  Vector,
+} from '../../src/alarm/triggers/motionDetector';
+import type { AccelerometerSample } from '../../src/platform/sensors';
 
 /** Acceleration in m/s² as a function of time. */
 export type Signal = (timeMs: number) => Vector;

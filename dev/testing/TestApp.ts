@@ -1,5 +1,5 @@
-import { REST_DURATION_MS } from '../../src/alarm/monitors/deferredStartMonitor';
 import { createPinCredential } from '../../src/alarm/pin/pinCredential';
+import { REST_DURATION_MS } from '../../src/alarm/triggers/deferredStartMonitor';
 import {
   createAppServices,
   type AppServices,

@@ -1,4 +1,4 @@
-import type { SystemRequirement } from '../../src/platform/SystemSettings';
+import type { SystemRequirement } from '../../src/platform/system';
 import type { TestAppOptions } from './TestApp';
 
 export function revokeRequirements(

@@ -1,5 +1,5 @@
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import type { TestAppOptions } from '../../dev/testing/TestApp';
+import type { SceneApp } from '../scenePage/SceneApp';
 
 /** One state of one screen. The inherited fields describe the phone before the app is launched. */
 export interface Scene extends TestAppOptions {

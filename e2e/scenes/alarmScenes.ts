@@ -3,10 +3,10 @@ import {
   SAMPLE_CONTACT,
   SAMPLE_RULES,
 } from '../../dev/sampleData';
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import { injectRenderError } from '../../dev/testing/injectRenderError';
 import type { TestAppOptions } from '../../dev/testing/TestApp';
 import { TEST_PIN, WRONG_PIN } from '../../dev/testPins';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 const TYPICAL_OWNER: TestAppOptions = {

@@ -1,10 +1,10 @@
 import { addSampleContact } from '../../dev/sampleData';
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import {
   revokeRequirements,
   setVendor,
 } from '../../dev/testing/checklistSetUp';
-import type { SystemRequirement } from '../../src/platform/SystemSettings';
+import type { SystemRequirement } from '../../src/platform/system';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 const FRESH_INSTALL_FIXES: SystemRequirement[] = [

@@ -1,7 +1,7 @@
 import type { FakePhone } from '../../dev/fakes/FakePhone';
 import { addSampleEvents, addSampleTheftKit } from '../../dev/sampleData';
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import type { Stores } from '../../src/store/createStores';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 function addEventsWithoutFiles(phone: FakePhone, stores: Stores): void {

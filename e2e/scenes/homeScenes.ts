@@ -4,7 +4,7 @@ import {
   addSampleTheftKit,
   SAMPLE_RULES,
 } from '../../dev/sampleData';
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 function pressArm(app: SceneApp): Promise<void> {

@@ -1,6 +1,6 @@
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import { revokeRequirements } from '../../dev/testing/checklistSetUp';
 import { TEST_PIN, WRONG_PIN } from '../../dev/testPins';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 async function openPinConfirmation(app: SceneApp): Promise<void> {

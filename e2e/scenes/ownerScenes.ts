@@ -1,5 +1,5 @@
 import { addSampleContact, addSampleTheftKit } from '../../dev/sampleData';
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 async function fillContact(app: SceneApp, phone: string): Promise<void> {

@@ -1,5 +1,5 @@
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import { PRACTICE_COUNTDOWN_MS } from '../../src/screens/practice/motionTest';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 function openPractice(app: SceneApp): Promise<void> {

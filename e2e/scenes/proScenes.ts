@@ -1,5 +1,5 @@
 import type { BillingBehavior } from '../../dev/FakeBilling';
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 function openPro(app: SceneApp): Promise<void> {

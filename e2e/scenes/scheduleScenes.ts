@@ -1,7 +1,7 @@
 import { SAMPLE_RULES } from '../../dev/sampleData';
-import type { SceneApp } from '../../dev/scenePage/SceneApp';
 import { toggleWeekday } from '../../src/alarm/schedule/weekdays';
 import { createDateFormatter } from '../../src/i18n/dateFormatter';
+import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 const [NIGHT_RULE] = SAMPLE_RULES;

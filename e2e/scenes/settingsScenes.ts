@@ -1,6 +1,6 @@
-import type { SceneApp, Target } from '../../dev/scenePage/SceneApp';
 import { TEST_PIN, WRONG_PIN } from '../../dev/testPins';
 import { LANGUAGE_CODES } from '../../src/types/languages';
+import type { SceneApp, Target } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
 /** Opens Settings, then presses each of `targets`. */

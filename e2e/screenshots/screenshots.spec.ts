@@ -100,7 +100,7 @@ for (const area of listAreas()) {
       message => message.type() === 'error' && recordError(message.text()),
     );
     await exposeInput(page);
-    await page.goto('/scenes.html');
+    await page.goto('/');
     await page.waitForFunction(() => 'scenePage' in window);
     const scenes = await page.evaluate(
       name => window.scenePage.listScenes(name),

@@ -1,5 +1,5 @@
 import { startApp } from '../../dev/testing/TestApp';
-import { readEffectiveSettings } from './storedSettings';
+import { readEffectiveSettings } from './effectiveSettings';
 
 const PRO_SETTINGS = {
   countdownSeconds: 20,

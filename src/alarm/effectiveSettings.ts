@@ -1,5 +1,7 @@
 import type { EffectiveSettings } from '../store/armStateStore';
+import type { Stores } from '../store/createStores';
 import type { Entitlement } from '../store/entitlementStore';
+import type { PinRecord } from '../store/pinStore';
 import {
   alarmSettingsSchema,
   DEFAULT_ALARM_SETTINGS,
@@ -39,4 +41,25 @@ export function getEffectiveSettings(
     intruderPhoto: false,
     triggers: { ...triggers, pocket: false },
   };
+}
+
+/** Whether the owner has finished onboarding and has a PIN that can stop the siren. */
+export function isSetUp(settings: Settings, pin: PinRecord): boolean {
+  return settings.isOnboarded && pin.credential !== null;
+}
+
+export function readIsSetUp({ settings, pin }: Stores): boolean {
+  return isSetUp(settings.getState(), pin.getState());
+}
+
+export function readEffectiveSettings({
+  settings,
+  triggers,
+  entitlement,
+}: Stores): EffectiveSettings {
+  return getEffectiveSettings(
+    settings.getState(),
+    triggers.getState(),
+    entitlement.getState(),
+  );
 }

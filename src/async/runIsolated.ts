@@ -1,4 +1,4 @@
-import type { ErrorLog } from '../platform/ErrorLog';
+import type { ErrorLog } from '../platform/system';
 
 /**
  * Runs `action` at once and logs what it throws or rejects with.

@@ -1,8 +1,8 @@
-import { startPeriodicTask } from '../async/periodicTask';
 import { runIsolated } from '../async/runIsolated';
-import type { PurchaseResult } from '../platform/Billing';
-import type { CancelTimer } from '../platform/Clock';
+import { startPeriodicTask } from '../async/timers';
+import type { PurchaseResult } from '../platform/billing';
 import type { PlatformServices } from '../platform/PlatformServices';
+import type { CancelTimer } from '../platform/time';
 import type { Stores } from '../store/createStores';
 import type { Entitlement } from '../store/entitlementStore';
 import { createRetryingWriter } from '../store/retryingWriter';

@@ -1,4 +1,4 @@
-import { createDebouncer } from '../async/debouncer';
+import { createDebouncer } from '../async/timers';
 import type { PlatformServices } from '../platform/PlatformServices';
 
 export const STORE_TIMEOUT_MS = 15_000;

@@ -1,5 +1,5 @@
 import { FakePhone } from '../../dev/fakes/FakePhone';
-import type { SystemStatus } from '../platform/SystemSettings';
+import type { SystemStatus } from '../platform/system';
 import { buildChecklist, type ChecklistConditions } from './checklist';
 import { getVendorSteps } from './vendorSteps';
 

@@ -1,7 +1,4 @@
-import type {
-  SystemRequirement,
-  SystemStatus,
-} from '../platform/SystemSettings';
+import type { SystemRequirement, SystemStatus } from '../platform/system';
 import type { VendorStep } from './vendorSteps';
 
 /** The requirements of every owner, in display order. */

@@ -3,7 +3,7 @@ import {
   RUNTIME_PERMISSIONS,
   type PromptResult,
   type RuntimePermission,
-} from '../platform/SystemSettings';
+} from '../platform/system';
 import { fixRequirement } from './fixRequirement';
 
 async function fixPermission(

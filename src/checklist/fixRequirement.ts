@@ -3,7 +3,7 @@ import {
   type RuntimePermission,
   type SystemRequirement,
   type SystemSettings,
-} from '../platform/SystemSettings';
+} from '../platform/system';
 
 function isRuntimePermission(
   requirement: SystemRequirement,

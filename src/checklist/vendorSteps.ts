@@ -1,4 +1,4 @@
-import type { SystemPage } from '../platform/SystemSettings';
+import type { SystemPage } from '../platform/system';
 import type { Vendor } from './vendors';
 
 /** Null marks a step that has no page which an app can open. */

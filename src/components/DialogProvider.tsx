@@ -1,5 +1,11 @@
-import { createContext, useCallback, useContext, useState } from 'react';
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog, type DialogOptions } from './Dialog';
 

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect } from 'react';
-import type { BackButton } from '../platform/BackButton';
+import type { BackButton } from '../platform/system';
 
 export const BackButtonContext = createContext<BackButton | null>(null);
 

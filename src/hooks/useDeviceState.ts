@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { DeviceState } from '../platform/DeviceMonitor';
+import type { DeviceState } from '../platform/device';
 import { useServices } from '../services/ServicesContext';
 import { useIsScreenVisible } from './useIsScreenVisible';
 

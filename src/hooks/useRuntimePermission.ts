@@ -1,4 +1,4 @@
-import type { RuntimePermission } from '../platform/SystemSettings';
+import type { RuntimePermission } from '../platform/system';
 import { useServices } from '../services/ServicesContext';
 import { useSystemActions } from './useSystemActions';
 import { useSystemStatus } from './useSystemStatus';

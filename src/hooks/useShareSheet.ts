@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/Toast';
-import type { SharedContent } from '../platform/ExternalApps';
+import type { SharedContent } from '../platform/externalApps';
 import { useServices } from '../services/ServicesContext';
 
 interface ShareSheet {

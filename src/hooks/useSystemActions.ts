@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { fixRequirement } from '../checklist/fixRequirement';
 import { showToast } from '../components/Toast';
-import type { SystemPage, SystemRequirement } from '../platform/SystemSettings';
+import type { SystemPage, SystemRequirement } from '../platform/system';
 import { useServices } from '../services/ServicesContext';
 
 /** Each action shows a toast instead of rejecting. */

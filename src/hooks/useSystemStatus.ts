@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
-import type { SystemStatus } from '../platform/SystemSettings';
+import { rejectAfterTimeout } from '../async/timers';
+import type { SystemStatus } from '../platform/system';
 import { useServices } from '../services/ServicesContext';
 import { useDeviceQuery, type DeviceQuery } from './useDeviceQuery';
 

@@ -1,8 +1,8 @@
 import { UTCDate } from '@date-fns/utc';
 import { millisecondsInDay } from 'date-fns/constants';
 import { setDay } from 'date-fns/setDay';
-import { convertToLocalDate } from '../platform/localTime';
 import type { PlatformServices } from '../platform/PlatformServices';
+import { convertToLocalDate } from '../platform/time';
 
 /** Formats in the app's language with the phone's region, time zone and 12/24-hour setting. */
 export interface DateFormatter {

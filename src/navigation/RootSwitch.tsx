@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { isSetUp } from '../alarm/storedSettings';
+import { isSetUp } from '../alarm/effectiveSettings';
 import { DialogProvider } from '../components/DialogProvider';
 import { ToastHost } from '../components/Toast';
 import { useRecord } from '../hooks/useRecord';

@@ -1,29 +1,24 @@
-import type { Accelerometer } from './Accelerometer';
-import type { AlarmService } from './AlarmService';
-import type { AppVisibility } from './AppVisibility';
-import type { BackButton } from './BackButton';
-import type { Billing } from './Billing';
-import type { Biometrics } from './Biometrics';
-import type { Clock } from './Clock';
-import type { DeviceInfo } from './DeviceInfo';
-import type { DeviceMonitor } from './DeviceMonitor';
-import type { Dialer } from './Dialer';
-import type { ErrorLog } from './ErrorLog';
-import type { ExternalApps } from './ExternalApps';
-import type { FailureNotifier } from './FailureNotifier';
-import type { FileStorage } from './FileStorage';
-import type { FrontCamera } from './FrontCamera';
-import type { KeyValueStorage } from './KeyValueStorage';
-import type { MediaPicker } from './MediaPicker';
-import type { ProximitySensor } from './ProximitySensor';
-import type { SoundPlayer } from './SoundPlayer';
-import type { Speech } from './Speech';
-import type { SystemAlarms } from './SystemAlarms';
-import type { SystemSettings } from './SystemSettings';
-import type { TimePicker } from './TimePicker';
-import type { Torch } from './Torch';
-import type { Vibrator } from './Vibrator';
-import type { VolumeLock } from './VolumeLock';
+import type { AlarmService, FailureNotifier } from './alarmService';
+import type { SoundPlayer, Speech, VolumeLock } from './audio';
+import type { Billing } from './billing';
+import type {
+  Biometrics,
+  DeviceInfo,
+  DeviceMonitor,
+  FrontCamera,
+  Torch,
+  Vibrator,
+} from './device';
+import type { Dialer, ExternalApps, MediaPicker } from './externalApps';
+import type { Accelerometer, ProximitySensor } from './sensors';
+import type { FileStorage, KeyValueStorage } from './storage';
+import type {
+  AppVisibility,
+  BackButton,
+  ErrorLog,
+  SystemSettings,
+} from './system';
+import type { Clock, SystemAlarms, TimePicker } from './time';
 
 /** Every device capability the app uses. The entry point supplies the implementations. */
 export interface PlatformServices {

@@ -1,5 +1,5 @@
 import type { i18n as I18n } from 'i18next';
-import { createAlarmEngine, type AlarmEngine } from '../alarm/engine';
+import { createAlarmEngine, type AlarmEngine } from '../alarm/engine/engine';
 import {
   createPurchaseService,
   type PurchaseService,

@@ -1,5 +1,5 @@
-import type { CancelTimer } from '../platform/Clock';
 import type { PlatformServices } from '../platform/PlatformServices';
+import type { CancelTimer } from '../platform/time';
 import type { LoggedEvent } from './eventSchema';
 import type { EventStore } from './eventStore';
 import type { RecordStore } from './recordStore';

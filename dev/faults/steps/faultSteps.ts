@@ -1,4 +1,4 @@
-import { SIREN_RETRY_DELAY_MS } from '../../../src/alarm/outputs/sirenPlayback';
+import { SIREN_RETRY_DELAY_MS } from '../../../src/alarm/outputs/siren';
 import { WRITE_RETRY_INTERVAL_MS } from '../../../src/store/retryingWriter';
 import type { FakePhone } from '../../fakes/FakePhone';
 import type { CallBehavior } from '../../fakes/promises';

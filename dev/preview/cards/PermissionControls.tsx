@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RUNTIME_PERMISSIONS } from '../../../src/platform/SystemSettings';
+import { RUNTIME_PERMISSIONS } from '../../../src/platform/system';
 import type { FakePhone } from '../../fakes/FakePhone';
 import { bindField, formatIdentifier, SelectInput } from '../Inputs';
 import { isRequirement, RequirementSwitch } from '../RequirementSwitch';

@@ -1,6 +1,6 @@
 import type { ArmState } from '../../store/armStateStore';
-import type { EngineContext } from '../EngineContext';
-import { isServiceDown } from '../statePredicates';
+import type { EngineContext } from '../engine/EngineContext';
+import { isServiceDown } from '../stateMachine/statePredicates';
 
 /** Posts the failure in `armState` while the app is in the background, or cancels the notification. */
 export async function updateFailureNotification(

@@ -1,6 +1,8 @@
 import { v4 as createUuid } from 'uuid';
-import type { IntruderPhoto } from '../../store/eventSchema';
-import type { EngineContext } from '../EngineContext';
+import { runIsolated } from '../../async/runIsolated';
+import type { IntruderPhoto, OpenEvent } from '../../store/eventSchema';
+import type { Effect } from '../engine/effects';
+import type { EngineContext } from '../engine/EngineContext';
 
 export type PhotoRequest = Pick<IntruderPhoto, 'eventId' | 'reason'>;
 
@@ -36,4 +38,82 @@ export async function takeIntruderPhoto(
       await fileStorage.deleteFile(filePath);
     }
   }
+}
+
+export const PHOTO_REQUEST_TIMEOUT_MS = 10_000;
+
+/** Takes intruder photos one at a time, and only while the alarm screen is visible. */
+export interface PhotoQueue extends Effect {
+  /** Requests the photos that the open event has become due since the last call. */
+  requestDuePhotos(): void;
+  isCapturing(): boolean;
+}
+
+function getDueReason(
+  previous: OpenEvent | null,
+  event: OpenEvent,
+): PhotoRequest['reason'] | null {
+  if (previous?.id === event.id) {
+    return event.wrongPins > previous.wrongPins ? 'WrongPin' : null;
+  }
+  // An event restored after a process death may have its first photo already.
+  if (event.photos.length > 0) {
+    return null;
+  }
+  return event.trigger === 'wrongPin' ? 'WrongPin' : 'Alarm';
+}
+
+export function createPhotoQueue(context: EngineContext): PhotoQueue {
+  const { appVisibility, clock, errorLog } = context.platform;
+  let requests: PhotoRequest[] = [];
+  let activeRequest: PhotoRequest | undefined;
+  let previousEvent: OpenEvent | null = null;
+
+  function startNextCapture(): void {
+    if (activeRequest || !appVisibility.isForeground()) {
+      return;
+    }
+    const request = requests.shift();
+    if (!request) {
+      return;
+    }
+    function finishCapture(): void {
+      cancelTimeout();
+      if (activeRequest === request) {
+        activeRequest = undefined;
+        startNextCapture();
+      }
+    }
+    activeRequest = request;
+    const cancelTimeout = clock.startTimer(
+      PHOTO_REQUEST_TIMEOUT_MS,
+      finishCapture,
+    );
+    runIsolated(errorLog, 'take intruder photo', () =>
+      takeIntruderPhoto(context, request),
+    ).then(finishCapture);
+  }
+
+  return {
+    name: 'photo queue',
+    isNeeded: ({ event, settings }) => event !== null && settings.intruderPhoto,
+    startEffect() {
+      // Requests remain when an earlier alarm ended before its screen was visible.
+      requests = [];
+      return appVisibility.subscribe(startNextCapture);
+    },
+    requestDuePhotos() {
+      const { event, settings } = context.stores.armState.getState();
+      const reason =
+        event && settings.intruderPhoto
+          ? getDueReason(previousEvent, event)
+          : null;
+      previousEvent = event;
+      if (event && reason) {
+        requests.push({ eventId: event.id, reason });
+        startNextCapture();
+      }
+    },
+    isCapturing: () => activeRequest !== undefined,
+  };
 }

@@ -1,8 +1,8 @@
 import { runIsolated } from '../../async/runIsolated';
-import type { Playback } from '../../platform/SoundPlayer';
+import type { Playback } from '../../platform/audio';
 import type { LanguageCode } from '../../types/languages';
-import type { StopEffect } from '../effectRunner';
-import type { EngineContext } from '../EngineContext';
+import type { StopEffect } from '../engine/effects';
+import type { EngineContext } from '../engine/EngineContext';
 
 export const SIREN_BURST_MS = 8000;
 export const SPEECH_TIMEOUT_MS = 5000;

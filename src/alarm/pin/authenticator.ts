@@ -1,6 +1,6 @@
-import type { EngineContext } from '../EngineContext';
+import type { EngineContext } from '../engine/EngineContext';
 import type { AuthenticationMethod } from '../stateMachine/AlarmInput';
-import { canStopByFingerprint } from '../statePredicates';
+import { canStopByFingerprint } from '../stateMachine/statePredicates';
 import { addFailedAttempt, getLockoutRemainingMs } from './lockout';
 import { matchesCredential } from './pinCredential';
 

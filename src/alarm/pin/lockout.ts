@@ -1,4 +1,4 @@
-import type { Clock } from '../../platform/Clock';
+import type { Clock } from '../../platform/time';
 import type { PinAttempts } from '../../store/pinAttemptsStore';
 
 const FIRST_LOCKOUT_FAIL_COUNT = 4;

@@ -3,11 +3,11 @@ import { addDays } from 'date-fns/addDays';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
-import type { Clock } from '../../platform/Clock';
 import {
   convertToLocalDate,
   convertToWallTimeMs,
-} from '../../platform/localTime';
+  type Clock,
+} from '../../platform/time';
 import type { ScheduleRule } from '../../store/scheduleStore';
 import { hasWeekday } from './weekdays';
 

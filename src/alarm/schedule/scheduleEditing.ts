@@ -1,4 +1,4 @@
-import type { Clock } from '../../platform/Clock';
+import type { Clock } from '../../platform/time';
 import type { Schedule, ScheduleRule } from '../../store/scheduleStore';
 import { findActiveOccurrences, listOccurrences } from './occurrences';
 

@@ -1,9 +1,9 @@
 import { runIsolated } from '../../async/runIsolated';
-import type { CancelTimer } from '../../platform/Clock';
-import type { Unsubscribe } from '../../platform/Unsubscribe';
-import type { EngineContext } from '../EngineContext';
-import { readDeviceState } from '../readDeviceState';
-import { readEffectiveSettings, readIsSetUp } from '../storedSettings';
+import type { Unsubscribe } from '../../platform/system';
+import type { CancelTimer } from '../../platform/time';
+import { readDeviceState } from '../deviceState';
+import { readEffectiveSettings, readIsSetUp } from '../effectiveSettings';
+import type { EngineContext } from '../engine/EngineContext';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { skipActiveOccurrences } from './scheduleEditing';
 

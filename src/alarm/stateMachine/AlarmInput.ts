@@ -1,7 +1,7 @@
 import type { EffectiveSettings, Problem } from '../../store/armStateStore';
 import type { IntruderPhoto } from '../../store/eventSchema';
 import type { Trigger } from '../../types/alarm';
-import type { TriggerConditions } from '../triggerAvailability';
+import type { TriggerConditions } from '../triggers/triggerDefinitions';
 
 export type AuthenticationMethod = 'pin' | 'fingerprint' | 'deviceUnlock';
 

@@ -1,4 +1,4 @@
-import type { DeviceState } from '../../platform/DeviceMonitor';
+import type { DeviceState } from '../../platform/device';
 import {
   DISARMED_STATE,
   type ArmingFailure,
@@ -7,12 +7,12 @@ import {
   type EffectiveSettings,
   type Problem,
 } from '../../store/armStateStore';
-import { isPhoneInUse } from '../devicePredicates';
-import { MOTION_BASELINE_MS } from '../motionDetector';
+import { isPhoneInUse } from '../deviceState';
+import { MOTION_BASELINE_MS } from '../triggers/motionDetector';
 import {
   getUsableTriggers,
   TRIGGERS_REPLACED_BY_POCKET,
-} from '../triggerAvailability';
+} from '../triggers/triggerDefinitions';
 import type { Environment } from './AlarmInput';
 
 export const POCKET_WAIT_MS = 15_000;

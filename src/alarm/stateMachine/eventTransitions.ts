@@ -5,13 +5,13 @@ import type {
   OpenEvent,
 } from '../../store/eventSchema';
 import type { Trigger } from '../../types/alarm';
-import { isMonitoring, isRinging } from '../statePredicates';
 import type {
   AlarmInput,
   AuthenticationMethod,
   Environment,
 } from './AlarmInput';
 import { startRinging } from './ringingTransitions';
+import { isMonitoring, isRinging } from './statePredicates';
 
 type EventTrigger = OpenEvent['trigger'];
 

@@ -1,9 +1,5 @@
 import { DISARMED_STATE, type ArmState } from '../../store/armStateStore';
-import {
-  isRinging,
-  isTriggered,
-  requiresAuthentication,
-} from '../statePredicates';
+import type { PinAttempts } from '../../store/pinAttemptsStore';
 import type { AlarmInput, Environment } from './AlarmInput';
 import {
   enterArmed,
@@ -16,7 +12,16 @@ import {
 } from './armingTransitions';
 import { attachPhoto, fireTrigger, rejectPin } from './eventTransitions';
 import { restoreState } from './restoreTransition';
-import { startRinging, updateRinging } from './ringingTransitions';
+import {
+  getRingingDeadlineMs,
+  startRinging,
+  updateRinging,
+} from './ringingTransitions';
+import {
+  isRinging,
+  isTriggered,
+  requiresAuthentication,
+} from './statePredicates';
 
 function applyDeadline(armState: ArmState, environment: Environment): ArmState {
   const { state, countdownDeadlineMs, graceDeadlineMs } = armState;
@@ -93,5 +98,25 @@ export function getNextState(
       return isDisarmed
         ? armState
         : setProblem(armState, input.problem, input.isPresent);
+  }
+}
+
+/** Returns the monotonic time at which `deadlineReached` is due, or Infinity for never. */
+export function getNextDeadlineMs(
+  armState: ArmState,
+  { lockout }: PinAttempts,
+): number {
+  switch (armState.state) {
+    case 'Disarmed':
+    case 'Armed':
+      return Infinity;
+    case 'Countdown':
+      return armState.countdownDeadlineMs;
+    case 'Grace':
+      return armState.graceDeadlineMs;
+    case 'Ringing':
+      return getRingingDeadlineMs(armState);
+    case 'Lockout':
+      return Math.min(getRingingDeadlineMs(armState), lockout?.deadlineMs ?? 0);
   }
 }

@@ -1,9 +1,9 @@
 import { DISARMED_STATE, type ArmState } from '../../store/armStateStore';
-import { isRinging, isTriggered } from '../statePredicates';
 import type { Environment, ProcessStart } from './AlarmInput';
 import { enterArmed, enterDeferredStart } from './armingTransitions';
 import { openEvent } from './eventTransitions';
 import { MAX_CALL_PAUSE_MS, startRinging } from './ringingTransitions';
+import { isRinging, isTriggered } from './statePredicates';
 
 /** Auto-stop starts over, so that time spent silent never ends the alarm. */
 function restoreRinging(stored: ArmState, environment: Environment): ArmState {

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { isRinging } from '../../alarm/statePredicates';
+import { isRinging } from '../../alarm/stateMachine/statePredicates';
 import { useBackButton } from '../../components/useBackButton';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useRecord } from '../../hooks/useRecord';

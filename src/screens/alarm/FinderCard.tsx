@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatPhoneNumber } from '../../alarm/finderText';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { formatPhoneNumber } from '../../contact/finderContact';
 import type { OwnerContact } from '../../store/ownerContactStore';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';

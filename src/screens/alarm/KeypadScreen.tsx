@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canStopOnUnlock } from '../../alarm/statePredicates';
+import { canStopOnUnlock } from '../../alarm/stateMachine/statePredicates';
 import { HeaderBackButton } from '../../components/HeaderBackButton';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callOwner } from '../../alarm/callOwner';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { callOwner } from '../../contact/finderContact';
 import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../services/ServicesContext';
 import { FinderCard, type FinderCardProps } from './FinderCard';

@@ -4,7 +4,7 @@ import { revokeRequirements } from '../../../dev/testing/checklistSetUp';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import type { TestAppOptions } from '../../../dev/testing/TestApp';
 import { STATUS_TIMEOUT_MS } from '../../hooks/useSystemStatus';
-import type { SystemRequirement } from '../../platform/SystemSettings';
+import type { SystemRequirement } from '../../platform/system';
 
 async function openChecklist(options?: TestAppOptions) {
   const app = await renderApp(options);

@@ -1,5 +1,10 @@
-import { useImperativeHandle, useRef, useState } from 'react';
-import type { ReactElement, Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Card } from '../../components/Card';

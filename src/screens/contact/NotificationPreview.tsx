@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatPhoneNumber } from '../../alarm/finderText';
-import { createAlarmSnapshot } from '../../alarm/outputs/alarmSnapshot';
+import { createAlarmSnapshot } from '../../alarm/outputs/snapshot';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
+import { formatPhoneNumber } from '../../contact/finderContact';
 import { useRecord } from '../../hooks/useRecord';
 import { preventWrapping } from '../../i18n/preventWrapping';
 import type { OwnerContact } from '../../store/ownerContactStore';

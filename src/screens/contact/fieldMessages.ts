@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { formatPhoneNumber } from '../../alarm/finderText';
+import { formatPhoneNumber } from '../../contact/finderContact';
 import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import { preventWrapping } from '../../i18n/preventWrapping';
 import type { LimitedText } from '../../validation/limitedText';

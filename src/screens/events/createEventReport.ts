@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { DateFormatter } from '../../i18n/dateFormatter';
-import type { SharedContent } from '../../platform/ExternalApps';
+import type { SharedContent } from '../../platform/externalApps';
 import { getEventPhotos, type LoggedEvent } from '../../store/eventSchema';
 import type { TheftKit } from '../../store/theftKitStore';
 import { joinParagraphs, listImeiLines } from '../theftKit/sharedText';

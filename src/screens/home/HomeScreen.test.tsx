@@ -7,7 +7,7 @@ import {
 import { revokeRequirements } from '../../../dev/testing/checklistSetUp';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import type { TestApp } from '../../../dev/testing/TestApp';
-import type { SystemRequirement } from '../../platform/SystemSettings';
+import type { SystemRequirement } from '../../platform/system';
 
 const MUTED_WARNING = 'Do Not Disturb would mute the siren.';
 

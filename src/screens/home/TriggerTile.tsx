@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { UnavailableReason } from '../../alarm/triggerAvailability';
+import type { UnavailableReason } from '../../alarm/triggers/triggerDefinitions';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tile } from '../../components/Tile';

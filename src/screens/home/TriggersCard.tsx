@@ -4,7 +4,7 @@ import {
   getUnavailableReason,
   getUsableTriggers,
   readSensorAvailability,
-} from '../../alarm/triggerAvailability';
+} from '../../alarm/triggers/triggerDefinitions';
 import { Card } from '../../components/Card';
 import { TileGrid } from '../../components/TileGrid';
 import { useDeviceState } from '../../hooks/useDeviceState';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canStopByFingerprint } from '../../alarm/statePredicates';
+import { canStopByFingerprint } from '../../alarm/stateMachine/statePredicates';
 import { AppText } from '../../components/AppText';
 import { PinDots } from '../../components/PinDots';
 import type { PinKeyProps } from '../../components/PinKey';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getMotionThresholdG } from '../../alarm/motionDetector';
+import { getMotionThresholdG } from '../../alarm/triggers/motionDetector';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';

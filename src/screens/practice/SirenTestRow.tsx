@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSoundSource } from '../../alarm/soundSource';
+import { getSoundSource } from '../../alarm/outputs/siren';
 import { ListRow } from '../../components/ListRow';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { useSystemStatus } from '../../hooks/useSystemStatus';

@@ -1,10 +1,10 @@
 import {
   createMotionDetector,
   MOTION_BASELINE_MS,
-} from '../../alarm/motionDetector';
-import type { AccelerometerSample } from '../../platform/Accelerometer';
+} from '../../alarm/triggers/motionDetector';
 import type { PlatformServices } from '../../platform/PlatformServices';
-import type { Unsubscribe } from '../../platform/Unsubscribe';
+import type { AccelerometerSample } from '../../platform/sensors';
+import type { Unsubscribe } from '../../platform/system';
 
 export const PRACTICE_COUNTDOWN_MS = 3000;
 export const SAMPLE_TIMEOUT_MS = 2000;

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import type { ErrorLog } from '../../platform/ErrorLog';
+import type { ErrorLog } from '../../platform/system';
 import { RecoveryScreen } from './RecoveryScreen';
 
 interface ErrorBoundaryProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requiresAuthentication } from '../../alarm/statePredicates';
+import { requiresAuthentication } from '../../alarm/stateMachine/statePredicates';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';

@@ -5,7 +5,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import type { PromptResult } from '../../platform/SystemSettings';
+import type { PromptResult } from '../../platform/system';
 
 async function openProSettings(setUp?: (phone: FakePhone) => void) {
   const app = await renderApp({ isPro: true, setUp });

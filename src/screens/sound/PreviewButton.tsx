@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import type { SoundSource } from '../../platform/SoundPlayer';
+import type { SoundSource } from '../../platform/audio';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import type { SoundPreview } from './useSoundPreview';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getSoundSource } from '../../alarm/soundSource';
+import { getSoundSource } from '../../alarm/outputs/siren';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { useRecord } from '../../hooks/useRecord';
 

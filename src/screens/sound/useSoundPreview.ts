@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import { showToast } from '../../components/Toast';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import type { SoundSource } from '../../platform/SoundPlayer';
+import type { SoundSource } from '../../platform/audio';
 import { useServices } from '../../services/ServicesContext';
 
 /** One loop of the longest bundled sound. */

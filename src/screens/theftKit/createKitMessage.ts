@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { SharedContent } from '../../platform/ExternalApps';
+import type { SharedContent } from '../../platform/externalApps';
 import type { TheftKit } from '../../store/theftKitStore';
 import { AFTER_THEFT_SECTIONS, type RecoveryStep } from './recoverySteps';
 import { joinParagraphs, listImeiLines } from './sharedText';

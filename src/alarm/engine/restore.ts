@@ -1,0 +1,46 @@
+import { runIsolated } from '../../async/runIsolated';
+import { restoreAlarmVolume } from '../outputs/volumeLock';
+import { restoreAttempts } from '../pin/lockout';
+import { hasCoverageGap } from '../schedule/occurrences';
+import { isSirenAudible } from '../stateMachine/statePredicates';
+import type { EngineContext } from './EngineContext';
+import { getInterruption, readHeartbeat } from './heartbeat';
+
+/** Restores the state that the previous process stored, and logs the interruption if it was armed. */
+export function recoverFromPreviousProcess(context: EngineContext): void {
+  const {
+    platform: { clock, errorLog },
+    stores,
+    writer,
+    dispatch,
+  } = context;
+  const { state, isScheduled } = stores.armState.getState();
+  const current = readHeartbeat(clock);
+  const last = stores.recovery.getState().heartbeat ?? current;
+
+  const attempts = restoreAttempts(stores.pinAttempts.getState(), clock);
+  if (attempts !== stores.pinAttempts.getState()) {
+    writer.updateRecord(stores.pinAttempts, attempts);
+  }
+  if (state !== 'Disarmed') {
+    writer.saveEvent(getInterruption(last, current));
+  }
+  dispatch({
+    type: 'processStarted',
+    hasPin: stores.pin.getState().credential !== null,
+    hasRebooted: last.bootCount !== current.bootCount,
+    hasScheduleEnded:
+      isScheduled &&
+      hasCoverageGap(
+        stores.schedule.getState().rules,
+        last.wallTimeMs,
+        current.wallTimeMs,
+        clock,
+      ),
+  });
+  if (!isSirenAudible(stores.armState.getState())) {
+    runIsolated(errorLog, 'restore alarm volume', () =>
+      restoreAlarmVolume(context),
+    );
+  }
+}

@@ -1,0 +1,55 @@
+import { createDebouncer } from '../../async/timers';
+import { subscribeIsolated } from '../deviceState';
+import type { Effect } from '../engine/effects';
+import type { EngineContext } from '../engine/EngineContext';
+
+const FAR_DURATION_MS = 1000;
+
+interface PocketMonitor extends Effect {
+  /** The latest reading; false while the sensor is off. */
+  isProximityNear(): boolean;
+}
+
+/** Runs from Countdown onward, because each entry into Armed needs the current reading. */
+export function createPocketMonitor({
+  platform,
+  stores,
+  dispatch,
+}: EngineContext): PocketMonitor {
+  let latestReading: boolean | null = null;
+  const farDebouncer = createDebouncer(platform.clock, FAR_DURATION_MS, () => {
+    if (stores.armState.getState().activeTriggers.includes('pocket')) {
+      dispatch({ type: 'triggerFired', trigger: 'pocket' });
+    }
+  });
+
+  function handleReading(isNear: boolean): void {
+    const isFirstReading = latestReading === null;
+    latestReading = isNear;
+    farDebouncer.setCondition(!isNear);
+    if (isNear) {
+      dispatch({ type: 'pocketEntered', isFirstReading });
+    }
+  }
+
+  return {
+    name: 'pocket monitor',
+    isProximityNear: () => latestReading === true,
+    isNeeded: ({ state, settings }) =>
+      state !== 'Disarmed' &&
+      settings.triggers.pocket &&
+      platform.proximitySensor.isAvailable(),
+    startEffect() {
+      const unsubscribe = subscribeIsolated(
+        platform.errorLog,
+        platform.proximitySensor,
+        handleReading,
+      );
+      return () => {
+        unsubscribe();
+        farDebouncer.setCondition(false);
+        latestReading = null;
+      };
+    },
+  };
+}

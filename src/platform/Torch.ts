@@ -1,4 +1,0 @@
-export interface Torch {
-  /** Rejects when the phone has no torch or the camera is in use. */
-  setEnabled(isEnabled: boolean): Promise<void>;
-}

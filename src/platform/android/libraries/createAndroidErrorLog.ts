@@ -1,8 +1,0 @@
-import type { ErrorLog } from '../../ErrorLog';
-
-/** Writes to logcat under the ReactNativeJS tag, in release builds too. */
-export function createAndroidErrorLog(): ErrorLog {
-  return {
-    logError: (operation, error) => console.warn(`${operation} failed:`, error),
-  };
-}

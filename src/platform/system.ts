@@ -1,0 +1,55 @@
+export type Unsubscribe = () => void;
+
+/** Receives errors that the app survives. Nothing leaves the phone. */
+export interface ErrorLog {
+  logError(operation: string, error: unknown): void;
+}
+
+/** Whether the activity is resumed. */
+export interface AppVisibility {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface BackButton {
+  /** Back is consumed while a subscription exists, and only the newest listener receives it. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export const RUNTIME_PERMISSIONS = [
+  'notifications',
+  'camera',
+  'phoneCalls',
+] as const;
+
+export type RuntimePermission = (typeof RUNTIME_PERMISSIONS)[number];
+
+/** `blocked` means that Android no longer shows the prompt. */
+export type PromptResult = 'granted' | 'denied' | 'blocked';
+
+export type SystemRequirement =
+  | RuntimePermission
+  | 'fullScreenIntent'
+  | 'overlay'
+  | 'exactAlarms'
+  | 'batteryExemption'
+  | 'backgroundUsage'
+  | 'hibernationExemption'
+  /** Met when Do Not Disturb is off or lets alarms through. */
+  | 'audibleAlarms'
+  | 'screenLock';
+
+/** True for each requirement that is met. */
+export type SystemStatus = Record<SystemRequirement, boolean>;
+
+/** A vendor page that the phone lacks falls back to `appInfo`. */
+export type SystemPage =
+  'appInfo' | 'security' | 'vendorAutostart' | 'vendorPermissions';
+
+export interface SystemSettings {
+  getStatus(): Promise<SystemStatus>;
+  /** Shows the system prompt. */
+  requestPermission(permission: RuntimePermission): Promise<PromptResult>;
+  /** Opens the system page on which the owner changes `target`. */
+  openPage(target: SystemRequirement | SystemPage): Promise<void>;
+}
