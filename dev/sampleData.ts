@@ -4,9 +4,9 @@ import type {
   AlarmEvent,
   Interruption,
   IntruderPhoto,
-} from '../src/store/eventSchema';
-import type { OwnerContact } from '../src/store/ownerContactStore';
-import type { ScheduleRule } from '../src/store/scheduleStore';
+} from '../src/store/schemas/events';
+import type { OwnerContact } from '../src/store/schemas/ownerContact';
+import type { ScheduleRule } from '../src/store/schemas/schedule';
 import type { FakePhone } from './fakes/FakePhone';
 import { drawBillPhoto, drawIntruderPhoto } from './fakes/sampleImages';
 

@@ -1,4 +1,4 @@
-import type { ArmState } from '../../src/store/armStateStore';
+import type { ArmState } from '../../src/store/schemas/armState';
 import type { FakePhone } from '../fakes/FakePhone';
 
 /** A shorter timer is not skewed, so that a timer started again for the remainder advances time. */

@@ -1,7 +1,7 @@
 import { getLockoutRemainingMs } from '../../src/alarm/pin/lockout';
 import type { DeviceState } from '../../src/platform/device';
-import type { ArmState } from '../../src/store/armStateStore';
-import type { LoggedEvent } from '../../src/store/eventSchema';
+import type { ArmState } from '../../src/store/schemas/armState';
+import type { LoggedEvent } from '../../src/store/schemas/events';
 import type { FakePhone } from '../fakes/FakePhone';
 import type { Sequence, StepName } from './sequence';
 import type { StepContext } from './steps/Step';

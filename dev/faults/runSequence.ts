@@ -1,7 +1,7 @@
 import { genSaltSync, hashSync } from 'bcryptjs';
 import { SPEECH_TIMEOUT_MS } from '../../src/alarm/outputs/spokenWarning';
-import { DISARMED_STATE } from '../../src/store/armStateStore';
 import type { Stores } from '../../src/store/createStores';
+import { DISARMED_STATE } from '../../src/store/schemas/armState';
 import type { FakePhone } from '../fakes/FakePhone';
 import { addInterruptions } from '../testing/addInterruptions';
 import { TestApp } from '../testing/TestApp';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import type { DeviceState } from '../../src/platform/device';
 import { EVENT_PAGE_SIZE } from '../../src/store/eventStore';
-import type { ScheduleRule } from '../../src/store/scheduleStore';
-import type { AlarmSettings } from '../../src/store/settingsStore';
-import type { TriggerToggles } from '../../src/store/triggersStore';
+import type { ScheduleRule } from '../../src/store/schemas/schedule';
+import type { AlarmSettings } from '../../src/store/schemas/settings';
+import type { TriggerToggles } from '../../src/store/schemas/triggers';
 import { createRule } from '../testing/scheduleRules';
 import { APP_STEPS } from './steps/appSteps';
 import { DEVICE_STEPS } from './steps/deviceSteps';

@@ -4,12 +4,12 @@ import {
   createAppServices,
   type AppServices,
 } from '../../src/services/createAppServices';
-import type { ArmState } from '../../src/store/armStateStore';
 import { createStores, type Stores } from '../../src/store/createStores';
-import type { AlarmEvent, LoggedEvent } from '../../src/store/eventSchema';
-import type { ScheduleRule } from '../../src/store/scheduleStore';
-import type { Settings } from '../../src/store/settingsStore';
-import type { TriggerToggles } from '../../src/store/triggersStore';
+import type { ArmState } from '../../src/store/schemas/armState';
+import type { AlarmEvent, LoggedEvent } from '../../src/store/schemas/events';
+import type { ScheduleRule } from '../../src/store/schemas/schedule';
+import type { Settings } from '../../src/store/schemas/settings';
+import type { TriggerToggles } from '../../src/store/schemas/triggers';
 import { FakePhone, type FakePhoneOptions } from '../fakes/FakePhone';
 import { TEST_PIN } from '../testPins';
 

@@ -1,4 +1,4 @@
-import type { ScheduleRule } from '../../src/store/scheduleStore';
+import type { ScheduleRule } from '../../src/store/schemas/schedule';
 
 export const SUNDAY = 0b0000001;
 const MONDAY = 0b0000010;

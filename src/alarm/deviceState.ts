@@ -1,7 +1,7 @@
-import { runIsolated } from '../async/runIsolated';
+import { subscribeIsolated } from '../async/runIsolated';
 import type { DeviceState } from '../platform/device';
 import type { PlatformServices } from '../platform/PlatformServices';
-import type { ErrorLog, Unsubscribe } from '../platform/system';
+import type { Unsubscribe } from '../platform/system';
 
 /** These values enable no baseline trigger and start no call pause. */
 const UNKNOWN_DEVICE_STATE: DeviceState = {
@@ -30,39 +30,19 @@ export function readDeviceState({
   }
 }
 
-/**
- * Logs what `listener` throws, and never calls it after unsubscribing:
- * React Native still delivers the events that it had queued by then.
- */
-export function subscribeIsolated<Value>(
-  errorLog: ErrorLog,
-  source: { subscribe(listener: (value: Value) => void): Unsubscribe },
-  listener: (value: Value) => void,
-): Unsubscribe {
-  let isSubscribed = true;
-  const unsubscribe = source.subscribe(value => {
-    if (isSubscribed) {
-      runIsolated(errorLog, 'handle device event', () => listener(value));
-    }
-  });
-  return () => {
-    isSubscribed = false;
-    unsubscribe();
-  };
-}
-
-export function subscribeToDeviceChanges(
+/** Calls `listener` with each new device state and the one before it. */
+export function subscribeToDeviceState(
   {
     deviceMonitor,
     errorLog,
   }: Pick<PlatformServices, 'deviceMonitor' | 'errorLog'>,
-  listener: (previous: DeviceState, current: DeviceState) => void,
+  listener: (current: DeviceState, previous: DeviceState) => void,
 ): Unsubscribe {
   let latest = deviceMonitor.getState();
   return subscribeIsolated<DeviceState>(errorLog, deviceMonitor, current => {
     const previous = latest;
     latest = current;
-    listener(previous, current);
+    listener(current, previous);
   });
 }
 

@@ -1,13 +1,13 @@
-import type { EffectiveSettings } from '../store/armStateStore';
 import type { Stores } from '../store/createStores';
-import type { Entitlement } from '../store/entitlementStore';
-import type { PinRecord } from '../store/pinStore';
+import type { EffectiveSettings } from '../store/schemas/armState';
+import type { Entitlement } from '../store/schemas/entitlement';
+import type { PinRecord } from '../store/schemas/pin';
 import {
   alarmSettingsSchema,
   DEFAULT_ALARM_SETTINGS,
   type Settings,
-} from '../store/settingsStore';
-import type { TriggerToggles } from '../store/triggersStore';
+} from '../store/schemas/settings';
+import type { TriggerToggles } from '../store/schemas/triggers';
 
 export const SENSITIVITY_LEVELS = { low: 2, medium: 5, high: 8 } as const;
 type SensitivityLevel = keyof typeof SENSITIVITY_LEVELS;

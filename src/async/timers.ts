@@ -1,6 +1,6 @@
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { CancelTimer, Clock } from '../platform/time';
-import { runIsolated } from './runIsolated';
+import { runIsolatedAsync } from './runIsolated';
 
 interface Debouncer {
   setCondition(isMet: boolean): void;
@@ -32,12 +32,12 @@ export function startPeriodicTask(
   { clock, errorLog }: Pick<PlatformServices, 'clock' | 'errorLog'>,
   operation: string,
   intervalMs: number,
-  task: () => unknown,
+  task: () => Promise<unknown> | void,
 ): CancelTimer {
   let cancelTimer: CancelTimer;
   function runTask(): void {
     cancelTimer = clock.startTimer(intervalMs, runTask);
-    runIsolated(errorLog, operation, task);
+    runIsolatedAsync(errorLog, operation, task);
   }
   runTask();
   return () => cancelTimer();

@@ -1,11 +1,10 @@
-import { runIsolated } from '../async/runIsolated';
+import { runIsolatedAsync } from '../async/runIsolated';
 import { startPeriodicTask } from '../async/timers';
 import type { PurchaseResult } from '../platform/billing';
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { CancelTimer } from '../platform/time';
 import type { Stores } from '../store/createStores';
-import type { Entitlement } from '../store/entitlementStore';
-import { createRetryingWriter } from '../store/retryingWriter';
+import type { Entitlement } from '../store/schemas/entitlement';
 import { applyStoreTimeout } from './storeTimeout';
 
 export const ACKNOWLEDGEMENT_RETRY_INTERVAL_MS = 5 * 60_000;
@@ -30,12 +29,11 @@ export function createPurchaseService(
   stores: Stores,
 ): PurchaseService {
   const { appVisibility, billing, clock, errorLog } = platform;
-  const writer = createRetryingWriter(platform, stores.events);
   const getEntitlement = stores.entitlement.getState;
   let cancelAcknowledgement: CancelTimer | undefined;
 
   function updateEntitlement(changes: Partial<Entitlement>): void {
-    writer.updateRecord(stores.entitlement, changes);
+    stores.entitlement.saveWithRetry(changes);
   }
 
   /** Play refunds a purchase that is not acknowledged within three days. */
@@ -113,7 +111,7 @@ export function createPurchaseService(
   function resumeUnfinishedPurchase(): void {
     const { isPending, isPurchaseStarted } = getEntitlement();
     if (isPending || isPurchaseStarted) {
-      runIsolated(errorLog, 'check purchase', queryProduct);
+      runIsolatedAsync(errorLog, 'check purchase', queryProduct);
     }
     acknowledgePurchase();
   }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { formatIncompletePhoneNumber } from 'libphonenumber-js';
 import { isolateLeftToRight } from '../i18n/isolateLeftToRight';
 import type { Dialer } from '../platform/externalApps';
-import type { OwnerContact } from '../store/ownerContactStore';
+import type { OwnerContact } from '../store/schemas/ownerContact';
 
 /** Groups the digits of an E.164 number as its country writes them. */
 export function formatPhoneNumber(phoneNumber: string): string {

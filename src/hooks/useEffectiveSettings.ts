@@ -1,5 +1,5 @@
 import { getEffectiveSettings } from '../alarm/effectiveSettings';
-import type { EffectiveSettings } from '../store/armStateStore';
+import type { EffectiveSettings } from '../store/schemas/armState';
 import { useRecord } from './useRecord';
 
 /** The settings with which the phone would arm now. */

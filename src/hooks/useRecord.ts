@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 import { useServices } from '../services/ServicesContext';
-import type { Records, RecordStores } from '../store/createStores';
-import type { RecordStore } from '../store/recordStore';
+import type { Records, RecordStore, RecordStores } from '../store/createStores';
 
 /** Returns the current value of one record and renders again when it changes. */
 export function useRecord<Name extends keyof Records>(

@@ -1,59 +1,97 @@
-import { createArmStateStore, type ArmState } from './armStateStore';
-import { createChecklistStore, type ChecklistRecord } from './checklistStore';
-import { createEntitlementStore, type Entitlement } from './entitlementStore';
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
 import {
   createEventStore,
   type EventStore,
   type EventStoreServices,
 } from './eventStore';
+import { armStateSchema } from './schemas/armState';
+import { checklistSchema } from './schemas/checklist';
+import { entitlementSchema } from './schemas/entitlement';
+import { ownerContactSchema } from './schemas/ownerContact';
+import { pinSchema } from './schemas/pin';
+import { pinAttemptsSchema } from './schemas/pinAttempts';
+import { recoverySchema } from './schemas/recovery';
+import { scheduleSchema } from './schemas/schedule';
+import { settingsSchema } from './schemas/settings';
+import { theftKitSchema } from './schemas/theftKit';
+import { triggerTogglesSchema } from './schemas/triggers';
 import {
-  createOwnerContactStore,
-  type OwnerContact,
-} from './ownerContactStore';
-import { createPinAttemptsStore, type PinAttempts } from './pinAttemptsStore';
-import { createPinStore, type PinRecord } from './pinStore';
-import type { RecordStore } from './recordStore';
-import { createRecoveryStore, type Recovery } from './recoveryStore';
-import { createScheduleStore, type Schedule } from './scheduleStore';
-import { createSettingsStore, type Settings } from './settingsStore';
-import { createTheftKitStore, type TheftKit } from './theftKitStore';
-import { createTriggersStore, type TriggerToggles } from './triggersStore';
+  readRecord,
+  writeRecord,
+  type RecordDefinition,
+  type StorageServices,
+} from './storedRecord';
+import { createWriteQueue, type WriteQueue } from './writeQueue';
 
-export interface Records {
-  armState: ArmState;
-  checklist: ChecklistRecord;
-  entitlement: Entitlement;
-  ownerContact: OwnerContact;
-  pinAttempts: PinAttempts;
-  pin: PinRecord;
-  recovery: Recovery;
-  schedule: Schedule;
-  settings: Settings;
-  theftKit: TheftKit;
-  triggers: TriggerToggles;
+/** Each name is also the record's storage key. */
+const RECORD_DEFINITIONS = {
+  armState: { schema: armStateSchema },
+  checklist: { schema: checklistSchema },
+  entitlement: { schema: entitlementSchema },
+  ownerContact: { schema: ownerContactSchema },
+  pin: { schema: pinSchema },
+  pinAttempts: { schema: pinAttemptsSchema },
+  recovery: { schema: recoverySchema },
+  schedule: { schema: scheduleSchema },
+  settings: { schema: settingsSchema },
+  theftKit: { schema: theftKitSchema },
+  triggers: { schema: triggerTogglesSchema },
+} satisfies Record<string, RecordDefinition>;
+
+type RecordName = keyof typeof RECORD_DEFINITIONS;
+
+export type Records = {
+  [Name in RecordName]: z.infer<(typeof RECORD_DEFINITIONS)[Name]['schema']>;
+};
+
+export interface RecordStore<State> extends Omit<StoreApi<State>, 'setState'> {
+  /** For the owner's edits. When the write fails, it throws and changes nothing. */
+  saveChanges(changes: Partial<State>): void;
+  /** For facts that hold whatever storage does. The state changes at once, and a failed write is retried. */
+  saveWithRetry(changes: Partial<State>): void;
 }
 
-export type RecordStores = {
-  [Name in keyof Records]: RecordStore<Records[Name]>;
-};
+export type RecordStores = { [Name in RecordName]: RecordStore<Records[Name]> };
 
 export interface Stores extends RecordStores {
   events: EventStore;
 }
 
-export function createStores(services: EventStoreServices): Stores {
+function createRecordStore(
+  services: StorageServices,
+  writeQueue: WriteQueue,
+  key: string,
+  definition: RecordDefinition,
+): RecordStore<object> {
+  const { setState, ...store } = createStore<object>(() =>
+    readRecord(services, key, definition),
+  );
   return {
-    armState: createArmStateStore(services),
-    checklist: createChecklistStore(services),
-    entitlement: createEntitlementStore(services),
-    ownerContact: createOwnerContactStore(services),
-    pinAttempts: createPinAttemptsStore(services),
-    pin: createPinStore(services),
-    recovery: createRecoveryStore(services),
-    schedule: createScheduleStore(services),
-    settings: createSettingsStore(services),
-    theftKit: createTheftKitStore(services),
-    triggers: createTriggersStore(services),
-    events: createEventStore(services),
+    ...store,
+    saveChanges(changes) {
+      writeRecord(services, key, definition, {
+        ...store.getState(),
+        ...changes,
+      });
+      setState(changes);
+    },
+    saveWithRetry(changes) {
+      setState(changes);
+      writeQueue.queueWrite(key, () =>
+        writeRecord(services, key, definition, store.getState()),
+      );
+    },
   };
+}
+
+export function createStores(services: EventStoreServices): Stores {
+  const writeQueue = createWriteQueue(services);
+  const recordStores = Object.fromEntries(
+    Object.entries(RECORD_DEFINITIONS).map(([key, definition]) => [
+      key,
+      createRecordStore(services, writeQueue, key, definition),
+    ]),
+  ) as RecordStores;
+  return { ...recordStores, events: createEventStore(services, writeQueue) };
 }

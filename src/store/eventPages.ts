@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { loggedEventSchema, type LoggedEvent } from './eventSchema';
+import { loggedEventSchema, type LoggedEvent } from './schemas/events';
 import { readRecord, writeRecord, type StorageServices } from './storedRecord';
 
-const pageSchema = z.object({ events: z.array(loggedEventSchema) });
-
+const PAGE_RECORD = {
+  schema: z.object({ events: z.array(loggedEventSchema).default([]) }),
+};
+const INDEX_KEY = 'events';
 const INDEX_RECORD = {
-  key: 'events',
-  schema: z.object({ lastPageIndex: z.int().nonnegative() }),
-  defaults: { lastPageIndex: 0 },
+  schema: z.object({ lastPageIndex: z.int().nonnegative().default(0) }),
 };
 
 /** The event list as consecutive records, oldest first. An emptied page stays in storage. */
@@ -31,7 +31,7 @@ export function createEventPages(services: StorageServices): EventPages {
 
   function findLastPageIndex(): number {
     // The stored index only shortens the search, so a damaged one hides no page.
-    const { lastPageIndex } = readRecord(services, INDEX_RECORD);
+    const { lastPageIndex } = readRecord(services, INDEX_KEY, INDEX_RECORD);
     let pageIndex = hasPage(lastPageIndex) ? lastPageIndex : 0;
     while (hasPage(pageIndex + 1)) {
       pageIndex += 1;
@@ -42,23 +42,19 @@ export function createEventPages(services: StorageServices): EventPages {
   function readPage(pageIndex: number): LoggedEvent[] {
     const events =
       pageCache.get(pageIndex) ??
-      readRecord(services, {
-        key: getPageKey(pageIndex),
-        schema: pageSchema,
-        defaults: { events: [] },
-      }).events;
+      readRecord(services, getPageKey(pageIndex), PAGE_RECORD).events;
     pageCache.set(pageIndex, events);
     return events;
   }
 
   function writePage(pageIndex: number, events: LoggedEvent[]): void {
-    writeRecord(services, getPageKey(pageIndex), { events });
+    writeRecord(services, getPageKey(pageIndex), PAGE_RECORD, { events });
     pageCache.set(pageIndex, events);
   }
 
   function appendPage(events: LoggedEvent[]): void {
     const lastPageIndex = findLastPageIndex() + 1;
-    writeRecord(services, INDEX_RECORD.key, { lastPageIndex });
+    writeRecord(services, INDEX_KEY, INDEX_RECORD, { lastPageIndex });
     writePage(lastPageIndex, events);
   }
 

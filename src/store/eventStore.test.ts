@@ -1,5 +1,6 @@
 import { FakePhone } from '../../dev/fakes/FakePhone';
-import { createEventStore, EVENT_PAGE_SIZE } from './eventStore';
+import { createStores } from './createStores';
+import { EVENT_PAGE_SIZE } from './eventStore';
 
 function createEvent(index) {
   return {
@@ -16,7 +17,7 @@ function createEvent(index) {
 
 function createFilledStore(eventCount) {
   const phone = new FakePhone();
-  const store = createEventStore(phone);
+  const store = createStores(phone).events;
   for (let index = 0; index < eventCount; index += 1) {
     store.saveEvent(createEvent(index));
   }
@@ -36,7 +37,7 @@ function addPhoto({ phone, store }, id) {
 }
 
 function readStoredEvents(phone) {
-  const store = createEventStore(phone);
+  const store = createStores(phone).events;
   store.loadEvents();
   return store.getState().events;
 }
@@ -52,7 +53,7 @@ it('lists the events of all pages newest first', () => {
 it('does not read earlier pages to save an event', () => {
   const { phone } = createFilledStore(3 * EVENT_PAGE_SIZE);
   const getString = jest.spyOn(phone.storage, 'getString');
-  createEventStore(phone).saveEvent(createEvent(1000));
+  createStores(phone).events.saveEvent(createEvent(1000));
   expect(getString).not.toHaveBeenCalledWith('events.page.0');
 });
 

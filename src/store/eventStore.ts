@@ -5,14 +5,15 @@ import {
   getEventPhotos,
   type IntruderPhoto,
   type LoggedEvent,
-} from './eventSchema';
+} from './schemas/events';
 import type { StorageServices } from './storedRecord';
+import type { WriteQueue } from './writeQueue';
 
 /** Logging an event rewrites one page, so its cost does not grow with the history. */
 export const EVENT_PAGE_SIZE = 25;
 
 export type EventStoreServices = StorageServices &
-  Pick<PlatformServices, 'fileStorage'>;
+  Pick<PlatformServices, 'fileStorage' | 'clock'>;
 
 interface EventListState {
   /** Newest first. Null until `loadEvents` is called. */
@@ -20,20 +21,27 @@ interface EventListState {
 }
 
 /** A method that fails to write throws or rejects. */
-export interface EventStore extends StoreApi<EventListState> {
+export interface EventStore extends Omit<StoreApi<EventListState>, 'setState'> {
   loadEvents(): void;
   /** Appends `event`, or replaces it when it was logged recently. */
   saveEvent(event: LoggedEvent): void;
+  /** As `saveEvent`, but a failed write is retried. */
+  saveWithRetry(event: LoggedEvent): void;
   /** Returns false when the photo's event is not in the list. */
   addPhoto(photo: IntruderPhoto): boolean;
   deleteEvent(eventId: string): Promise<void>;
   deletePhoto(photo: IntruderPhoto): Promise<void>;
 }
 
-export function createEventStore(services: EventStoreServices): EventStore {
+export function createEventStore(
+  services: EventStoreServices,
+  writeQueue: WriteQueue,
+): EventStore {
   const { fileStorage } = services;
   const pages = createEventPages(services);
-  const store = createStore<EventListState>(() => ({ events: null }));
+  const { setState, ...store } = createStore<EventListState>(() => ({
+    events: null,
+  }));
 
   function loadEvents(): void {
     const pageCount = pages.findLastPageIndex() + 1;
@@ -43,7 +51,7 @@ export function createEventStore(services: EventStoreServices): EventStore {
       .flat()
       .reverse()
       .sort((first, second) => second.startedAt - first.startedAt);
-    store.setState({ events });
+    setState({ events });
   }
 
   function refreshLoadedEvents(): void {
@@ -135,6 +143,8 @@ export function createEventStore(services: EventStoreServices): EventStore {
     ...store,
     loadEvents,
     saveEvent,
+    saveWithRetry: event =>
+      writeQueue.queueWrite(`event ${event.id}`, () => saveEvent(event)),
     addPhoto: photo =>
       updatePhotos(photo.eventId, photos => [...photos, photo]),
     deleteEvent,

@@ -1,20 +1,24 @@
 import { z } from 'zod';
 import type { PlatformServices } from '../platform/PlatformServices';
-import { repairRecord } from './repairRecord';
 
-const FORMAT_VERSION = 1;
-
-const envelopeSchema = z.object({
-  version: z.number(),
-  data: z.record(z.string(), z.unknown()),
-});
+type Fields = Record<PropertyKey, unknown>;
 
 export type StorageServices = Pick<PlatformServices, 'storage' | 'errorLog'>;
 
-export interface RecordDefinition<Schema extends z.ZodObject> {
-  key: string;
+export interface RecordDefinition<Schema extends z.ZodObject = z.ZodObject> {
+  /** Every top-level field has a default. */
   schema: Schema;
-  defaults: z.infer<Schema>;
+  /** Item 0 converts version 1 to version 2, and so on. It receives unvalidated data. */
+  migrations?: ((data: Fields) => Fields)[];
+}
+
+const envelopeSchema = z.object({
+  version: z.int().positive(),
+  data: z.record(z.string(), z.unknown()),
+});
+
+function getVersion({ migrations = [] }: RecordDefinition): number {
+  return migrations.length + 1;
 }
 
 function parseEnvelope(json: string): z.infer<typeof envelopeSchema> | null {
@@ -22,6 +26,23 @@ function parseEnvelope(json: string): z.infer<typeof envelopeSchema> | null {
     return envelopeSchema.parse(JSON.parse(json));
   } catch {
     return null;
+  }
+}
+
+/** Removes the value at `path`. If it is absent already, it has no default, and its parent is removed. */
+function removeInvalidValue(data: Fields, path: PropertyKey[]): void {
+  const parentPath = path.slice(0, -1);
+  const key = path[path.length - 1];
+  const parent = parentPath.reduce(
+    (value: Fields, parentKey) => value[parentKey] as Fields,
+    data,
+  );
+  if (Array.isArray(parent)) {
+    parent.splice(Number(key), 1);
+  } else if (key in parent) {
+    delete parent[key];
+  } else {
+    removeInvalidValue(data, parentPath);
   }
 }
 
@@ -43,28 +64,49 @@ function backUpRecord(
   }
 }
 
-/** Reads and validates a record. A damaged one, or one of another version, is backed up first. */
+/**
+ * Reads, migrates and validates a record, keeping every valid field and list item.
+ * A damaged record, or one from a newer release, is copied to `<key>.backup`.
+ */
 export function readRecord<Schema extends z.ZodObject>(
   services: StorageServices,
+  key: string,
   definition: RecordDefinition<Schema>,
 ): z.infer<Schema> {
-  const json = services.storage.getString(definition.key);
+  const { schema, migrations = [] } = definition;
+  const json = services.storage.getString(key);
   if (json === undefined) {
-    return definition.defaults;
+    return schema.parse({});
   }
   const envelope = parseEnvelope(json);
-  const result = definition.schema.safeParse(envelope?.data);
-  if (result.success && envelope?.version === FORMAT_VERSION) {
-    return result.data;
+  const data = envelope
+    ? migrations
+        .slice(envelope.version - 1)
+        .reduce((fields, migrateFields) => migrateFields(fields), envelope.data)
+    : {};
+  let result = schema.safeParse(data);
+  if (
+    !envelope ||
+    !result.success ||
+    envelope.version > getVersion(definition)
+  ) {
+    backUpRecord(services, key, json);
   }
-  backUpRecord(services, definition.key, json);
-  return repairRecord(definition.schema, definition.defaults, envelope?.data);
+  while (!result.success) {
+    removeInvalidValue(data, result.error.issues[0].path);
+    result = schema.safeParse(data);
+  }
+  return result.data;
 }
 
 export function writeRecord(
   { storage }: StorageServices,
   key: string,
+  definition: RecordDefinition,
   data: object,
 ): void {
-  storage.setString(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+  storage.setString(
+    key,
+    JSON.stringify({ version: getVersion(definition), data }),
+  );
 }

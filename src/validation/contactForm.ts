@@ -1,4 +1,4 @@
-import type { OwnerContact } from '../store/ownerContactStore';
+import type { OwnerContact } from '../store/schemas/ownerContact';
 import { parseLimitedText, type LimitedText } from './limitedText';
 import { parsePhoneNumber, type PhoneNumberResult } from './phoneNumber';
 

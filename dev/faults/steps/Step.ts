@@ -1,4 +1,4 @@
-import type { OpenEvent } from '../../../src/store/eventSchema';
+import type { OpenEvent } from '../../../src/store/schemas/events';
 import type { FakePhone } from '../../fakes/FakePhone';
 import type { TestApp } from '../../testing/TestApp';
 import type { FaultInjector } from '../FaultInjector';

@@ -1,5 +1,5 @@
 import { SIREN_RETRY_DELAY_MS } from '../../../src/alarm/outputs/siren';
-import { WRITE_RETRY_INTERVAL_MS } from '../../../src/store/retryingWriter';
+import { WRITE_RETRY_INTERVAL_MS } from '../../../src/store/writeQueue';
 import type { FakePhone } from '../../fakes/FakePhone';
 import type { CallBehavior } from '../../fakes/promises';
 import type { Step } from './Step';

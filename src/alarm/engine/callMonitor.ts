@@ -1,7 +1,6 @@
-import { subscribeToDeviceChanges } from '../deviceState';
+import { subscribeToDeviceState } from '../deviceState';
 import { isRinging } from '../stateMachine/statePredicates';
-import type { Effect } from './effects';
-import type { EngineContext } from './EngineContext';
+import type { Effect, EngineContext } from './EngineContext';
 
 export function createCallMonitor({
   platform,
@@ -11,7 +10,7 @@ export function createCallMonitor({
     name: 'call monitor',
     isNeeded: isRinging,
     startEffect: () =>
-      subscribeToDeviceChanges(platform, (previous, current) => {
+      subscribeToDeviceState(platform, (current, previous) => {
         if (previous.callState !== current.callState) {
           dispatch({ type: 'callStateChanged' });
         }

@@ -1,14 +1,17 @@
 import { startPeriodicTask } from '../../async/timers';
-import type { Effect } from './effects';
-import { reportProblem, type EngineContext } from './EngineContext';
+import {
+  reportProblem,
+  type Effect,
+  type EngineContext,
+} from './EngineContext';
 
 const CHECK_INTERVAL_MS = 30_000;
 
 /** Reports a Do Not Disturb mode that would mute the siren, such as one that starts at bedtime. */
-export function createMuteMonitor(context: EngineContext): Effect {
+export function createDoNotDisturbMonitor(context: EngineContext): Effect {
   const { platform } = context;
   return {
-    name: 'mute monitor',
+    name: 'Do Not Disturb monitor',
     isNeeded: ({ state }) => state !== 'Disarmed',
     startEffect: () =>
       startPeriodicTask(

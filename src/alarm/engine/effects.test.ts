@@ -2,8 +2,8 @@ import { FaultInjector } from '../../../dev/faults/FaultInjector';
 import { startApp } from '../../../dev/testing/TestApp';
 import { TEST_PIN } from '../../../dev/testPins';
 
-/** The baseline monitor fails to start, and its retry finds Airplane mode on. */
-async function retryBaselineMonitor() {
+/** The device state monitor fails to start, and its retry finds Airplane mode on. */
+async function retryDeviceStateMonitor() {
   const app = await startApp({ triggers: { airplane: true } });
   await app.armPhone();
   app.phone.terminateProcess();
@@ -16,12 +16,12 @@ async function retryBaselineMonitor() {
 }
 
 it('retries a monitor that failed to start', async () => {
-  const app = await retryBaselineMonitor();
+  const app = await retryDeviceStateMonitor();
   expect(app.armState.event.trigger).toBe('airplane');
 });
 
 it('leaves no listener after a monitor fires while it is retried', async () => {
-  const app = await retryBaselineMonitor();
+  const app = await retryDeviceStateMonitor();
   app.engine.submitPin(TEST_PIN);
   expect(app.phone.deviceMonitor.listeners.size).toBe(0);
 });

@@ -1,11 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import { startPeriodicTask } from '../../async/timers';
 import type { Clock } from '../../platform/time';
-import type { Interruption } from '../../store/eventSchema';
-import type { Recovery } from '../../store/recoveryStore';
+import type { Interruption } from '../../store/schemas/events';
+import type { Recovery } from '../../store/schemas/recovery';
 import { isServiceDown } from '../stateMachine/statePredicates';
-import type { Effect } from './effects';
-import type { EngineContext } from './EngineContext';
+import type { Effect, EngineContext } from './EngineContext';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const WATCHDOG_DELAY_MS = 2 * HEARTBEAT_INTERVAL_MS;
@@ -38,12 +37,8 @@ export function getInterruption(
   };
 }
 
-export function recordHeartbeat({
-  platform,
-  stores,
-  writer,
-}: EngineContext): void {
-  writer.updateRecord(stores.recovery, {
+export function recordHeartbeat({ platform, stores }: EngineContext): void {
+  stores.recovery.saveWithRetry({
     heartbeat: readHeartbeat(platform.clock),
   });
 }

@@ -3,7 +3,7 @@ import { addInterruptions } from '../../../dev/testing/addInterruptions';
 import { startApp } from '../../../dev/testing/TestApp';
 import { TEST_PIN, WRONG_PIN } from '../../../dev/testPins';
 import { EVENT_PAGE_SIZE } from '../../store/eventStore';
-import { WRITE_RETRY_INTERVAL_MS } from '../../store/retryingWriter';
+import { WRITE_RETRY_INTERVAL_MS } from '../../store/writeQueue';
 
 describe.each([0, 1, 2, 3])('process death after %i writes', writeCount => {
   function scheduleCrash(app) {

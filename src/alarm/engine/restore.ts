@@ -11,7 +11,6 @@ export function recoverFromPreviousProcess(context: EngineContext): void {
   const {
     platform: { clock, errorLog },
     stores,
-    writer,
     dispatch,
   } = context;
   const { state, isScheduled } = stores.armState.getState();
@@ -20,10 +19,10 @@ export function recoverFromPreviousProcess(context: EngineContext): void {
 
   const attempts = restoreAttempts(stores.pinAttempts.getState(), clock);
   if (attempts !== stores.pinAttempts.getState()) {
-    writer.updateRecord(stores.pinAttempts, attempts);
+    stores.pinAttempts.saveWithRetry(attempts);
   }
   if (state !== 'Disarmed') {
-    writer.saveEvent(getInterruption(last, current));
+    stores.events.saveWithRetry(getInterruption(last, current));
   }
   dispatch({
     type: 'processStarted',

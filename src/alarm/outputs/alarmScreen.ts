@@ -1,14 +1,13 @@
 import { runIsolated } from '../../async/runIsolated';
-import { subscribeToDeviceChanges } from '../deviceState';
-import type { Effect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import { subscribeToDeviceState } from '../deviceState';
+import type { Effect, EngineContext } from '../engine/EngineContext';
+import { isRinging, isTriggered } from '../stateMachine/statePredicates';
 
-/** Launches the alarm screen when `isNeeded` becomes true, then at each screen-on and call end. */
-export function createAlarmScreenOutput(
-  { platform }: EngineContext,
-  isNeeded: Effect['isNeeded'],
-): Effect {
+/** Launches the alarm screen at Grace and at Ringing, then at each screen-on and call end. */
+export function createAlarmScreenOutput({ platform }: EngineContext): Effect {
   const { alarmService, appVisibility, deviceMonitor, errorLog } = platform;
+
+  let wasRinging: boolean | undefined;
 
   function showAlarmScreen(): void {
     if (
@@ -23,10 +22,16 @@ export function createAlarmScreenOutput(
 
   return {
     name: 'alarm screen',
-    isNeeded,
+    isNeeded: isTriggered,
+    updateEffect(armState) {
+      if (isRinging(armState) !== wasRinging) {
+        wasRinging = isRinging(armState);
+        showAlarmScreen();
+      }
+    },
     startEffect() {
-      showAlarmScreen();
-      return subscribeToDeviceChanges(platform, (previous, current) => {
+      wasRinging = undefined;
+      return subscribeToDeviceState(platform, (current, previous) => {
         if (
           (!previous.isScreenOn && current.isScreenOn) ||
           previous.callState !== current.callState

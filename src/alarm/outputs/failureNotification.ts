@@ -1,9 +1,10 @@
-import type { ArmState } from '../../store/armStateStore';
-import type { EngineContext } from '../engine/EngineContext';
+import { runIsolatedAsync } from '../../async/runIsolated';
+import type { ArmState } from '../../store/schemas/armState';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 import { isServiceDown } from '../stateMachine/statePredicates';
 
 /** Posts the failure in `armState` while the app is in the background, or cancels the notification. */
-export async function updateFailureNotification(
+async function updateFailureNotification(
   { platform: { failureNotifier, appVisibility }, i18n }: EngineContext,
   armState: ArmState,
 ): Promise<void> {
@@ -20,4 +21,24 @@ export async function updateFailureNotification(
       body: i18n.t(`arming.failures.${failure}`),
     });
   }
+}
+
+export function createFailureNotificationOutput(
+  context: EngineContext,
+): Effect {
+  let previousState = context.stores.armState.getState();
+  return {
+    name: 'failure notification',
+    isNeeded: () => true,
+    updateEffect(armState) {
+      if (armState !== previousState) {
+        previousState = armState;
+        runIsolatedAsync(
+          context.platform.errorLog,
+          'update failure notification',
+          () => updateFailureNotification(context, armState),
+        );
+      }
+    },
+  };
 }

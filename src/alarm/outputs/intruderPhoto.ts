@@ -1,8 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import { runIsolated } from '../../async/runIsolated';
-import type { IntruderPhoto, OpenEvent } from '../../store/eventSchema';
-import type { Effect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import { runIsolatedAsync } from '../../async/runIsolated';
+import type { IntruderPhoto, OpenEvent } from '../../store/schemas/events';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 
 export type PhotoRequest = Pick<IntruderPhoto, 'eventId' | 'reason'>;
 
@@ -44,8 +43,6 @@ export const PHOTO_REQUEST_TIMEOUT_MS = 10_000;
 
 /** Takes intruder photos one at a time, and only while the alarm screen is visible. */
 export interface PhotoQueue extends Effect {
-  /** Requests the photos that the open event has become due since the last call. */
-  requestDuePhotos(): void;
   isCapturing(): boolean;
 }
 
@@ -89,7 +86,7 @@ export function createPhotoQueue(context: EngineContext): PhotoQueue {
       PHOTO_REQUEST_TIMEOUT_MS,
       finishCapture,
     );
-    runIsolated(errorLog, 'take intruder photo', () =>
+    runIsolatedAsync(errorLog, 'take intruder photo', () =>
       takeIntruderPhoto(context, request),
     ).then(finishCapture);
   }
@@ -100,14 +97,11 @@ export function createPhotoQueue(context: EngineContext): PhotoQueue {
     startEffect() {
       // Requests remain when an earlier alarm ended before its screen was visible.
       requests = [];
+      previousEvent = null;
       return appVisibility.subscribe(startNextCapture);
     },
-    requestDuePhotos() {
-      const { event, settings } = context.stores.armState.getState();
-      const reason =
-        event && settings.intruderPhoto
-          ? getDueReason(previousEvent, event)
-          : null;
+    updateEffect({ event }) {
+      const reason = event && getDueReason(previousEvent, event);
       previousEvent = event;
       if (event && reason) {
         requests.push({ eventId: event.id, reason });

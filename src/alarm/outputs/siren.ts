@@ -1,9 +1,8 @@
 import type { Playback, SoundSource } from '../../platform/audio';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { CancelTimer } from '../../platform/time';
-import type { AlarmSettings } from '../../store/settingsStore';
-import type { Effect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import type { AlarmSettings } from '../../store/schemas/settings';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 import { isSirenAudible } from '../stateMachine/statePredicates';
 import { startSpokenWarning } from './spokenWarning';
 

@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
+import { runIsolatedAsync } from '../../async/runIsolated';
 import { getFinderTitle } from '../../contact/finderContact';
 import type {
   AlarmSnapshot,
   AlarmSnapshotText,
 } from '../../platform/alarmService';
-import type { ArmState } from '../../store/armStateStore';
-import type { OwnerContact } from '../../store/ownerContactStore';
+import type { ArmState } from '../../store/schemas/armState';
+import type { OwnerContact } from '../../store/schemas/ownerContact';
 import { readIsSetUp } from '../effectiveSettings';
-import type { EngineContext } from '../engine/EngineContext';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 import type { Scheduler, SchedulerStatus } from '../schedule/scheduler';
 import {
   isServiceDown,
@@ -108,15 +109,11 @@ export function createAlarmSnapshot(
   };
 }
 
-interface SnapshotPublisher {
-  /** Sends the current snapshot to the service, and reports a refused start to the state machine. */
-  publishSnapshot(): Promise<void>;
-}
-
-export function createSnapshotPublisher(
+/** Sends a snapshot to the service after every input, and reports a refused start. */
+export function createSnapshotOutput(
   context: EngineContext,
   scheduler: Scheduler,
-): SnapshotPublisher {
+): Effect {
   const { platform, stores, i18n, dispatch } = context;
   // True until the service has accepted the current arming, in this or an earlier process.
   let isArming = stores.armState.getState().state === 'Disarmed';
@@ -161,5 +158,11 @@ export function createSnapshotPublisher(
     }
   }
 
-  return { publishSnapshot };
+  return {
+    name: 'snapshot',
+    isNeeded: () => true,
+    updateEffect() {
+      runIsolatedAsync(platform.errorLog, 'publish snapshot', publishSnapshot);
+    },
+  };
 }

@@ -1,8 +1,7 @@
-import { runIsolated } from '../../async/runIsolated';
+import { runIsolated, runIsolatedAsync } from '../../async/runIsolated';
 import type { Playback } from '../../platform/audio';
 import type { LanguageCode } from '../../types/languages';
-import type { StopEffect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import type { EngineContext, StopEffect } from '../engine/EngineContext';
 
 export const SIREN_BURST_MS = 8000;
 export const SPEECH_TIMEOUT_MS = 5000;
@@ -36,7 +35,7 @@ export function startSpokenWarning(
     cancelTimer = clock.startTimer(SPEECH_TIMEOUT_MS, startBurst);
     if (hasVoice) {
       siren.pause();
-      await runIsolated(errorLog, 'speak warning', () =>
+      await runIsolatedAsync(errorLog, 'speak warning', () =>
         speech.speakText(i18n.t('spokenWarningText'), language),
       );
     }
@@ -45,7 +44,7 @@ export function startSpokenWarning(
     }
   }
 
-  runIsolated(errorLog, 'find offline voice', async () => {
+  runIsolatedAsync(errorLog, 'find offline voice', async () => {
     hasVoice = await speech.hasOfflineVoice(language);
   });
   return endPhase;

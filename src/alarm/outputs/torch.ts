@@ -1,7 +1,6 @@
-import { runIsolated } from '../../async/runIsolated';
+import { runIsolatedAsync } from '../../async/runIsolated';
 import { startPeriodicTask } from '../../async/timers';
-import type { Effect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 import { isRinging } from '../stateMachine/statePredicates';
 import type { PhotoQueue } from './intruderPhoto';
 
@@ -31,7 +30,7 @@ export function createTorchOutput(
       );
       return () => {
         cancelFlashing();
-        runIsolated(platform.errorLog, 'disable torch', () =>
+        runIsolatedAsync(platform.errorLog, 'disable torch', () =>
           platform.torch.setEnabled(false),
         );
       };

@@ -1,6 +1,5 @@
 import { startPeriodicTask } from '../../async/timers';
-import type { Effect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 import { isSirenAudible } from '../stateMachine/statePredicates';
 
 const PULSE_INTERVAL_MS = 1000;

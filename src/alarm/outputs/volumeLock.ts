@@ -1,17 +1,12 @@
-import type { Effect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 import { isSirenAudible } from '../stateMachine/statePredicates';
 
 /** Restores the volume from before the siren, if this or an earlier process changed it. */
-export function restoreAlarmVolume({
-  platform,
-  stores,
-  writer,
-}: EngineContext): void {
+export function restoreAlarmVolume({ platform, stores }: EngineContext): void {
   const { previousAlarmVolume } = stores.recovery.getState();
   if (previousAlarmVolume !== null) {
     platform.volumeLock.setAlarmVolume(previousAlarmVolume);
-    writer.updateRecord(stores.recovery, { previousAlarmVolume: null });
+    stores.recovery.saveWithRetry({ previousAlarmVolume: null });
   }
 }
 
@@ -19,7 +14,6 @@ export function createVolumeOutput(context: EngineContext): Effect {
   const {
     platform: { volumeLock },
     stores,
-    writer,
   } = context;
   return {
     name: 'volume lock',
@@ -27,7 +21,7 @@ export function createVolumeOutput(context: EngineContext): Effect {
     startEffect() {
       // After a process death the stream is still at its maximum, and the stored index is the owner's.
       if (stores.recovery.getState().previousAlarmVolume === null) {
-        writer.updateRecord(stores.recovery, {
+        stores.recovery.saveWithRetry({
           previousAlarmVolume: volumeLock.getAlarmVolume(),
         });
       }

@@ -8,15 +8,15 @@ export type PinResult = 'accepted' | 'rejected' | 'lockedOut';
 
 /** Resets the shared fail count, and disarms the phone if it is armed. */
 export function acceptAuthentication(
-  { stores, writer, dispatch }: EngineContext,
+  { stores, dispatch }: EngineContext,
   method: AuthenticationMethod,
 ): void {
-  writer.updateRecord(stores.pinAttempts, { failCount: 0, lockout: null });
+  stores.pinAttempts.saveWithRetry({ failCount: 0, lockout: null });
   dispatch({ type: 'authenticated', method });
 }
 
 export function submitPin(context: EngineContext, pin: string): PinResult {
-  const { platform, stores, writer, dispatch } = context;
+  const { platform, stores, dispatch } = context;
   const attempts = stores.pinAttempts.getState();
   if (getLockoutRemainingMs(attempts, platform.clock) > 0) {
     return 'lockedOut';
@@ -26,10 +26,7 @@ export function submitPin(context: EngineContext, pin: string): PinResult {
     acceptAuthentication(context, 'pin');
     return 'accepted';
   }
-  writer.updateRecord(
-    stores.pinAttempts,
-    addFailedAttempt(attempts, platform.clock),
-  );
+  stores.pinAttempts.saveWithRetry(addFailedAttempt(attempts, platform.clock));
   dispatch({ type: 'pinRejected' });
   return 'rejected';
 }

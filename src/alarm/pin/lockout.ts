@@ -1,5 +1,5 @@
 import type { Clock } from '../../platform/time';
-import type { PinAttempts } from '../../store/pinAttemptsStore';
+import type { PinAttempts } from '../../store/schemas/pinAttempts';
 
 const FIRST_LOCKOUT_FAIL_COUNT = 4;
 const FIRST_LOCKOUT_DURATION_MS = 30_000;

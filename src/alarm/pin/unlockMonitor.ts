@@ -1,6 +1,5 @@
-import { isSecureUnlock, subscribeToDeviceChanges } from '../deviceState';
-import type { Effect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import { isSecureUnlock, subscribeToDeviceState } from '../deviceState';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 import { acceptAuthentication } from '../pin/authenticator';
 import { canStopOnUnlock } from '../stateMachine/statePredicates';
 
@@ -15,7 +14,7 @@ export function createUnlockMonitor(context: EngineContext): Effect {
     name: 'unlock monitor',
     isNeeded: canStopOnUnlock,
     startEffect: () =>
-      subscribeToDeviceChanges(context.platform, (previous, current) => {
+      subscribeToDeviceState(context.platform, (current, previous) => {
         if (isSecureUnlock(previous, current)) {
           handleSecureUnlock(context);
         }

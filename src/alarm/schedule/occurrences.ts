@@ -8,7 +8,7 @@ import {
   convertToWallTimeMs,
   type Clock,
 } from '../../platform/time';
-import type { ScheduleRule } from '../../store/scheduleStore';
+import type { ScheduleRule } from '../../store/schemas/schedule';
 import { hasWeekday } from './weekdays';
 
 /** From yesterday, whose overnight range may still run, to the same weekday next week. */

@@ -1,5 +1,5 @@
 import type { Clock } from '../../platform/time';
-import type { Schedule, ScheduleRule } from '../../store/scheduleStore';
+import type { Schedule, ScheduleRule } from '../../store/schemas/schedule';
 import { findActiveOccurrences, listOccurrences } from './occurrences';
 
 /** Returns `schedule` with the running occurrences of `rules` skipped, and ended skips dropped. */

@@ -1,9 +1,10 @@
 import { runIsolated } from '../../async/runIsolated';
 import type { Unsubscribe } from '../../platform/system';
 import type { CancelTimer } from '../../platform/time';
-import { readDeviceState } from '../deviceState';
+import { readDeviceState, subscribeToDeviceState } from '../deviceState';
 import { readEffectiveSettings, readIsSetUp } from '../effectiveSettings';
 import type { EngineContext } from '../engine/EngineContext';
+import type { AlarmInput } from '../stateMachine/AlarmInput';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { skipActiveOccurrences } from './scheduleEditing';
 
@@ -13,24 +14,20 @@ export interface SchedulerStatus {
 }
 
 export interface Scheduler {
-  /** Arms or disarms as the rules require now, and sets the alarm for their next start or end. */
-  applySchedule(): void;
+  /** Sets the alarm for the next start or end, and returns the input that the rules require now. */
+  evaluateSchedule(): AlarmInput | null;
   /** Keeps the running occurrences from arming again. */
   skipUntilNextStart(): void;
   getStatus(): SchedulerStatus;
 }
 
-/** `requestRefresh` asks the engine to call `applySchedule` again. */
-export function createScheduler(
-  context: EngineContext,
-  requestRefresh: () => void,
-): Scheduler {
+export function createScheduler(context: EngineContext): Scheduler {
   const {
-    platform: { clock, deviceMonitor, errorLog, systemAlarms },
+    platform: { clock, errorLog, systemAlarms },
     stores,
-    writer,
     dispatch,
   } = context;
+  const requestRefresh = (): void => dispatch({ type: 'refreshRequested' });
   let cancelBoundaryTimer: CancelTimer | undefined;
   let stopWaitingForCharger: Unsubscribe | undefined;
 
@@ -70,18 +67,21 @@ export function createScheduler(
 
   function setWaitingForCharger(isWaiting: boolean): void {
     if (isWaiting) {
-      stopWaitingForCharger ??= deviceMonitor.subscribe(({ isPluggedIn }) => {
-        if (isPluggedIn) {
-          requestRefresh();
-        }
-      });
+      stopWaitingForCharger ??= subscribeToDeviceState(
+        context.platform,
+        ({ isPluggedIn }) => {
+          if (isPluggedIn) {
+            requestRefresh();
+          }
+        },
+      );
     } else {
       stopWaitingForCharger?.();
       stopWaitingForCharger = undefined;
     }
   }
 
-  function applySchedule(): void {
+  function evaluateSchedule(): AlarmInput | null {
     const wallTimeMs = clock.getWallTimeMs();
     const { rules, skippedOccurrenceIds } = stores.schedule.getState();
     const { state, isScheduled } = stores.armState.getState();
@@ -106,27 +106,23 @@ export function createScheduler(
       setBoundaryAlarm(occurrences, wallTimeMs),
     );
     if (canStart) {
-      dispatch({
+      return {
         type: 'scheduleStarted',
         settings: readEffectiveSettings(stores),
         wasJustPluggedIn,
-      });
-    } else if (
-      state === 'Armed' &&
-      isScheduled &&
-      activeOccurrences.length === 0
-    ) {
-      dispatch({ type: 'scheduleEnded' });
+      };
     }
+    return state === 'Armed' && isScheduled && activeOccurrences.length === 0
+      ? { type: 'scheduleEnded' }
+      : null;
   }
 
   return {
-    applySchedule,
+    evaluateSchedule,
     skipUntilNextStart() {
       const schedule = stores.schedule.getState();
       if (schedule.rules.length > 0) {
-        writer.updateRecord(
-          stores.schedule,
+        stores.schedule.saveWithRetry(
           skipActiveOccurrences(schedule, schedule.rules, clock),
         );
       }

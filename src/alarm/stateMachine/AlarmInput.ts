@@ -1,5 +1,5 @@
-import type { EffectiveSettings, Problem } from '../../store/armStateStore';
-import type { IntruderPhoto } from '../../store/eventSchema';
+import type { EffectiveSettings, Problem } from '../../store/schemas/armState';
+import type { IntruderPhoto } from '../../store/schemas/events';
 import type { Trigger } from '../../types/alarm';
 import type { TriggerConditions } from '../triggers/triggerDefinitions';
 
@@ -21,6 +21,7 @@ export type AlarmInput =
       wasJustPluggedIn: boolean;
     }
   | { type: 'scheduleEnded' }
+  | { type: 'refreshRequested' }
   | { type: 'countdownCanceled' }
   | { type: 'armingFailureDismissed' }
   | { type: 'serviceRefused'; isArming: boolean }
@@ -34,11 +35,15 @@ export type AlarmInput =
   | { type: 'photoSaved'; photo: IntruderPhoto }
   | { type: 'problemChanged'; problem: Problem; isPresent: boolean };
 
+/** The monitors' latest results. They are not stored, and are false while the sensor is off. */
+export interface SensorReadings {
+  isProximityNear: boolean;
+}
+
 /** The facts, read when an input is processed, on which a transition may depend. */
-export interface Environment extends TriggerConditions {
+export interface TransitionFacts extends TriggerConditions, SensorReadings {
   wallTimeMs: number;
   monotonicTimeMs: number;
-  isProximityNear: boolean;
   isLockedOut: boolean;
   /** The ID that an event opened by this input takes. */
   newEventId: string;

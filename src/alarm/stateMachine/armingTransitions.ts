@@ -6,14 +6,14 @@ import {
   type Baseline,
   type EffectiveSettings,
   type Problem,
-} from '../../store/armStateStore';
+} from '../../store/schemas/armState';
 import { isPhoneInUse } from '../deviceState';
 import { MOTION_BASELINE_MS } from '../triggers/motionDetector';
 import {
   getUsableTriggers,
-  TRIGGERS_REPLACED_BY_POCKET,
+  TRIGGER_DEFINITIONS,
 } from '../triggers/triggerDefinitions';
-import type { Environment } from './AlarmInput';
+import type { TransitionFacts } from './AlarmInput';
 
 export const POCKET_WAIT_MS = 15_000;
 
@@ -53,22 +53,22 @@ function captureBaseline({ simSlots, earphones }: DeviceState): Baseline {
 
 function isPocketMissing(
   { settings }: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): boolean {
   return (
     settings.triggers.pocket &&
-    environment.hasProximitySensor &&
-    !environment.isProximityNear
+    facts.hasProximitySensor &&
+    !facts.isProximityNear
   );
 }
 
 /** Enters Armed with new baselines and the triggers that are usable now, which may be none. */
 function armUsableTriggers(
   armState: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
   const { armedAt, isScheduled, settings, problems } = armState;
-  const skipsPocket = isPocketMissing(armState, environment);
+  const skipsPocket = isPocketMissing(armState, facts);
   const toggles = skipsPocket
     ? { ...settings.triggers, pocket: false }
     : settings.triggers;
@@ -78,11 +78,11 @@ function armUsableTriggers(
     armedAt,
     isScheduled,
     settings,
-    // A new motion monitor, if there is one, reports the sensor again.
+    // A new accelerometer monitor, if there is one, reports the sensor again.
     problems: problems.filter(problem => problem !== 'motionNotWorking'),
-    activeTriggers: getUsableTriggers(toggles, environment),
-    baseline: captureBaseline(environment.device),
-    motionStartMs: environment.monotonicTimeMs,
+    activeTriggers: getUsableTriggers(toggles, facts),
+    baseline: captureBaseline(facts.device),
+    motionStartMs: facts.monotonicTimeMs,
   };
   return setProblem(armed, 'pocketNotDetected', skipsPocket);
 }
@@ -90,36 +90,36 @@ function armUsableTriggers(
 /** Enters Armed with new baselines. Motion is the fallback when no trigger is usable. */
 export function enterArmed(
   armState: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
-  const armed = armUsableTriggers(armState, environment);
+  const armed = armUsableTriggers(armState, facts);
   return armed.activeTriggers.length === 0 ? addMotionTrigger(armed) : armed;
 }
 
 /** Enters Armed with the triggers held until the `phoneSettled` input. */
 export function enterDeferredStart(
   armState: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
   // The pocket is checked when the triggers start.
-  const armed = enterArmed(armState, { ...environment, isProximityNear: true });
+  const armed = enterArmed(armState, { ...facts, isProximityNear: true });
   return { ...armed, isStartDeferred: true };
 }
 
 export function startCountdown(
   settings: EffectiveSettings,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
-  const activeTriggers = getUsableTriggers(settings.triggers, environment);
+  const activeTriggers = getUsableTriggers(settings.triggers, facts);
   if (activeTriggers.length === 0) {
     return failArming('noUsableTrigger');
   }
   const countdownDeadlineMs =
-    environment.monotonicTimeMs + settings.countdownSeconds * 1000;
+    facts.monotonicTimeMs + settings.countdownSeconds * 1000;
   return {
     ...DISARMED_STATE,
     state: 'Countdown',
-    armedAt: environment.wallTimeMs,
+    armedAt: facts.wallTimeMs,
     settings,
     activeTriggers,
     countdownDeadlineMs,
@@ -129,18 +129,18 @@ export function startCountdown(
 
 export function finishCountdown(
   armState: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
-  if (isPocketMissing(armState, environment) && !armState.isWaitingForPocket) {
+  if (isPocketMissing(armState, facts) && !armState.isWaitingForPocket) {
     return {
       ...armState,
       isWaitingForPocket: true,
-      countdownDeadlineMs: environment.monotonicTimeMs + POCKET_WAIT_MS,
+      countdownDeadlineMs: facts.monotonicTimeMs + POCKET_WAIT_MS,
     };
   }
   const armed = armUsableTriggers(
-    { ...armState, armedAt: environment.wallTimeMs },
-    environment,
+    { ...armState, armedAt: facts.wallTimeMs },
+    facts,
   );
   return armed.activeTriggers.length === 0
     ? failArming('noUsableTrigger')
@@ -150,30 +150,30 @@ export function finishCountdown(
 export function startScheduledArming(
   settings: EffectiveSettings,
   wasJustPluggedIn: boolean,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
-  if (getUsableTriggers(settings.triggers, environment).length === 0) {
+  if (getUsableTriggers(settings.triggers, facts).length === 0) {
     return failArming('noUsableTrigger');
   }
   const scheduled = {
     ...DISARMED_STATE,
-    armedAt: environment.wallTimeMs,
+    armedAt: facts.wallTimeMs,
     isScheduled: true,
     settings,
   };
   // An owner who has just attached the charger is still holding the phone.
-  return wasJustPluggedIn || isPhoneInUse(environment.device)
-    ? enterDeferredStart(scheduled, environment)
-    : enterArmed(scheduled, environment);
+  return wasJustPluggedIn || isPhoneInUse(facts.device)
+    ? enterDeferredStart(scheduled, facts)
+    : enterArmed(scheduled, facts);
 }
 
 export function enterPocket(
   armState: ArmState,
   isFirstReading: boolean,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
   if (armState.isWaitingForPocket) {
-    return finishCountdown(armState, environment);
+    return finishCountdown(armState, facts);
   }
   // An arming without a countdown gets the sensor's first reading only after it entered Armed.
   const wasInPocketAtArming =
@@ -184,7 +184,7 @@ export function enterPocket(
     return armState;
   }
   const keptTriggers = armState.activeTriggers.filter(
-    trigger => !TRIGGERS_REPLACED_BY_POCKET.includes(trigger),
+    trigger => !TRIGGER_DEFINITIONS[trigger].isReplacedByPocket,
   );
   return setProblem(
     { ...armState, activeTriggers: [...keptTriggers, 'pocket'] },

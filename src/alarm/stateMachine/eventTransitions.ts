@@ -1,28 +1,20 @@
-import type { ArmState } from '../../store/armStateStore';
+import type { ArmState } from '../../store/schemas/armState';
 import type {
   AlarmEvent,
   IntruderPhoto,
   OpenEvent,
-} from '../../store/eventSchema';
+} from '../../store/schemas/events';
 import type { Trigger } from '../../types/alarm';
+import { TRIGGER_DEFINITIONS } from '../triggers/triggerDefinitions';
 import type {
   AlarmInput,
   AuthenticationMethod,
-  Environment,
+  TransitionFacts,
 } from './AlarmInput';
 import { startRinging } from './ringingTransitions';
 import { isMonitoring, isRinging } from './statePredicates';
 
 type EventTrigger = OpenEvent['trigger'];
-
-// People lift a phone to unplug it, so the second trigger describes the event better.
-const GENERIC_TRIGGERS: readonly EventTrigger[] = ['motion', 'screen'];
-const SPECIFIC_TRIGGERS: readonly EventTrigger[] = [
-  'charger',
-  'sim',
-  'earphones',
-  'airplane',
-];
 
 const OUTCOME_BY_METHOD: Record<AuthenticationMethod, AlarmEvent['outcome']> = {
   pin: 'PinStop',
@@ -32,7 +24,7 @@ const OUTCOME_BY_METHOD: Record<AuthenticationMethod, AlarmEvent['outcome']> = {
 
 export function openEvent(
   trigger: EventTrigger,
-  { newEventId, wallTimeMs }: Environment,
+  { newEventId, wallTimeMs }: TransitionFacts,
 ): OpenEvent {
   return {
     id: newEventId,
@@ -48,7 +40,7 @@ export function getEndedEvent(
   previous: ArmState,
   next: ArmState,
   input: AlarmInput,
-  { wallTimeMs }: Environment,
+  { wallTimeMs }: TransitionFacts,
 ): AlarmEvent | null {
   if (previous.event === null || next.event !== null) {
     return null;
@@ -66,26 +58,24 @@ export function getEndedEvent(
 export function fireTrigger(
   armState: ArmState,
   trigger: Trigger,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
   const { state, event, settings } = armState;
   if (isMonitoring(armState)) {
     const grace: ArmState = {
       ...armState,
       state: 'Grace',
-      event: openEvent(trigger, environment),
-      graceDeadlineMs:
-        environment.monotonicTimeMs + settings.graceSeconds * 1000,
+      event: openEvent(trigger, facts),
+      graceDeadlineMs: facts.monotonicTimeMs + settings.graceSeconds * 1000,
     };
-    return settings.graceSeconds === 0
-      ? startRinging(grace, environment)
-      : grace;
+    return settings.graceSeconds === 0 ? startRinging(grace, facts) : grace;
   }
   if (
     state === 'Grace' &&
     event &&
-    GENERIC_TRIGGERS.includes(event.trigger) &&
-    SPECIFIC_TRIGGERS.includes(trigger)
+    event.trigger !== 'wrongPin' &&
+    TRIGGER_DEFINITIONS[trigger].loggingPriority >
+      TRIGGER_DEFINITIONS[event.trigger].loggingPriority
   ) {
     return { ...armState, event: { ...event, trigger } };
   }
@@ -94,17 +84,17 @@ export function fireTrigger(
 
 export function rejectPin(
   armState: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
-  const event = armState.event ?? openEvent('wrongPin', environment);
+  const event = armState.event ?? openEvent('wrongPin', facts);
   const counted = {
     ...armState,
     event: { ...event, wrongPins: event.wrongPins + 1 },
   };
   if (!isRinging(armState)) {
-    return startRinging(counted, environment);
+    return startRinging(counted, facts);
   }
-  return environment.isLockedOut ? { ...counted, state: 'Lockout' } : counted;
+  return facts.isLockedOut ? { ...counted, state: 'Lockout' } : counted;
 }
 
 export function attachPhoto(

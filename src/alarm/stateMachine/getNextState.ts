@@ -1,6 +1,6 @@
-import { DISARMED_STATE, type ArmState } from '../../store/armStateStore';
-import type { PinAttempts } from '../../store/pinAttemptsStore';
-import type { AlarmInput, Environment } from './AlarmInput';
+import { DISARMED_STATE, type ArmState } from '../../store/schemas/armState';
+import type { PinAttempts } from '../../store/schemas/pinAttempts';
+import type { AlarmInput, TransitionFacts } from './AlarmInput';
 import {
   enterArmed,
   enterPocket,
@@ -23,43 +23,36 @@ import {
   requiresAuthentication,
 } from './statePredicates';
 
-function applyDeadline(armState: ArmState, environment: Environment): ArmState {
+function applyDeadline(armState: ArmState, facts: TransitionFacts): ArmState {
   const { state, countdownDeadlineMs, graceDeadlineMs } = armState;
-  if (
-    state === 'Countdown' &&
-    environment.monotonicTimeMs >= countdownDeadlineMs
-  ) {
-    return finishCountdown(armState, environment);
+  if (state === 'Countdown' && facts.monotonicTimeMs >= countdownDeadlineMs) {
+    return finishCountdown(armState, facts);
   }
-  if (state === 'Grace' && environment.monotonicTimeMs >= graceDeadlineMs) {
-    return startRinging(armState, environment);
+  if (state === 'Grace' && facts.monotonicTimeMs >= graceDeadlineMs) {
+    return startRinging(armState, facts);
   }
-  return isRinging(armState) ? updateRinging(armState, environment) : armState;
+  return isRinging(armState) ? updateRinging(armState, facts) : armState;
 }
 
 /** The state machine. It is pure, and returns `armState` itself for an input that does not apply. */
 export function getNextState(
   armState: ArmState,
   input: AlarmInput,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
   const { state } = armState;
   const isDisarmed = state === 'Disarmed';
   switch (input.type) {
     case 'processStarted':
-      return restoreState(armState, input, environment);
+      return restoreState(armState, input, facts);
     case 'armRequested':
-      return isDisarmed
-        ? startCountdown(input.settings, environment)
-        : armState;
+      return isDisarmed ? startCountdown(input.settings, facts) : armState;
     case 'scheduleStarted':
       return isDisarmed
-        ? startScheduledArming(
-            input.settings,
-            input.wasJustPluggedIn,
-            environment,
-          )
+        ? startScheduledArming(input.settings, input.wasJustPluggedIn, facts)
         : armState;
+    case 'refreshRequested':
+      return armState;
     case 'scheduleEnded':
       return state === 'Armed' && armState.isScheduled
         ? DISARMED_STATE
@@ -73,22 +66,18 @@ export function getNextState(
         ? failArming('serviceRefused')
         : setProblem(armState, 'serviceNotRunning', true);
     case 'deadlineReached':
-      return applyDeadline(armState, environment);
+      return applyDeadline(armState, facts);
     case 'pocketEntered':
-      return enterPocket(armState, input.isFirstReading, environment);
+      return enterPocket(armState, input.isFirstReading, facts);
     case 'phoneSettled':
-      return armState.isStartDeferred
-        ? enterArmed(armState, environment)
-        : armState;
+      return armState.isStartDeferred ? enterArmed(armState, facts) : armState;
     case 'triggerFired':
-      return fireTrigger(armState, input.trigger, environment);
+      return fireTrigger(armState, input.trigger, facts);
     case 'callStateChanged':
-      return isRinging(armState)
-        ? updateRinging(armState, environment)
-        : armState;
+      return isRinging(armState) ? updateRinging(armState, facts) : armState;
     case 'pinRejected':
       return requiresAuthentication(armState)
-        ? rejectPin(armState, environment)
+        ? rejectPin(armState, facts)
         : armState;
     case 'authenticated':
       return isDisarmed ? armState : DISARMED_STATE;

@@ -1,5 +1,5 @@
-import type { ArmState } from '../../store/armStateStore';
-import type { Environment } from './AlarmInput';
+import type { ArmState } from '../../store/schemas/armState';
+import type { TransitionFacts } from './AlarmInput';
 import { addMotionTrigger, enterArmed } from './armingTransitions';
 
 const STOLEN_NOTICE_DELAY_MS = 60_000;
@@ -8,7 +8,9 @@ export const MAX_CALL_PAUSE_MS = 60_000;
 /** Time for the speaker and the vibration motor to stop before a motion baseline. */
 const OUTPUT_DECAY_MS = 500;
 
-function getRingingStateName({ isLockedOut }: Environment): ArmState['state'] {
+function getRingingStateName({
+  isLockedOut,
+}: TransitionFacts): ArmState['state'] {
   return isLockedOut ? 'Lockout' : 'Ringing';
 }
 
@@ -41,7 +43,7 @@ export function getRingingDeadlineMs(armState: ArmState): number {
 
 function updateCallPause(
   armState: ArmState,
-  { device, monotonicTimeMs }: Environment,
+  { device, monotonicTimeMs }: TransitionFacts,
 ): ArmState {
   const { callPauseStartMs, callPauseUsedMs, autoStopDeadlineMs } = armState;
   const isCallActive = device.callState === 'active';
@@ -65,14 +67,14 @@ function updateCallPause(
 
 export function startRinging(
   armState: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
-  const { monotonicTimeMs } = environment;
+  const { monotonicTimeMs } = facts;
   const { autoStopMinutes } = armState.settings;
   return updateCallPause(
     {
       ...armState,
-      state: getRingingStateName(environment),
+      state: getRingingStateName(facts),
       isStartDeferred: false,
       stolenNoticeDeadlineMs: monotonicTimeMs + STOLEN_NOTICE_DELAY_MS,
       autoStopDeadlineMs:
@@ -81,17 +83,17 @@ export function startRinging(
           : monotonicTimeMs + autoStopMinutes * 60_000,
       callPauseStartMs: null,
     },
-    environment,
+    facts,
   );
 }
 
 function rearmAfterAutoStop(
   armState: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
   const armed = {
-    ...enterArmed(armState, environment),
-    motionStartMs: environment.monotonicTimeMs + OUTPUT_DECAY_MS,
+    ...enterArmed(armState, facts),
+    motionStartMs: facts.monotonicTimeMs + OUTPUT_DECAY_MS,
   };
   // Motion replaces a trigger that is gone, such as a removed charger, and then stays.
   const keepsEveryTrigger = armState.activeTriggers.every(trigger =>
@@ -103,16 +105,16 @@ function rearmAfterAutoStop(
 /** Applies the call pause, auto-stop, the stolen notice and the end of a lockout, in that order. */
 export function updateRinging(
   armState: ArmState,
-  environment: Environment,
+  facts: TransitionFacts,
 ): ArmState {
-  const { monotonicTimeMs } = environment;
-  const ringing = updateCallPause(armState, environment);
+  const { monotonicTimeMs } = facts;
+  const ringing = updateCallPause(armState, facts);
   if (monotonicTimeMs >= getAutoStopDeadlineMs(ringing)) {
-    return rearmAfterAutoStop(ringing, environment);
+    return rearmAfterAutoStop(ringing, facts);
   }
   return {
     ...ringing,
-    state: getRingingStateName(environment),
+    state: getRingingStateName(facts),
     isStolenNoticeShown:
       ringing.isStolenNoticeShown ||
       monotonicTimeMs >= ringing.stolenNoticeDeadlineMs,

@@ -1,4 +1,4 @@
-import type { ArmState } from '../../store/armStateStore';
+import type { ArmState } from '../../store/schemas/armState';
 
 /** Ringing, or Lockout, which is Ringing with the keypad disabled. */
 export function isRinging({ state }: ArmState): boolean {

@@ -3,9 +3,12 @@ import type { DeviceState } from '../../platform/device';
 import type { AccelerometerSample } from '../../platform/sensors';
 import type { Unsubscribe } from '../../platform/system';
 import type { CancelTimer } from '../../platform/time';
-import { isPhoneInUse, subscribeIsolated } from '../deviceState';
-import type { Effect, StopEffect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import { isPhoneInUse, subscribeToDeviceState } from '../deviceState';
+import type {
+  Effect,
+  EngineContext,
+  StopEffect,
+} from '../engine/EngineContext';
 import { createMotionDetector, getMotionThresholdG } from './motionDetector';
 
 export const REST_DURATION_MS = 5000;
@@ -45,7 +48,7 @@ function waitForRest(
 
 /** Ends a deferred start once the phone is out of use and at rest. */
 export function createDeferredStartMonitor(context: EngineContext): Effect {
-  const { deviceMonitor, errorLog } = context.platform;
+  const { deviceMonitor } = context.platform;
   return {
     name: 'deferred start monitor',
     isNeeded: armState => armState.isStartDeferred,
@@ -60,9 +63,8 @@ export function createDeferredStartMonitor(context: EngineContext): Effect {
         }
       }
       handleDeviceState(deviceMonitor.getState());
-      const unsubscribe = subscribeIsolated(
-        errorLog,
-        deviceMonitor,
+      const unsubscribe = subscribeToDeviceState(
+        context.platform,
         handleDeviceState,
       );
       return () => {

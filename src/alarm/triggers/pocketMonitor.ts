@@ -1,21 +1,16 @@
+import { subscribeIsolated } from '../../async/runIsolated';
 import { createDebouncer } from '../../async/timers';
-import { subscribeIsolated } from '../deviceState';
-import type { Effect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import type { Effect, EngineContext } from '../engine/EngineContext';
 
 const FAR_DURATION_MS = 1000;
-
-interface PocketMonitor extends Effect {
-  /** The latest reading; false while the sensor is off. */
-  isProximityNear(): boolean;
-}
 
 /** Runs from Countdown onward, because each entry into Armed needs the current reading. */
 export function createPocketMonitor({
   platform,
   stores,
+  readings,
   dispatch,
-}: EngineContext): PocketMonitor {
+}: EngineContext): Effect {
   let latestReading: boolean | null = null;
   const farDebouncer = createDebouncer(platform.clock, FAR_DURATION_MS, () => {
     if (stores.armState.getState().activeTriggers.includes('pocket')) {
@@ -26,6 +21,7 @@ export function createPocketMonitor({
   function handleReading(isNear: boolean): void {
     const isFirstReading = latestReading === null;
     latestReading = isNear;
+    readings.isProximityNear = isNear;
     farDebouncer.setCondition(!isNear);
     if (isNear) {
       dispatch({ type: 'pocketEntered', isFirstReading });
@@ -34,7 +30,7 @@ export function createPocketMonitor({
 
   return {
     name: 'pocket monitor',
-    isProximityNear: () => latestReading === true,
+
     isNeeded: ({ state, settings }) =>
       state !== 'Disarmed' &&
       settings.triggers.pocket &&
@@ -49,6 +45,7 @@ export function createPocketMonitor({
         unsubscribe();
         farDebouncer.setCondition(false);
         latestReading = null;
+        readings.isProximityNear = false;
       };
     },
   };

@@ -3,10 +3,13 @@ import type { CancelTimer } from '../../platform/time';
 import {
   isSecureUnlock,
   readDeviceState,
-  subscribeToDeviceChanges,
+  subscribeToDeviceState,
 } from '../deviceState';
-import type { Effect, StopEffect } from '../engine/effects';
-import type { EngineContext } from '../engine/EngineContext';
+import type {
+  Effect,
+  EngineContext,
+  StopEffect,
+} from '../engine/EngineContext';
 import { handleSecureUnlock } from '../pin/unlockMonitor';
 import { isMonitoring } from '../stateMachine/statePredicates';
 
@@ -44,33 +47,26 @@ function startScreenMonitor(context: EngineContext): StopEffect {
     }
   }
 
-  const unsubscribe = subscribeToDeviceChanges(
-    platform,
-    (previous, current) => {
-      if (
-        previous.nextClockAlarmMs !== null &&
-        previous.nextClockAlarmMs !== current.nextClockAlarmMs
-      ) {
-        replacedClockAlarmMs = previous.nextClockAlarmMs;
-      }
-      if (
-        !previous.isScreenOn &&
-        current.isScreenOn &&
-        !hasWakeReason(current)
-      ) {
-        cancelPendingCheck ??= clock.startTimer(
-          WAKE_REASON_DELAY_MS,
-          checkWakeReason,
-        );
-      }
-      // A fingerprint wakes and unlocks the phone within the delay; that unlock must still count.
-      if (cancelPendingCheck && isSecureUnlock(previous, current)) {
-        cancelPendingCheck();
-        checkWakeReason();
-        handleSecureUnlock(context);
-      }
-    },
-  );
+  const unsubscribe = subscribeToDeviceState(platform, (current, previous) => {
+    if (
+      previous.nextClockAlarmMs !== null &&
+      previous.nextClockAlarmMs !== current.nextClockAlarmMs
+    ) {
+      replacedClockAlarmMs = previous.nextClockAlarmMs;
+    }
+    if (!previous.isScreenOn && current.isScreenOn && !hasWakeReason(current)) {
+      cancelPendingCheck ??= clock.startTimer(
+        WAKE_REASON_DELAY_MS,
+        checkWakeReason,
+      );
+    }
+    // A fingerprint wakes and unlocks the phone within the delay; that unlock must still count.
+    if (cancelPendingCheck && isSecureUnlock(previous, current)) {
+      cancelPendingCheck();
+      checkWakeReason();
+      handleSecureUnlock(context);
+    }
+  });
   return () => {
     unsubscribe();
     cancelPendingCheck?.();

@@ -1,12 +1,8 @@
-import type { DeviceState } from '../../platform/device';
+import type { DeviceState, Earphones } from '../../platform/device';
 import type { PlatformServices } from '../../platform/PlatformServices';
-import type { TriggerToggles } from '../../store/triggersStore';
+import type { Baseline } from '../../store/schemas/armState';
+import type { TriggerToggles } from '../../store/schemas/triggers';
 import { TRIGGERS, type Trigger } from '../../types/alarm';
-
-export const TRIGGERS_REPLACED_BY_POCKET: readonly Trigger[] = [
-  'motion',
-  'screen',
-];
 
 export type UnavailableReason =
   | 'noSensor'
@@ -25,6 +21,110 @@ export interface TriggerConditions extends SensorAvailability {
   device: DeviceState;
 }
 
+/** A difference from the baseline that fires a trigger once it has lasted `debounceMs`. */
+interface DeviceChange {
+  debounceMs: number;
+  hasChanged(device: DeviceState, baseline: Baseline): boolean;
+}
+
+interface TriggerDefinition {
+  isOnByDefault: boolean;
+  isReplacedByPocket: boolean;
+  /** People lift a phone to unplug it, so a second trigger with a higher priority renames the event. */
+  loggingPriority: 0 | 1;
+  /** Empty for a trigger that has a monitor of its own. */
+  deviceChanges: DeviceChange[];
+  getUnavailableReason(conditions: TriggerConditions): UnavailableReason | null;
+}
+
+function createEarphonesChange(
+  connection: Earphones['connection'],
+  debounceMs: number,
+): DeviceChange {
+  return {
+    debounceMs,
+    hasChanged: (device, baseline) =>
+      baseline.earphones
+        .filter(earphones => earphones.connection === connection)
+        .some(({ id }) => !device.earphones.some(current => current.id === id)),
+  };
+}
+
+export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
+  motion: {
+    isOnByDefault: true,
+    isReplacedByPocket: true,
+    loggingPriority: 0,
+    deviceChanges: [],
+    getUnavailableReason: ({ hasAccelerometer }) =>
+      hasAccelerometer ? null : 'noSensor',
+  },
+  charger: {
+    isOnByDefault: true,
+    isReplacedByPocket: false,
+    loggingPriority: 1,
+    // A loose socket drops the connection for a moment.
+    deviceChanges: [
+      { debounceMs: 500, hasChanged: device => !device.isPluggedIn },
+    ],
+    getUnavailableReason: ({ device }) =>
+      device.isPluggedIn ? null : 'notPluggedIn',
+  },
+  screen: {
+    isOnByDefault: false,
+    isReplacedByPocket: true,
+    loggingPriority: 0,
+    deviceChanges: [],
+    getUnavailableReason: () => null,
+  },
+  sim: {
+    isOnByDefault: false,
+    isReplacedByPocket: false,
+    loggingPriority: 1,
+    deviceChanges: [
+      {
+        // A modem reset can pass through `absent`.
+        debounceMs: 1000,
+        hasChanged: (device, baseline) =>
+          baseline.presentSimSlotIndexes.some(
+            slotIndex => device.simSlots[slotIndex] === 'absent',
+          ),
+      },
+    ],
+    getUnavailableReason: ({ device }) =>
+      device.simSlots.includes('present') ? null : 'noSim',
+  },
+  earphones: {
+    isOnByDefault: false,
+    isReplacedByPocket: false,
+    loggingPriority: 1,
+    deviceChanges: [
+      createEarphonesChange('wired', 0),
+      createEarphonesChange('bluetooth', 2000),
+    ],
+    getUnavailableReason: ({ device }) =>
+      device.earphones.length > 0 ? null : 'noEarphones',
+  },
+  airplane: {
+    isOnByDefault: false,
+    isReplacedByPocket: false,
+    loggingPriority: 1,
+    deviceChanges: [
+      { debounceMs: 0, hasChanged: device => device.isAirplaneModeOn },
+    ],
+    getUnavailableReason: ({ device }) =>
+      device.isAirplaneModeOn ? 'airplaneModeOn' : null,
+  },
+  pocket: {
+    isOnByDefault: false,
+    isReplacedByPocket: false,
+    loggingPriority: 1,
+    deviceChanges: [],
+    getUnavailableReason: ({ hasProximitySensor }) =>
+      hasProximitySensor ? null : 'noSensor',
+  },
+};
+
 export function readSensorAvailability(
   platform: Pick<PlatformServices, 'accelerometer' | 'proximitySensor'>,
 ): SensorAvailability {
@@ -38,31 +138,14 @@ export function readSensorAvailability(
 export function getUnavailableReason(
   trigger: Trigger,
   toggles: TriggerToggles,
-  { device, hasAccelerometer, hasProximitySensor }: TriggerConditions,
+  conditions: TriggerConditions,
 ): UnavailableReason | null {
-  if (
-    toggles.pocket &&
-    hasProximitySensor &&
-    TRIGGERS_REPLACED_BY_POCKET.includes(trigger)
-  ) {
-    return 'replacedByPocket';
-  }
-  switch (trigger) {
-    case 'motion':
-      return hasAccelerometer ? null : 'noSensor';
-    case 'charger':
-      return device.isPluggedIn ? null : 'notPluggedIn';
-    case 'screen':
-      return null;
-    case 'sim':
-      return device.simSlots.includes('present') ? null : 'noSim';
-    case 'earphones':
-      return device.earphones.length > 0 ? null : 'noEarphones';
-    case 'airplane':
-      return device.isAirplaneModeOn ? 'airplaneModeOn' : null;
-    case 'pocket':
-      return hasProximitySensor ? null : 'noSensor';
-  }
+  const definition = TRIGGER_DEFINITIONS[trigger];
+  return toggles.pocket &&
+    conditions.hasProximitySensor &&
+    definition.isReplacedByPocket
+    ? 'replacedByPocket'
+    : definition.getUnavailableReason(conditions);
 }
 
 /** Returns the triggers that are switched on and available. */

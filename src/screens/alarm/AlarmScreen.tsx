@@ -3,7 +3,7 @@ import { isRinging } from '../../alarm/stateMachine/statePredicates';
 import { useBackButton } from '../../components/useBackButton';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useRecord } from '../../hooks/useRecord';
-import type { ArmState } from '../../store/armStateStore';
+import type { ArmState } from '../../store/schemas/armState';
 import { PaletteContext } from '../../theme/PaletteContext';
 import {
   darkPalette,

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { formatPhoneNumber } from '../../contact/finderContact';
-import type { OwnerContact } from '../../store/ownerContactStore';
+import type { OwnerContact } from '../../store/schemas/ownerContact';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 

@@ -1,16 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { useDeviceState } from '../../hooks/useDeviceState';
 import { useServices } from '../../services/ServicesContext';
 
 /** Hidden on a phone that is not locked, where no unlock could stop the alarm. */
 export function UnlockPhoneButton(): ReactElement | null {
   const { t } = useTranslation();
-  const { alarmService, deviceMonitor } = useServices().platform;
-  // useDeviceState needs a navigator, which is not mounted during an alarm.
-  const [device, setDevice] = useState(() => deviceMonitor.getState());
-  useEffect(() => deviceMonitor.subscribe(setDevice), [deviceMonitor]);
+  const { alarmService } = useServices().platform;
+  const device = useDeviceState();
   if (!device.isDeviceLocked) {
     return null;
   }

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { PillSelector } from '../../components/PillSelector';
-import type { OwnerContact } from '../../store/ownerContactStore';
+import type { OwnerContact } from '../../store/schemas/ownerContact';
 import { radii, spacing } from '../../theme/metrics';
 import { PaletteContext } from '../../theme/PaletteContext';
 import { darkPalette, ringingPalette } from '../../theme/palettes';

@@ -8,7 +8,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { formatPhoneNumber } from '../../contact/finderContact';
 import { useRecord } from '../../hooks/useRecord';
 import { preventWrapping } from '../../i18n/preventWrapping';
-import type { OwnerContact } from '../../store/ownerContactStore';
+import type { OwnerContact } from '../../store/schemas/ownerContact';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 

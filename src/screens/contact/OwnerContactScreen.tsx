@@ -14,7 +14,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRuntimePermission } from '../../hooks/useRuntimePermission';
 import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import type { OwnerContact } from '../../store/ownerContactStore';
+import type { OwnerContact } from '../../store/schemas/ownerContact';
 import {
   parseContactForm,
   type ContactDraft,

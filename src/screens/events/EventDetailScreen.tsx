@@ -11,7 +11,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useShareSheet } from '../../hooks/useShareSheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { getEventPhotos } from '../../store/eventSchema';
+import { getEventPhotos } from '../../store/schemas/events';
 import { createEventReport } from './createEventReport';
 import { EventSummary } from './EventSummary';
 import { useEvent } from './useEvents';

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { screenContentStyle } from '../../components/Screen';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useWallTimeMs } from '../../hooks/useWallTimeMs';
-import type { LoggedEvent } from '../../store/eventSchema';
+import type { LoggedEvent } from '../../store/schemas/events';
 import { CardSegment } from './CardSegment';
 import { EventRow } from './EventRow';
 import { groupEventsByDay, type DaySection } from './groupEventsByDay';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow } from '../../components/ListRow';
-import { getEventPhotos, type LoggedEvent } from '../../store/eventSchema';
+import { getEventPhotos, type LoggedEvent } from '../../store/schemas/events';
 import { getEventTitle, getEventTone } from './eventPresentation';
 import { formatDuration } from './formatDuration';
 import { ThumbnailStrip } from './ThumbnailStrip';

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { getEventPhotos, type LoggedEvent } from '../../store/eventSchema';
+import { getEventPhotos, type LoggedEvent } from '../../store/schemas/events';
 import { spacing } from '../../theme/metrics';
 import {
   getEventIcon,

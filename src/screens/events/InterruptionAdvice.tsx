@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
-import type { Interruption } from '../../store/eventSchema';
+import type { Interruption } from '../../store/schemas/events';
 import { spacing } from '../../theme/metrics';
 
 export function InterruptionAdvice({

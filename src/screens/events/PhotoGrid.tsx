@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { IntruderPhoto } from '../../store/eventSchema';
+import type { IntruderPhoto } from '../../store/schemas/events';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { getEventPhotos } from '../../store/eventSchema';
+import { getEventPhotos } from '../../store/schemas/events';
 import { spacing } from '../../theme/metrics';
 import { FullScreenPhoto } from '../photos/FullScreenPhoto';
 import { useEvent } from './useEvents';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import type { IntruderPhoto } from '../../store/eventSchema';
+import type { IntruderPhoto } from '../../store/schemas/events';
 import { spacing } from '../../theme/metrics';
 import { darkPalette } from '../../theme/palettes';
 import { useWindowClass } from '../../theme/useWindowClass';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { DateFormatter } from '../../i18n/dateFormatter';
 import type { SharedContent } from '../../platform/externalApps';
-import { getEventPhotos, type LoggedEvent } from '../../store/eventSchema';
-import type { TheftKit } from '../../store/theftKitStore';
+import { getEventPhotos, type LoggedEvent } from '../../store/schemas/events';
+import type { TheftKit } from '../../store/schemas/theftKit';
 import { joinParagraphs, listImeiLines } from '../theftKit/sharedText';
 import { getEventTitle, listEventDetails } from './eventPresentation';
 

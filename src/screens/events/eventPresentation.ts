@@ -6,7 +6,7 @@ import type {
   AlarmEvent,
   Interruption,
   LoggedEvent,
-} from '../../store/eventSchema';
+} from '../../store/schemas/events';
 import type { Tone } from '../../theme/palettes';
 import { formatDuration } from './formatDuration';
 

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { FakePhone } from '../../../dev/fakes/FakePhone';
 import { createDateFormatter } from '../../i18n/dateFormatter';
-import type { LoggedEvent } from '../../store/eventSchema';
+import type { LoggedEvent } from '../../store/schemas/events';
 import { groupEventsByDay } from './groupEventsByDay';
 
 function createEvent(startedAt: number): LoggedEvent {

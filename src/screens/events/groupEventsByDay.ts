@@ -1,4 +1,4 @@
-import type { LoggedEvent } from '../../store/eventSchema';
+import type { LoggedEvent } from '../../store/schemas/events';
 
 /** The events of one local day, in the shape of a `SectionList` section. */
 export interface DaySection {

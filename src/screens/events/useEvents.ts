@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
-import type { LoggedEvent } from '../../store/eventSchema';
+import type { LoggedEvent } from '../../store/schemas/events';
 
 /** The event list, newest first, or null while it loads. */
 export function useEvents(): LoggedEvent[] | null {

@@ -8,7 +8,7 @@ import type { RowContentProps } from '../../components/ListRow';
 import { formatPhoneNumber } from '../../contact/finderContact';
 import { useRecord } from '../../hooks/useRecord';
 import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
-import type { TheftKit } from '../../store/theftKitStore';
+import type { TheftKit } from '../../store/schemas/theftKit';
 import type { ChecklistState } from '../checklist/useChecklist';
 import { useScheduleSummary } from '../schedule/useScheduleSummary';
 

@@ -9,7 +9,7 @@ import { PinDots } from '../../components/PinDots';
 import { PinKeypad } from '../../components/PinKeypad';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { PIN_LENGTH_RANGE } from '../../store/pinStore';
+import { PIN_LENGTH_RANGE } from '../../store/schemas/pin';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 

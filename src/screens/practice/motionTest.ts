@@ -2,6 +2,7 @@ import {
   createMotionDetector,
   MOTION_BASELINE_MS,
 } from '../../alarm/triggers/motionDetector';
+import { subscribeWithSupervision } from '../../alarm/triggers/supervisedAccelerometer';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { AccelerometerSample } from '../../platform/sensors';
 import type { Unsubscribe } from '../../platform/system';
@@ -24,30 +25,25 @@ interface MotionTestOptions {
  * countdown is the baseline. The sensor stops at `triggered` and at `sensorStalled`.
  */
 export function startMotionTest(
-  { accelerometer, clock }: Pick<PlatformServices, 'accelerometer' | 'clock'>,
+  platform: PlatformServices,
   { sensitivity, onPhaseChange, onReading }: MotionTestOptions,
 ): () => void {
   const detector = createMotionDetector(sensitivity);
   let unsubscribe: Unsubscribe | undefined;
-  let hasNewSample = false;
+
   let peakG = 0;
-  let cancelTimer = clock.startTimer(
+  const cancelTimer = platform.clock.startTimer(
     PRACTICE_COUNTDOWN_MS - MOTION_BASELINE_MS,
     () => {
-      unsubscribe = accelerometer.subscribe(handleSample);
-      startSampleTimeout();
+      unsubscribe = subscribeWithSupervision(platform, {
+        stallTimeoutMs: SAMPLE_TIMEOUT_MS,
+        onSample: handleSample,
+        onStallCheck: isStalled => isStalled && finishTest('sensorStalled'),
+      });
     },
   );
 
-  function startSampleTimeout(): void {
-    hasNewSample = false;
-    cancelTimer = clock.startTimer(SAMPLE_TIMEOUT_MS, () =>
-      hasNewSample ? startSampleTimeout() : finishTest('sensorStalled'),
-    );
-  }
-
   function handleSample(sample: AccelerometerSample): void {
-    hasNewSample = true;
     const hadBaseline = detector.hasBaseline();
     const isMotionDetected = detector.addSample(sample);
     const deviationG = detector.getDeviationG();

@@ -8,7 +8,7 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { Pill } from '../../components/Pill';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { ScheduleRule } from '../../store/scheduleStore';
+import type { ScheduleRule } from '../../store/schemas/schedule';
 import { spacing } from '../../theme/metrics';
 import { TimeField } from './TimeField';
 import { useNextStartNote } from './useNextStartNote';

@@ -12,7 +12,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useOpenPro } from '../../hooks/useOpenPro';
 import { useRecord } from '../../hooks/useRecord';
 import { preventWrapping } from '../../i18n/preventWrapping';
-import type { ScheduleRule } from '../../store/scheduleStore';
+import type { ScheduleRule } from '../../store/schemas/schedule';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';

@@ -10,7 +10,7 @@ import { useConfirmDeletion } from '../../hooks/useConfirmDeletion';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
-import type { ScheduleRule } from '../../store/scheduleStore';
+import type { ScheduleRule } from '../../store/schemas/schedule';
 import { RuleForm } from './RuleForm';
 import { useRuleActions } from './useRuleActions';
 

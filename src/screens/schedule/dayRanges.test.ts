@@ -1,6 +1,6 @@
 import { createRule } from '../../../dev/testing/scheduleRules';
 import { toggleWeekday } from '../../alarm/schedule/weekdays';
-import type { ScheduleRule } from '../../store/scheduleStore';
+import type { ScheduleRule } from '../../store/schemas/schedule';
 import { listDayRanges } from './dayRanges';
 
 const SUNDAY = 0;

@@ -1,7 +1,7 @@
 import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { endsNextDay } from '../../alarm/schedule/occurrences';
 import { hasWeekday } from '../../alarm/schedule/weekdays';
-import type { ScheduleRule } from '../../store/scheduleStore';
+import type { ScheduleRule } from '../../store/schemas/schedule';
 
 /** Part of one day, from 0 at its start to 1 at its end. */
 interface DayRange {

@@ -7,7 +7,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useWallTimeMs } from '../../hooks/useWallTimeMs';
 import { preventWrapping } from '../../i18n/preventWrapping';
 import { useServices } from '../../services/ServicesContext';
-import type { ScheduleRule } from '../../store/scheduleStore';
+import type { ScheduleRule } from '../../store/schemas/schedule';
 
 /** Returns the notice that `rule`, if saved now, waits for its next start. Null outside its range. */
 export function useNextStartNote(rule: ScheduleRule): string | null {

@@ -1,7 +1,7 @@
 import { removeRule, upsertRule } from '../../alarm/schedule/scheduleEditing';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useServices } from '../../services/ServicesContext';
-import type { ScheduleRule } from '../../store/scheduleStore';
+import type { ScheduleRule } from '../../store/schemas/schedule';
 
 /** Each action shows a toast and returns false when its write fails. */
 interface RuleActions {

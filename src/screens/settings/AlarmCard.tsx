@@ -6,7 +6,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
-import { GRACE_SECONDS_RANGE } from '../../store/settingsStore';
+import { GRACE_SECONDS_RANGE } from '../../store/schemas/settings';
 import { useSoundName } from '../sound/useSoundName';
 import { DurationRow } from './DurationRow';
 import { IntruderPhotoRow } from './IntruderPhotoRow';

@@ -8,7 +8,7 @@ import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { useOpenPro } from '../../hooks/useOpenPro';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
-import { SENSITIVITY_RANGE } from '../../store/settingsStore';
+import { SENSITIVITY_RANGE } from '../../store/schemas/settings';
 
 const LEVELS = ['low', 'medium', 'high'] as const;
 

@@ -15,7 +15,7 @@ import {
   AUTO_STOP_MINUTES,
   COUNTDOWN_SECONDS_RANGE,
   THEME_PREFERENCES,
-} from '../../store/settingsStore';
+} from '../../store/schemas/settings';
 import { AlarmCard } from './AlarmCard';
 import { DurationRow } from './DurationRow';
 import { PocketModeRow } from './PocketModeRow';

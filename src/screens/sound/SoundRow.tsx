@@ -8,7 +8,7 @@ import { useSaveRecord } from '../../hooks/useSaveRecord';
 import {
   DEFAULT_ALARM_SETTINGS,
   type Settings,
-} from '../../store/settingsStore';
+} from '../../store/schemas/settings';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { ProLockedRow } from '../pro/ProLockedRow';

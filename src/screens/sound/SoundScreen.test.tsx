@@ -5,7 +5,7 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import type { TestApp } from '../../../dev/testing/TestApp';
-import type { Settings } from '../../store/settingsStore';
+import type { Settings } from '../../store/schemas/settings';
 import { PREVIEW_DURATION_MS, PREVIEW_VOLUME } from './useSoundPreview';
 
 async function openSound(settings?: Partial<Settings>) {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { SharedContent } from '../../platform/externalApps';
-import type { TheftKit } from '../../store/theftKitStore';
+import type { TheftKit } from '../../store/schemas/theftKit';
 import { AFTER_THEFT_SECTIONS, type RecoveryStep } from './recoverySteps';
 import { joinParagraphs, listImeiLines } from './sharedText';
 

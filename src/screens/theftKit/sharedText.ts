@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { TheftKit } from '../../store/theftKitStore';
+import type { TheftKit } from '../../store/schemas/theftKit';
 import { IMEI_FIELDS } from './imeiFields';
 
 /** Joins lists of lines into plain text, and skips the empty lists. */

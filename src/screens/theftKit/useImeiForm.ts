@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useServices } from '../../services/ServicesContext';
-import type { TheftKit } from '../../store/theftKitStore';
+import type { TheftKit } from '../../store/schemas/theftKit';
 import { parseImei, type ImeiResult } from '../../validation/imei';
 import { IMEI_FIELDS, type ImeiField } from './imeiFields';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TRIGGERS } from '../types/alarm';
+import { TRIGGERS } from '../../types/alarm';
 
 // A larger value is an invalid Date, which Intl.DateTimeFormat rejects.
 const MAX_WALL_TIME_MS = 8e15;

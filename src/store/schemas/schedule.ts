@@ -1,6 +1,4 @@
 import { z } from 'zod';
-import { createRecordStore, type RecordStore } from './recordStore';
-import type { StorageServices } from './storedRecord';
 
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
@@ -16,21 +14,11 @@ const scheduleRuleSchema = z
   })
   .refine(rule => rule.start !== rule.end, 'start and end must differ');
 
-const scheduleSchema = z.object({
-  rules: z.array(scheduleRuleSchema),
+export const scheduleSchema = z.object({
+  rules: z.array(scheduleRuleSchema).default([]),
   /** Occurrences that must not arm: the owner disarmed, or saved the rule, inside them. */
-  skippedOccurrenceIds: z.array(z.string()),
+  skippedOccurrenceIds: z.array(z.string()).default([]),
 });
 
 export type ScheduleRule = z.infer<typeof scheduleRuleSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
-
-export function createScheduleStore(
-  services: StorageServices,
-): RecordStore<Schedule> {
-  return createRecordStore(services, {
-    key: 'schedule',
-    schema: scheduleSchema,
-    defaults: { rules: [], skippedOccurrenceIds: [] },
-  });
-}

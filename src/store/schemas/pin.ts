@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { createRecordStore, type RecordStore } from './recordStore';
-import type { StorageServices } from './storedRecord';
 
 export const PIN_LENGTH_RANGE = { minimum: 4, maximum: 8 };
 
-const pinSchema = z.object({
+export const pinSchema = z.object({
   /** One field, so that a damaged part invalidates the whole and leads to PIN creation. */
   credential: z
     .object({
@@ -15,17 +13,8 @@ const pinSchema = z.object({
         .min(PIN_LENGTH_RANGE.minimum)
         .max(PIN_LENGTH_RANGE.maximum),
     })
-    .nullable(),
+    .nullable()
+    .default(null),
 });
 
 export type PinRecord = z.infer<typeof pinSchema>;
-
-export function createPinStore(
-  services: StorageServices,
-): RecordStore<PinRecord> {
-  return createRecordStore(services, {
-    key: 'pin',
-    schema: pinSchema,
-    defaults: { credential: null },
-  });
-}

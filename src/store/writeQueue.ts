@@ -1,0 +1,40 @@
+import { runIsolated } from '../async/runIsolated';
+import type { PlatformServices } from '../platform/PlatformServices';
+import type { CancelTimer } from '../platform/time';
+
+export const WRITE_RETRY_INTERVAL_MS = 5000;
+
+export interface WriteQueue {
+  /** Runs `write` now, and again until it succeeds. It replaces a queued write with the same `key`. */
+  queueWrite(key: string, write: () => void): void;
+}
+
+export function createWriteQueue({
+  clock,
+  errorLog,
+}: Pick<PlatformServices, 'clock' | 'errorLog'>): WriteQueue {
+  const pendingWrites = new Map<string, () => void>();
+  let cancelRetry: CancelTimer | undefined;
+
+  function flushWrites(): void {
+    cancelRetry?.();
+    for (const [key, write] of pendingWrites) {
+      runIsolated(errorLog, `write ${key}`, () => {
+        write();
+        pendingWrites.delete(key);
+      });
+    }
+    if (pendingWrites.size > 0) {
+      cancelRetry = clock.startTimer(WRITE_RETRY_INTERVAL_MS, flushWrites);
+    }
+  }
+
+  return {
+    queueWrite(key, write) {
+      // Deleting moves `key` last, so that a retry keeps the order of the writes.
+      pendingWrites.delete(key);
+      pendingWrites.set(key, write);
+      flushWrites();
+    },
+  };
+}
