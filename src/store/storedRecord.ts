@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { runIsolated } from '../async/runIsolated';
 import type { PlatformServices } from '../platform/PlatformServices';
 
 type Fields = Record<PropertyKey, unknown>;
@@ -46,22 +47,14 @@ function removeInvalidValue(data: Fields, path: PropertyKey[]): void {
   }
 }
 
-/** Copies `json` to the first free `<key>.backup.<index>`, unless a backup already holds it. */
 function backUpRecord(
   { storage, errorLog }: StorageServices,
   key: string,
   json: string,
 ): void {
-  const getBackupKey = (index: number): string => `${key}.backup.${index}`;
-  let index = 0;
-  while (![undefined, json].includes(storage.getString(getBackupKey(index)))) {
-    index += 1;
-  }
-  try {
-    storage.setString(getBackupKey(index), json);
-  } catch (error) {
-    errorLog.logError(`back up record ${key}`, error);
-  }
+  runIsolated(errorLog, `back up record ${key}`, () =>
+    storage.setString(`${key}.backup`, json),
+  );
 }
 
 /**
