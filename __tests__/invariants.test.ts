@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { listSituations, SITUATIONS } from '../dev/faults/coverage';
+import {
+  listCoveredConditions,
+  COVERAGE_CONDITIONS,
+} from '../dev/faults/coverage';
 import { INVARIANTS } from '../dev/faults/invariants';
 import type { Trace } from '../dev/faults/observation';
 import { runSequence } from '../dev/faults/runSequence';
@@ -27,10 +30,12 @@ it.each(Object.entries(INVARIANTS))('%s', (_, checkTrace) =>
   ),
 );
 
-it('the sequences reach every situation that the invariants concern', async () => {
-  const reachedSituations: string[] = [];
+it('the sequences reach every condition that the invariants concern', async () => {
+  const coveredConditions: string[] = [];
   for (const sequence of fc.sample(sequenceArbitrary, RUN_PARAMETERS)) {
-    reachedSituations.push(...listSituations(await getTrace(sequence)));
+    coveredConditions.push(...listCoveredConditions(await getTrace(sequence)));
   }
-  expect(new Set(reachedSituations)).toEqual(new Set(Object.keys(SITUATIONS)));
+  expect(new Set(coveredConditions)).toEqual(
+    new Set(Object.keys(COVERAGE_CONDITIONS)),
+  );
 });

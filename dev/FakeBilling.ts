@@ -33,19 +33,19 @@ export class FakeBilling implements Billing {
   behavior: BillingBehavior = 'succeed';
   failsAcknowledgement = false;
   price = '₹199.00';
-  /** The store's record for the owner's account. */
+  /** Play's record for the owner's account. */
   purchase = NO_PURCHASE;
   readonly calls: (keyof Billing)[] = [];
   readonly listeners = new ListenerSet<PurchaseResult>();
   private hungCalls: (() => void)[] = [];
 
   async getProduct(): Promise<ProductResult> {
-    await this.connectToStore('getProduct');
+    await this.connectToPlay('getProduct');
     return { ...this.purchase, price: this.price };
   }
 
   async buy(): Promise<PurchaseResult> {
-    await this.connectToStore('buy');
+    await this.connectToPlay('buy');
     if (this.purchase.purchaseToken === null && this.behavior !== 'cancel') {
       this.purchase =
         this.behavior === 'pending' ? PENDING_PURCHASE : COMPLETED_PURCHASE;
@@ -54,12 +54,12 @@ export class FakeBilling implements Billing {
   }
 
   async restore(): Promise<PurchaseResult> {
-    await this.connectToStore('restore');
+    await this.connectToPlay('restore');
     return this.purchase;
   }
 
   async acknowledgePurchase(purchaseToken: string): Promise<void> {
-    await this.connectToStore('acknowledgePurchase');
+    await this.connectToPlay('acknowledgePurchase');
     const isOwned =
       this.purchase.pro && this.purchase.purchaseToken === purchaseToken;
     if (this.failsAcknowledgement || !isOwned) {
@@ -103,7 +103,7 @@ export class FakeBilling implements Billing {
     this.listeners.removeAllListeners();
   }
 
-  private async connectToStore(methodName: keyof Billing): Promise<void> {
+  private async connectToPlay(methodName: keyof Billing): Promise<void> {
     this.calls.push(methodName);
     if (this.behavior === 'hang') {
       await new Promise<void>(resolve => this.hungCalls.push(resolve));

@@ -41,7 +41,7 @@ export class FakeAlarmService implements AlarmService {
     );
   }
 
-  /** What the widget and the tile show. They claim no protection while the service is dead. */
+  /** What the widget and the tile show. They claim no protection while the service is stopped. */
   get displayedSnapshot(): AlarmSnapshot | null {
     const isCurrent = this.isRunning || this.snapshot?.state === 'Disarmed';
     return isCurrent ? this.snapshot : null;

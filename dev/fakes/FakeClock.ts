@@ -8,7 +8,7 @@ const INITIAL_UPTIME_MS = 3_600_000;
 
 interface Timer {
   deadlineMs: number;
-  /** A `system` timer outlives the app's process. */
+  /** A `system` timer persists after the app's process ends. */
   owner: 'process' | 'system';
   repeatIntervalMs?: number;
   callback(): void;

@@ -27,7 +27,7 @@ export class FakeDeviceMonitor implements DeviceMonitor {
   isKeyguardShowing = false;
   isChargeLimitReached = false;
   readonly listeners = new ListenerSet<DeviceState>();
-  /** Other parts of the fake OS. They outlive the app's process. */
+  /** Other parts of the fake OS. They persist after the app's process ends. */
   readonly systemListeners = new ListenerSet();
 
   constructor(

@@ -37,7 +37,7 @@ export interface FakePhoneOptions {
   TimePicker?: TimePicker;
 }
 
-/** The hardware and the OS. It outlives the app's process, which starts out not running. */
+/** The hardware and the OS. It persists after the app's process ends, which starts out not running. */
 export class FakePhone implements PlatformServices {
   readonly clock = new FakeClock();
   readonly storage = new InMemoryStorage();
@@ -173,7 +173,7 @@ export class FakePhone implements PlatformServices {
     }
   }
 
-  /** Only a running foreground service keeps the process alive. */
+  /** Only a running foreground service prevents termination. */
   swipeFromRecents(): void {
     this.leaveApp();
     if (!this.alarmService.isRunning) {

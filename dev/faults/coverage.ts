@@ -35,8 +35,8 @@ function hasProcessDied({ before, after }: StepRecord): boolean {
   );
 }
 
-/** The situations without which an invariant would hold trivially. */
-export const SITUATIONS: Record<string, TracePredicate> = {
+/** The conditions without which an invariant would hold trivially. */
+export const COVERAGE_CONDITIONS: Record<string, TracePredicate> = {
   Ringing: matchTransition(({ next }) => isRinging(next)),
   Lockout: matchTransition(({ next }) => next.state === 'Lockout'),
   'auto-stop': matchOutcome('AutoStop'),
@@ -86,6 +86,8 @@ export const SITUATIONS: Record<string, TracePredicate> = {
   ),
 };
 
-export function listSituations(trace: Trace): string[] {
-  return Object.keys(SITUATIONS).filter(name => SITUATIONS[name](trace));
+export function listCoveredConditions(trace: Trace): string[] {
+  return Object.keys(COVERAGE_CONDITIONS).filter(name =>
+    COVERAGE_CONDITIONS[name](trace),
+  );
 }

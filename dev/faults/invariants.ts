@@ -1,6 +1,6 @@
 import {
   isRinging,
-  isServiceDown,
+  isServiceNotRunning,
   isTriggered,
   requiresAuthentication,
 } from '../../src/alarm/stateMachine/statePredicates';
@@ -157,7 +157,7 @@ function checkDeletionLeavesNoPhoto(trace: Trace): void {
   checkCondition(
     trace.remainingFilePaths.length === 0 ||
       trace.records.some(({ after }) => after.hasLostWrites),
-    `${trace.remainingFilePaths.length} photo files outlive their events`,
+    `${trace.remainingFilePaths.length} photo files remain after their events were deleted`,
   );
 }
 
@@ -201,32 +201,32 @@ function checkSirenIsAudible({ records, sequence }: Trace): void {
   }
 }
 
-function checkUndisturbedPhoneIsSilent({ records }: Trace): void {
+function checkNoAlarmWithoutStimulus({ records }: Trace): void {
   // The triggers that were disturbed since the triggers last started.
-  const disturbedTriggers = new Set<string | undefined>();
+  const stimulatedTriggers = new Set<string | undefined>();
   for (const record of records.filter(({ after }) => !after.hasLostWrites)) {
-    const addDisturbances = (): void => {
-      disturbedTriggers.add(getStep(record.stepName).trigger);
+    const addStimuli = (): void => {
+      stimulatedTriggers.add(getStep(record.stepName).trigger);
       if (record.after.isMoving) {
-        disturbedTriggers.add('motion');
+        stimulatedTriggers.add('motion');
       }
     };
     if (record.before.armState.state !== 'Disarmed') {
-      addDisturbances();
+      addStimuli();
     }
     for (const { previous, next } of record.transitions) {
       if (isTriggered(next) && !isTriggered(previous)) {
         checkCondition(
           requiresAuthentication(previous) &&
-            disturbedTriggers.has(next.event?.trigger),
+            stimulatedTriggers.has(next.event?.trigger),
           `trigger ${next.event?.trigger} fired without a disturbance`,
           record,
         );
       } else if (next.state === 'Disarmed' || isTriggered(previous)) {
-        disturbedTriggers.clear();
+        stimulatedTriggers.clear();
       }
       if (next.state !== 'Disarmed') {
-        addDisturbances();
+        addStimuli();
       }
     }
   }
@@ -246,7 +246,7 @@ export function listLiftsOfSettledPhone(trace: Trace): StepRecord[] {
       settling.transitions.every(({ next }) => next.state === 'Armed') &&
       !record.before.isAccelerometerStalled &&
       // Android withholds samples without the service, and the app then shows "Not protected".
-      !isServiceDown(settling.before.armState) &&
+      !isServiceNotRunning(settling.before.armState) &&
       (activeTriggers.includes('motion') ||
         (trace.sequence.triggers.motion && !activeTriggers.includes('pocket')))
     );
@@ -279,6 +279,6 @@ export const INVARIANTS: Record<string, (trace: Trace) => void> = {
   'deleting an event leaves no photo file': checkDeletionLeavesNoPhoto,
   'the siren is audible while Ringing, outside a call pause or an utterance':
     checkSirenIsAudible,
-  'an undisturbed phone never rings': checkUndisturbedPhoneIsSilent,
+  'an undisturbed phone never rings': checkNoAlarmWithoutStimulus,
   'a lift of a settled Armed phone always opens an event': checkLiftOpensEvent,
 };

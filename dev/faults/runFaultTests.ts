@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { z } from 'zod';
-import { listSituations, SITUATIONS } from './coverage';
+import { listCoveredConditions, COVERAGE_CONDITIONS } from './coverage';
 import { INVARIANTS } from './invariants';
 import { runSequence } from './runSequence';
 import { sequenceArbitrary } from './sequence';
@@ -15,8 +15,8 @@ async function runFaultTests(): Promise<void> {
   const { SEQUENCE_COUNT: sequenceCount, SEED: seed } = environmentSchema.parse(
     process.env,
   );
-  const countsBySituation = Object.fromEntries(
-    Object.keys(SITUATIONS).map(situation => [situation, 0]),
+  const countsByCondition = Object.fromEntries(
+    Object.keys(COVERAGE_CONDITIONS).map(condition => [condition, 0]),
   );
   let stepCount = 0;
   await fc.assert(
@@ -24,8 +24,8 @@ async function runFaultTests(): Promise<void> {
       const trace = await runSequence(sequence);
       Object.values(INVARIANTS).forEach(checkTrace => checkTrace(trace));
       stepCount += trace.records.length;
-      for (const situation of listSituations(trace)) {
-        countsBySituation[situation] += 1;
+      for (const condition of listCoveredConditions(trace)) {
+        countsByCondition[condition] += 1;
       }
     }),
     { numRuns: sequenceCount, seed },
@@ -33,9 +33,9 @@ async function runFaultTests(): Promise<void> {
   console.log(
     `Every invariant holds in ${sequenceCount} sequences (${stepCount} steps, seed ${seed}).`,
   );
-  console.log('Sequences that reach each situation:');
-  for (const [situation, count] of Object.entries(countsBySituation)) {
-    console.log(`${String(count).padStart(8)}  ${situation}`);
+  console.log('Sequences that reach each condition:');
+  for (const [condition, count] of Object.entries(countsByCondition)) {
+    console.log(`${String(count).padStart(8)}  ${condition}`);
   }
 }
 

@@ -98,7 +98,7 @@ interface StepPattern {
   choices: StepName[][];
 }
 
-const DISTURBANCES: StepName[] = [
+const TRIGGERING_STEPS: StepName[] = [
   'removeCharger',
   'removeSim',
   'removeEarphones',
@@ -109,7 +109,7 @@ const DISTURBANCES: StepName[] = [
 const OPENING_PATTERNS: StepPattern[] = [
   { weight: 1, choices: [] },
   { weight: 2, choices: [['armPhone'], ['lockPhone', 'leaveApp']] },
-  { weight: 2, choices: [['armPhone'], DISTURBANCES, ['wait2Seconds']] },
+  { weight: 2, choices: [['armPhone'], TRIGGERING_STEPS, ['wait2Seconds']] },
   { weight: 2, choices: [['armPhone'], ['liftPhone'], ['putPhoneDown']] },
 ];
 

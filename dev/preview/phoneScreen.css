@@ -54,6 +54,16 @@ body > div:not(#root):has([aria-modal]) {
   }
 }
 
+/* Android aligns text with the layout direction, and draws no focus ring on a field. */
+.app-window [dir='auto']:not(input, textarea, [class*='textAlign']),
+[aria-modal] [dir='auto']:not([class*='textAlign']) {
+  direction: inherit;
+}
+
+.app-window :is(input, textarea) {
+  outline: none;
+}
+
 .app-window[inert] {
   visibility: hidden;
 }

@@ -189,9 +189,9 @@ export const alarmScenes: Scene[] = [
       await app.enterPin(WRONG_PIN.repeat(4));
     },
   },
-  { name: 'recovery', setUp: injectRenderError },
+  { name: 'error', setUp: injectRenderError },
   {
-    name: 'recovery-armed',
+    name: 'error-armed',
     setUp: injectRenderError,
     runSteps: app => app.armPhone(),
   },

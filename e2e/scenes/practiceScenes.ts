@@ -1,4 +1,4 @@
-import { PRACTICE_COUNTDOWN_MS } from '../../src/screens/practice/motionTest';
+import { PRACTICE_COUNTDOWN_MS } from '../../src/screens/practice/practiceArming';
 import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 

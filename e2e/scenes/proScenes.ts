@@ -27,7 +27,7 @@ export const proScenes: Scene[] = [
     runSteps: openPro,
   },
   {
-    name: 'store-unreachable',
+    name: 'play-unreachable',
     setUp(phone) {
       phone.billing.behavior = 'fail';
     },

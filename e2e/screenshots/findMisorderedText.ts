@@ -6,7 +6,7 @@ const MISORDERED_PATTERN =
 
 /**
  * Describes each Arabic paragraph that Android would lay out left to right. It takes the
- * direction from the first letter, whereas the browser obeys `writingDirection`.
+ * direction from the first letter, whereas the browser follows the layout direction.
  */
 export async function findMisorderedText(page: Page): Promise<string[]> {
   const text = await page.locator('.app-window').innerText();

@@ -22,7 +22,7 @@ test('a new owner onboards, arms, hears the siren after the grace period and sto
   await expect.poll(() => preview.isAudioPlaying()).toBe(false);
 });
 
-test('a reload while ringing comes back ringing', async ({ page, preview }) => {
+test('a reload while ringing restores Ringing', async ({ page, preview }) => {
   await preview.completeOnboarding();
   await preview.armAndLiftPhone();
   await preview.advanceTimeMs(GRACE_DURATION_MS);

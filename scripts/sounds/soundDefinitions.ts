@@ -30,7 +30,7 @@ export const SOUND_DEFINITIONS: Record<BundledSoundId, SoundDefinition> = {
     getGain: () => 1,
     getWaveformValue: phase => sumHarmonics(FLATTENED_SINE_HARMONICS, phase),
   },
-  // One slow rise and fall that lingers at the top.
+  // One slow rise and fall with the longest dwell time at the highest frequency.
   police_wail: {
     durationSeconds: 4,
     getFrequencyHz: progress =>

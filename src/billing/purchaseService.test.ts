@@ -3,8 +3,8 @@ import {
   type BillingBehavior,
 } from '../../dev/FakeBilling';
 import { startApp, type TestApp } from '../../dev/testing/TestApp';
+import { BILLING_TIMEOUT_MS } from './billingTimeout';
 import { ACKNOWLEDGEMENT_RETRY_INTERVAL_MS } from './purchaseService';
-import { STORE_TIMEOUT_MS } from './storeTimeout';
 
 function getEntitlement(app: TestApp) {
   return app.stores.entitlement.getState();
@@ -32,7 +32,7 @@ async function resumeApp(app: TestApp) {
 
 describe('startService', () => {
   it.each([false, true])(
-    'makes no store call at start or resume when isPro is %s',
+    'makes no billing call at start or resume when isPro is %s',
     async isPro => {
       const app = await startApp({ isPro });
       await resumeApp(app);
@@ -40,7 +40,7 @@ describe('startService', () => {
     },
   );
 
-  it('acknowledges a purchase that completed while the process was dead', async () => {
+  it('acknowledges a purchase that completed while the process was not running', async () => {
     const { app, billing } = await startPurchase('hang');
     app.phone.terminateProcess();
     billing.behavior = 'succeed';
@@ -54,7 +54,7 @@ describe('startService', () => {
 });
 
 describe('buyPro', () => {
-  it('caches Pro for a restart with the store unreachable', async () => {
+  it('caches Pro for a restart with Play unreachable', async () => {
     const { app, billing } = await startPurchase('succeed');
     billing.behavior = 'fail';
     await app.restartApp();
@@ -66,22 +66,22 @@ describe('buyPro', () => {
   });
 
   it.each(['cancel', 'fail', 'hang', 'pending'] as const)(
-    'grants nothing when the store behavior is %s',
+    'grants nothing when Play behavior is %s',
     async behavior => {
       const { app } = await startPurchase(behavior);
       expect(getEntitlement(app).pro).toBe(false);
     },
   );
 
-  it('makes no further store call after a cancel', async () => {
+  it('makes no further billing call after a cancel', async () => {
     const { app, billing } = await startPurchase('cancel');
     await resumeApp(app);
     expect(billing.calls).toEqual(['buy']);
   });
 
-  it('rejects after STORE_TIMEOUT_MS without a result', async () => {
+  it('rejects after BILLING_TIMEOUT_MS without a result', async () => {
     const { app, onFailure } = await startPurchase('hang');
-    await app.advanceTimeMs(STORE_TIMEOUT_MS - 1);
+    await app.advanceTimeMs(BILLING_TIMEOUT_MS - 1);
     expect(onFailure).not.toHaveBeenCalled();
     await app.advanceTimeMs(1);
     expect(onFailure).toHaveBeenCalled();
@@ -90,13 +90,13 @@ describe('buyPro', () => {
   it('does not time out while the purchase sheet covers the app', async () => {
     const { app, onFailure } = await startPurchase('hang');
     app.phone.leaveApp();
-    await app.advanceTimeMs(10 * STORE_TIMEOUT_MS);
+    await app.advanceTimeMs(10 * BILLING_TIMEOUT_MS);
     expect(onFailure).not.toHaveBeenCalled();
   });
 
   it('honors a purchase that arrives after the timeout', async () => {
     const { app, billing } = await startPurchase('hang');
-    await app.advanceTimeMs(STORE_TIMEOUT_MS);
+    await app.advanceTimeMs(BILLING_TIMEOUT_MS);
     await app.runAction(() => billing.finishHungCalls());
     expect(getEntitlement(app).pro).toBe(true);
   });
@@ -115,7 +115,7 @@ describe('a pending purchase', () => {
     expect(billing.calls).toEqual(['buy']);
   });
 
-  it('grants Pro when the store reports its completion', async () => {
+  it('grants Pro when Play reports its completion', async () => {
     const { app, billing } = await startPurchase('pending');
     billing.completePendingPurchase();
     expect(getEntitlement(app)).toMatchObject({ pro: true, isPending: false });
@@ -183,7 +183,7 @@ describe('loadPrice', () => {
     expect(getEntitlement(app).isPending).toBe(true);
   });
 
-  it('keeps Pro when the store lists no purchase', async () => {
+  it('keeps Pro when Play lists no purchase', async () => {
     const app = await startApp({ isPro: true });
     await app.services.purchases.loadPrice();
     expect(getEntitlement(app).pro).toBe(true);
@@ -198,31 +198,31 @@ describe('restorePurchase', () => {
     expect(getEntitlement(app).pro).toBe(true);
   });
 
-  it('removes Pro when the store lists no purchase', async () => {
+  it('removes Pro when Play lists no purchase', async () => {
     const app = await startApp({ isPro: true });
     await app.services.purchases.restorePurchase();
     expect(getEntitlement(app).pro).toBe(false);
   });
 
   it.each(['fail', 'hang'] as const)(
-    'rejects when the store behavior is %s',
+    'rejects when Play behavior is %s',
     async behavior => {
       const app = await startApp({ isPro: true });
       const onFailure = jest.fn();
       app.phone.billing.behavior = behavior;
       app.services.purchases.restorePurchase().catch(onFailure);
-      await app.advanceTimeMs(STORE_TIMEOUT_MS);
+      await app.advanceTimeMs(BILLING_TIMEOUT_MS);
       expect(onFailure).toHaveBeenCalled();
     },
   );
 
   it.each(['fail', 'hang'] as const)(
-    'keeps Pro when the store behavior is %s',
+    'keeps Pro when Play behavior is %s',
     async behavior => {
       const app = await startApp({ isPro: true });
       app.phone.billing.behavior = behavior;
       app.services.purchases.restorePurchase().catch(() => {});
-      await app.advanceTimeMs(STORE_TIMEOUT_MS);
+      await app.advanceTimeMs(BILLING_TIMEOUT_MS);
       expect(getEntitlement(app).pro).toBe(true);
     },
   );

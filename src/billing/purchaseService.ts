@@ -5,7 +5,7 @@ import type { PlatformServices } from '../platform/PlatformServices';
 import type { CancelTimer } from '../platform/time';
 import type { Stores } from '../store/createStores';
 import type { Entitlement } from '../store/schemas/entitlement';
-import { applyStoreTimeout } from './storeTimeout';
+import { applyBillingTimeout } from './billingTimeout';
 
 export const ACKNOWLEDGEMENT_RETRY_INTERVAL_MS = 5 * 60_000;
 
@@ -126,8 +126,8 @@ export function createPurchaseService(
       });
       resumeUnfinishedPurchase();
     },
-    loadPrice: () => applyStoreTimeout(queryProduct(), platform),
-    buyPro: () => applyStoreTimeout(runPurchaseFlow(), platform),
-    restorePurchase: () => applyStoreTimeout(runRestore(), platform),
+    loadPrice: () => applyBillingTimeout(queryProduct(), platform),
+    buyPro: () => applyBillingTimeout(runPurchaseFlow(), platform),
+    restorePurchase: () => applyBillingTimeout(runRestore(), platform),
   };
 }

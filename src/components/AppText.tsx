@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useLanguage } from '../i18n/LanguageContext';
-import { getLayoutDirection } from '../i18n/languages';
 import { leftToRightStyle } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 import type { ColorToken } from '../theme/palettes';
@@ -29,8 +28,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const palette = usePalette();
   const language = useLanguage();
-  // Only the browser reads writingDirection, to align text as Android does by itself.
-  const writingDirection = isLeftToRight ? 'ltr' : getLayoutDirection(language);
+
   return (
     <Text
       {...textProps}
@@ -38,7 +36,7 @@ export function AppText({
         styles.text,
         getFontStyle(variant, fontLanguage ?? language),
         { color: palette[color] },
-        isCentered ? styles.centered : { writingDirection },
+        isCentered && styles.centered,
         isLeftToRight && leftToRightStyle,
         style,
       ]}

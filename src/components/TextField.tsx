@@ -100,9 +100,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.row,
     borderWidth: 1,
-    // The border color marks the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 });

@@ -45,7 +45,6 @@ export function AppNavigator({ isSetUp }: AppNavigatorProps): ReactElement {
     <NavigationContainer
       theme={theme}
       direction={getLayoutDirection(useLanguage())}
-      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isSetUp ? (

@@ -4,7 +4,7 @@ import { DialogProvider } from '../components/DialogProvider';
 import { ToastHost } from '../components/Toast';
 import { useRecord } from '../hooks/useRecord';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
-import { ErrorBoundary } from '../screens/recovery/ErrorBoundary';
+import { ErrorBoundary } from '../screens/error/ErrorBoundary';
 import { useServices } from '../services/ServicesContext';
 import { AppNavigator } from './AppNavigator';
 

@@ -10,11 +10,11 @@ export interface PurchaseResult {
 }
 
 export interface ProductResult extends PurchaseResult {
-  /** The price as the store formats it for the owner's account. */
+  /** The price as Play formats it for the owner's account. */
   price: string;
 }
 
-/** The one-time Pro product. A call rejects when the store fails, and may never settle. */
+/** The one-time Pro product. A call rejects when Play fails, and may never settle. */
 export interface Billing {
   getProduct(): Promise<ProductResult>;
   buy(): Promise<PurchaseResult>;

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-/** Receives errors that the app survives. Nothing leaves the phone. */
+/** Receives errors that the app has caught. Nothing leaves the phone. */
 export interface ErrorLog {
   logError(operation: string, error: unknown): void;
 }

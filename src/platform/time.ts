@@ -16,7 +16,7 @@ export interface Clock {
   startTimer(delayMs: number, callback: () => void): CancelTimer;
 }
 
-/** AlarmManager alarms. Each starts the service, also in a dead process; a reboot clears them. */
+/** AlarmManager alarms. Each starts the service, also in a terminated process; a reboot clears them. */
 export interface SystemAlarms {
   setScheduleAlarm(wallTimeMs: number): void;
   cancelScheduleAlarm(): void;

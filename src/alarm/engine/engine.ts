@@ -6,7 +6,7 @@ import {
 import { createPinCredential } from '../pin/pinCredential';
 import type { EngineContext } from './EngineContext';
 import { createArmRequest, createInputLoop } from './inputLoop';
-import { recoverFromPreviousProcess } from './restore';
+import { restoreStoredState } from './restore';
 
 /** The commands that screens give to the alarm. They read its state from `stores.armState`. */
 export interface AlarmEngine {
@@ -34,7 +34,7 @@ export function createAlarmEngine(
 
   function startEngine(): void {
     platform.alarmService.subscribeToWakeups(refreshEngine);
-    recoverFromPreviousProcess(context);
+    restoreStoredState(context);
 
     // A visible app may start a service that Android refused in the background.
     platform.appVisibility.subscribe(refreshEngine);

@@ -3,7 +3,7 @@ import { startPeriodicTask } from '../../async/timers';
 import type { Clock } from '../../platform/time';
 import type { Interruption } from '../../store/schemas/events';
 import type { Recovery } from '../../store/schemas/recovery';
-import { isServiceDown } from '../stateMachine/statePredicates';
+import { isServiceNotRunning } from '../stateMachine/statePredicates';
 import type { Effect, EngineContext } from './EngineContext';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
@@ -19,7 +19,7 @@ export function readHeartbeat(clock: Clock): Heartbeat {
   };
 }
 
-/** Describes the time between the last heartbeat of a dead process and the first of this one. */
+/** Describes the time between the last heartbeat of a terminated process and the first of this one. */
 export function getInterruption(
   last: Heartbeat,
   current: Heartbeat,
@@ -58,7 +58,9 @@ export function createHeartbeatEffect(context: EngineContext): Effect {
           recordHeartbeat(context);
           // An exact alarm may start a service that Android refused in the background.
           platform.systemAlarms.setWatchdogAlarm(
-            isServiceDown(stores.armState.getState()) ? 0 : WATCHDOG_DELAY_MS,
+            isServiceNotRunning(stores.armState.getState())
+              ? 0
+              : WATCHDOG_DELAY_MS,
           );
         },
       );

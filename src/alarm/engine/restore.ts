@@ -7,7 +7,7 @@ import type { EngineContext } from './EngineContext';
 import { getInterruption, readHeartbeat } from './heartbeat';
 
 /** Restores the state that the previous process stored, and logs the interruption if it was armed. */
-export function recoverFromPreviousProcess(context: EngineContext): void {
+export function restoreStoredState(context: EngineContext): void {
   const {
     platform: { clock, errorLog },
     stores,

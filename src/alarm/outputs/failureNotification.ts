@@ -1,14 +1,14 @@
 import { runIsolatedAsync } from '../../async/runIsolated';
 import type { ArmState } from '../../store/schemas/armState';
 import type { Effect, EngineContext } from '../engine/EngineContext';
-import { isServiceDown } from '../stateMachine/statePredicates';
+import { isServiceNotRunning } from '../stateMachine/statePredicates';
 
 /** Posts the failure in `armState` while the app is in the background, or cancels the notification. */
 async function updateFailureNotification(
   { platform: { failureNotifier, appVisibility }, i18n }: EngineContext,
   armState: ArmState,
 ): Promise<void> {
-  const failure = isServiceDown(armState)
+  const failure = isServiceNotRunning(armState)
     ? 'serviceRefused'
     : armState.armingFailure;
   if (failure === null) {

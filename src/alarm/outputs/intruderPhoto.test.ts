@@ -56,7 +56,7 @@ it('waits until the alarm screen is visible', async () => {
   expect(app.armState.event.photos).toHaveLength(1);
 });
 
-it('drops the request of an alarm that ended unseen', async () => {
+it('drops the request of an alarm that ended before its screen was visible', async () => {
   const app = await triggerWithPhotos(blockAlarmScreen);
   await app.advanceTimeMs(70_000);
   app.phone.deviceMonitor.unlockPhone();

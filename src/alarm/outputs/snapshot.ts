@@ -11,7 +11,7 @@ import { readIsSetUp } from '../effectiveSettings';
 import type { Effect, EngineContext } from '../engine/EngineContext';
 import type { Scheduler, SchedulerStatus } from '../schedule/scheduler';
 import {
-  isServiceDown,
+  isServiceNotRunning,
   isSirenAudible,
   isTriggered,
   requiresAuthentication,
@@ -72,7 +72,7 @@ function getSnapshotText(
       ...finderLines,
       t('notification.unlockToResume'),
     ]),
-    statusLabel: isServiceDown(armState)
+    statusLabel: isServiceNotRunning(armState)
       ? t('arming.notProtected')
       : stateLabel,
     widgetHint:
@@ -131,7 +131,7 @@ export function createSnapshotOutput(
     };
     const snapshot = createAlarmSnapshot(sources, i18n.t);
     // Each input publishes again, so only a change in the service's status is dispatched.
-    const wasServiceDown = isServiceDown(armState);
+    const wasServiceNotRunning = isServiceNotRunning(armState);
     isArming ||= armState.state === 'Disarmed';
     try {
       await platform.alarmService.applySnapshot(snapshot);
@@ -140,7 +140,7 @@ export function createSnapshotOutput(
       if (
         publishIndex === publishCount &&
         snapshot.isServiceNeeded &&
-        !wasServiceDown
+        !wasServiceNotRunning
       ) {
         dispatch({ type: 'serviceRefused', isArming });
       }
@@ -148,7 +148,7 @@ export function createSnapshotOutput(
     }
     if (publishIndex === publishCount && armState.state !== 'Disarmed') {
       isArming = false;
-      if (wasServiceDown) {
+      if (wasServiceNotRunning) {
         dispatch({
           type: 'problemChanged',
           problem: 'serviceNotRunning',

@@ -54,7 +54,7 @@ it('accepts the fingerprint during a lockout', async () => {
   expect(app.armState.state).toBe('Disarmed');
 });
 
-it('outlives auto-stop', async () => {
+it('continues after auto-stop', async () => {
   const app = await startLockout({ autoStopMinutes: 1 });
   await app.advanceTimeMs(30_000);
   app.engine.submitPin(WRONG_PIN);

@@ -16,7 +16,7 @@ const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
 
 /** One run of a rule, from `startMs` up to but excluding `endMs`, in wall time. */
 export interface Occurrence {
-  /** Built from the local start date, so that it survives a time-zone change. */
+  /** Built from the local start date, so that a time-zone change leaves it unchanged. */
   id: string;
   rule: ScheduleRule;
   startMs: number;

@@ -8,7 +8,7 @@ export type AuthenticationMethod = 'pin' | 'fingerprint' | 'deviceUnlock';
 export interface ProcessStart {
   hasPin: boolean;
   hasRebooted: boolean;
-  /** Whether a schedule end passed while the process was dead. */
+  /** Whether a schedule end passed while the process was not running. */
   hasScheduleEnded: boolean;
 }
 

@@ -21,7 +21,7 @@ export function failArming(armingFailure: ArmingFailure): ArmState {
   return { ...DISARMED_STATE, armingFailure };
 }
 
-export function setProblem(
+export function setProblemPresence(
   armState: ArmState,
   problem: Problem,
   isPresent: boolean,
@@ -84,7 +84,7 @@ function armUsableTriggers(
     baseline: captureBaseline(facts.device),
     motionStartMs: facts.monotonicTimeMs,
   };
-  return setProblem(armed, 'pocketNotDetected', skipsPocket);
+  return setProblemPresence(armed, 'pocketNotDetected', skipsPocket);
 }
 
 /** Enters Armed with new baselines. Motion is the fallback when no trigger is usable. */
@@ -186,7 +186,7 @@ export function enterPocket(
   const keptTriggers = armState.activeTriggers.filter(
     trigger => !TRIGGER_DEFINITIONS[trigger].isReplacedByPocket,
   );
-  return setProblem(
+  return setProblemPresence(
     { ...armState, activeTriggers: [...keptTriggers, 'pocket'] },
     'pocketNotDetected',
     false,

@@ -6,7 +6,7 @@ import {
   enterPocket,
   failArming,
   finishCountdown,
-  setProblem,
+  setProblemPresence,
   startCountdown,
   startScheduledArming,
 } from './armingTransitions';
@@ -64,7 +64,7 @@ export function getNextState(
     case 'serviceRefused':
       return input.isArming && !isTriggered(armState)
         ? failArming('serviceRefused')
-        : setProblem(armState, 'serviceNotRunning', true);
+        : setProblemPresence(armState, 'serviceNotRunning', true);
     case 'deadlineReached':
       return applyDeadline(armState, facts);
     case 'pocketEntered':
@@ -86,7 +86,7 @@ export function getNextState(
     case 'problemChanged':
       return isDisarmed
         ? armState
-        : setProblem(armState, input.problem, input.isPresent);
+        : setProblemPresence(armState, input.problem, input.isPresent);
   }
 }
 

@@ -24,7 +24,7 @@ export function isSirenAudible(armState: ArmState): boolean {
   return isRinging(armState) && armState.callPauseStartMs === null;
 }
 
-export function isServiceDown({ problems }: ArmState): boolean {
+export function isServiceNotRunning({ problems }: ArmState): boolean {
   return problems.includes('serviceNotRunning');
 }
 

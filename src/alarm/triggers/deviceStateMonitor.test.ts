@@ -78,7 +78,7 @@ describe('earphones', () => {
     expect(app.armState.event.trigger).toBe('earphones');
   });
 
-  it('fires only after Bluetooth earphones are gone for 2000 ms', async () => {
+  it('fires only after Bluetooth earphones are disconnected for 2000 ms', async () => {
     const { app, device } = await armWithAllPeripherals();
     device.setEarphonesConnected('bluetooth', false);
     await app.advanceTimeMs(1999);

@@ -30,7 +30,7 @@ export function createDeviceStateMonitor({
           debouncer.setCondition(hasChanged(device, baseline)),
         );
       }
-      // The device may have changed while the process was dead.
+      // The device may have changed while the process was not running.
       compareWithBaseline(deviceMonitor.getState());
       const unsubscribe = subscribeToDeviceState(platform, compareWithBaseline);
       return () => {

@@ -1,17 +1,17 @@
 import { getManufacturerSync, getVersion } from 'react-native-device-info';
 import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
 import type { DeviceInfo } from '../device';
-import type { Spec } from './specs/NativeEnvironment';
+import type { Spec } from './specs/NativeDeviceInfo';
 
-export function createAndroidDeviceInfo(environment: Spec): DeviceInfo {
+export function createAndroidDeviceInfo(nativeModule: Spec): DeviceInfo {
   return {
     getManufacturer: getManufacturerSync,
     getAppVersion: getVersion,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     getRegionCode: getCountry,
     getSimRegionCode: () =>
-      environment.getSimCountryCode().toUpperCase() || null,
+      nativeModule.getSimCountryCode().toUpperCase() || null,
     uses24HourClock,
-    getFirstWeekday: () => environment.getFirstWeekday(),
+    getFirstWeekday: () => nativeModule.getFirstWeekday(),
   };
 }

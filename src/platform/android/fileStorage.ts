@@ -1,6 +1,6 @@
 import type * as FileSystem from 'react-native-fs';
 import type { FileStorage } from '../storage';
-import type { Spec } from './specs/NativeEnvironment';
+import type { Spec } from './specs/NativeDeviceInfo';
 
 /** The part of react-native-fs that the app uses. Each path may also be a `file://` URI. */
 export type FileSystemLibrary = Pick<
@@ -15,7 +15,7 @@ export type FileSystemLibrary = Pick<
 
 export function createAndroidFileStorage(
   loadFileSystem: () => FileSystemLibrary,
-  environment: Pick<Spec, 'getNoBackupDirectory'>,
+  nativeModule: Pick<Spec, 'getNoBackupDirectory'>,
 ): FileStorage {
   async function deleteFile(filePath: string): Promise<void> {
     const fileSystem = loadFileSystem();
@@ -27,7 +27,7 @@ export function createAndroidFileStorage(
   return {
     async importFile(temporaryUri, fileName) {
       const fileSystem = loadFileSystem();
-      const directory = `${environment.getNoBackupDirectory()}/media`;
+      const directory = `${nativeModule.getNoBackupDirectory()}/media`;
       const filePath = `${directory}/${fileName}`;
       try {
         await fileSystem.mkdir(directory);

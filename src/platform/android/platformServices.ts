@@ -38,7 +38,7 @@ import NativeBilling from './specs/NativeBilling';
 import NativeClock from './specs/NativeClock';
 import NativeDeviceMonitor from './specs/NativeDeviceMonitor';
 import NativeDialer from './specs/NativeDialer';
-import NativeEnvironment from './specs/NativeEnvironment';
+import NativeDeviceInfo from './specs/NativeDeviceInfo';
 import NativeProximitySensor from './specs/NativeProximitySensor';
 import NativeRingtonePicker from './specs/NativeRingtonePicker';
 import NativeSystemAlarms from './specs/NativeSystemAlarms';
@@ -53,7 +53,7 @@ import { createAndroidTorch } from './torch';
 export function createAndroidPlatformServices(): PlatformServices {
   const appVisibility = createAndroidAppVisibility();
   const clock = createAndroidClock(NativeClock);
-  const deviceInfo = createAndroidDeviceInfo(NativeEnvironment);
+  const deviceInfo = createAndroidDeviceInfo(NativeDeviceInfo);
   const errorLog = createAndroidErrorLog();
 
   return {
@@ -74,7 +74,7 @@ export function createAndroidPlatformServices(): PlatformServices {
     errorLog,
     externalApps: createAndroidExternalApps(loadShare, loadFileSystem, Linking),
     failureNotifier: createAndroidFailureNotifier(loadNotifee),
-    fileStorage: createAndroidFileStorage(loadFileSystem, NativeEnvironment),
+    fileStorage: createAndroidFileStorage(loadFileSystem, NativeDeviceInfo),
     frontCamera: createAndroidFrontCamera(
       loadVisionCamera,
       appVisibility,

@@ -43,7 +43,7 @@ describe('Countdown', () => {
 });
 
 describe('Armed', () => {
-  it('omits the arming time while the service is down', async () => {
+  it('omits the arming time while the service is not running', async () => {
     const app = await renderArmed();
     app.phone.alarmService.refusesStart = true;
 
@@ -127,7 +127,7 @@ describe('Disarm', () => {
     expect(screen.getByRole('heading', { name: 'Armed' })).toBeVisible();
   });
 
-  it('shows a lockout that outlived the auto-stop', async () => {
+  it('shows a lockout that continues after auto-stop', async () => {
     const app = await renderDisarming({ settings: { autoStopMinutes: 1 } });
     await enterPin(WRONG_PIN.repeat(3));
     await app.advanceTimeMs(50_000);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isServiceDown } from '../../alarm/stateMachine/statePredicates';
+import { isServiceNotRunning } from '../../alarm/stateMachine/statePredicates';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
@@ -28,7 +28,7 @@ export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
   const { armedAt, isScheduled, isStartDeferred, problems } = armState;
   const tone = problems.length > 0 ? 'warning' : 'accent';
   const title = t(
-    isServiceDown(armState) ? 'arming.notProtected' : 'states.Armed',
+    isServiceNotRunning(armState) ? 'arming.notProtected' : 'states.Armed',
   );
   const problemMessages = problems.map(problem => t(`problems.${problem}`));
   useAnnouncement([title, ...problemMessages].join('\n'));
@@ -38,7 +38,7 @@ export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
       return t('arming.deferredStart');
     }
     // Below "Not protected", the arming time would read as the start of the gap.
-    return armedAt === null || isServiceDown(armState)
+    return armedAt === null || isServiceNotRunning(armState)
       ? undefined
       : t(isScheduled ? 'alarm.armed.scheduledSince' : 'alarm.armed.since', {
           time: preventWrapping(formatTime(armedAt)),
@@ -72,7 +72,7 @@ export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
       {problemMessages.map(message => (
         <NoticeBanner key={message} message={message} />
       ))}
-      <OwnerContactCard variant="quiet" />
+      <OwnerContactCard variant="compact" />
       <ActiveTriggersCard />
     </Screen>
   );

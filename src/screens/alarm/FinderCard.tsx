@@ -10,8 +10,8 @@ import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 
 export interface FinderCardProps extends OwnerContact {
-  /** `quiet` is for a screen with another main action; `flat` has no outline. */
-  variant?: 'outlined' | 'quiet' | 'flat';
+  /** `compact` is for a screen with another main action; `flat` has no outline. */
+  variant?: 'outlined' | 'compact' | 'flat';
   /** Replaces the first line, so that the number and the button stay in view. */
   error?: string;
   /** Without it the button is inert, as in a preview. */
@@ -29,7 +29,7 @@ export function FinderCard({
 }: FinderCardProps): ReactElement {
   const { t } = useTranslation();
   const { isShort, isNarrow } = useWindowClass();
-  const isCompact = isShort || variant === 'quiet';
+  const isCompact = isShort || variant === 'compact';
   const hasPhone = phone !== '';
   const request = (
     <AppText color="textSecondary" isCentered>
@@ -73,7 +73,7 @@ export function FinderCard({
       {hasPhone && (
         <View aria-hidden={!onCallPress} style={!onCallPress && styles.inert}>
           <Button
-            variant={variant === 'quiet' ? 'secondary' : 'primary'}
+            variant={variant === 'compact' ? 'secondary' : 'primary'}
             isCompact={isCompact}
             icon="phone"
             label={t('alarm.callOwner')}

@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.card,
   },
-  line: { alignSelf: 'flex-start', writingDirection: 'auto' },
+  line: { alignSelf: 'flex-start' },
   appRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -168,7 +168,7 @@ describe('call permission', () => {
 });
 
 describe('unsaved text', () => {
-  it('survives a failed write', async () => {
+  it('is kept after a failed write', async () => {
     const app = await openContact();
     app.phone.storage.failsWrites = true;
     await saveText(NAME_LABEL, 'Asha');
@@ -183,7 +183,7 @@ describe('unsaved text', () => {
     return app;
   }
 
-  it('survives Back when the owner keeps editing', async () => {
+  it('is kept on Back when the owner keeps editing', async () => {
     await leaveWithUnsavedName();
     await pressButton('Keep editing');
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Asha');

@@ -5,7 +5,7 @@ import { radii } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import type { Tone } from '../../theme/palettes';
 import { FULL_SCALE_G, getDialDegrees } from './meterScale';
-import type { MotionReading } from './useMotionTest';
+import type { MotionReading } from './usePracticeArming';
 
 /** With these values, each of the nine thresholds falls on a major tick. */
 const INTERVAL_COUNT = 40;

@@ -11,7 +11,7 @@ import type { Tone } from '../../theme/palettes';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { MeterTicks } from './MeterTicks';
 import { MARKER_SIZE, ThresholdMarker } from './ThresholdMarker';
-import type { MotionReading } from './useMotionTest';
+import type { MotionReading } from './usePracticeArming';
 
 /** How far the center tilts and its halo grows when the deviation reaches the threshold. */
 const MAX_TILT_DEGREES = 18;

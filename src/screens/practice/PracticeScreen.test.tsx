@@ -6,7 +6,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import type { TestApp, TestAppOptions } from '../../../dev/testing/TestApp';
 import { PREVIEW_VOLUME } from '../sound/useSoundPreview';
-import { PRACTICE_COUNTDOWN_MS, SAMPLE_TIMEOUT_MS } from './motionTest';
+import { PRACTICE_COUNTDOWN_MS, SAMPLE_TIMEOUT_MS } from './practiceArming';
 
 const FIRST_SAMPLE_DELAY_MS = 20;
 
@@ -28,7 +28,7 @@ async function liftPhone(app: TestApp) {
   await app.advanceTimeMs(1000);
 }
 
-describe('motion test', () => {
+describe('practice arming', () => {
   it('leaves the accelerometer off until the test starts', async () => {
     const app = await openPractice();
     await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS);

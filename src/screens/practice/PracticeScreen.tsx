@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../services/ServicesContext';
 import { SensitivityCard } from '../settings/SensitivityCard';
-import { MotionTestPanel } from './MotionTestPanel';
+import { PracticePanel } from './PracticePanel';
 import { ProximityRow } from './ProximityRow';
 import { SirenTestRow } from './SirenTestRow';
 
@@ -17,7 +17,7 @@ export function PracticeScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('practice.title')} />}>
       {accelerometer.isAvailable() ? (
         <>
-          <MotionTestPanel />
+          <PracticePanel />
           <SensitivityCard />
         </>
       ) : (

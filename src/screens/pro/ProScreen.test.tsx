@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { BillingBehavior } from '../../../dev/FakeBilling';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import type { TestAppOptions } from '../../../dev/testing/TestApp';
-import { STORE_TIMEOUT_MS } from '../../billing/storeTimeout';
+import { BILLING_TIMEOUT_MS } from '../../billing/billingTimeout';
 
 const BUY_LABEL = 'Buy for ₹199.00';
 const OWNED_TEXT = 'Pro is yours. Thank you!';
@@ -23,14 +23,14 @@ it('disables the main button while the price loads', async () => {
 
 it('shows a toast when the price request times out', async () => {
   const app = await openPro('hang');
-  await app.advanceTimeMs(STORE_TIMEOUT_MS);
+  await app.advanceTimeMs(BILLING_TIMEOUT_MS);
   expect(screen.getByText('Could not reach Google Play.')).toBeOnTheScreen();
 });
 
 it('shows no toast for a price request that fails after the screen closes', async () => {
   const app = await openPro('hang');
   await pressButton('Back');
-  await app.advanceTimeMs(STORE_TIMEOUT_MS);
+  await app.advanceTimeMs(BILLING_TIMEOUT_MS);
   expect(screen.queryByText('Could not reach Google Play.')).toBeNull();
 });
 
@@ -68,7 +68,7 @@ it('replaces the Buy button while a payment is pending', async () => {
   expect(screen.queryByRole('button', { name: BUY_LABEL })).toBeNull();
 });
 
-it('shows the owned state without a store call', async () => {
+it('shows the owned state without a billing call', async () => {
   const app = await openPro('fail', { isPro: true });
   expect(screen.getByText(OWNED_TEXT)).toBeVisible();
   expect(app.phone.billing.calls).toEqual([]);

@@ -10,7 +10,7 @@ interface PurchaseOfferProps {
   onBuy(): void;
 }
 
-/** The Buy button. It asks the store for the price when it mounts. */
+/** The Buy button. It asks Play for the price when it mounts. */
 export function PurchaseOffer({
   isBuying,
   isDisabled,

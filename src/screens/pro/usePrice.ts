@@ -32,7 +32,7 @@ export function usePrice(): Price {
         platform.errorLog.logError('load price', error);
         if (!isCanceled) {
           setPriceState({ status: 'failed' });
-          showToast(t('pro.storeUnreachable'), 'danger');
+          showToast(t('pro.playUnreachable'), 'danger');
         }
       },
     );

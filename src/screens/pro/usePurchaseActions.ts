@@ -12,7 +12,7 @@ interface PurchaseActions {
 
 const FAILURE_MESSAGE_KEYS = {
   buy: 'pro.purchaseFailed',
-  restore: 'pro.storeUnreachable',
+  restore: 'pro.playUnreachable',
 } as const;
 
 export function usePurchaseActions(): PurchaseActions {

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { runIsolated } from '../../async/runIsolated';
+import { runIsolatedAsync } from '../../async/runIsolated';
 import type { AppServices } from '../../services/createAppServices';
 
 export const MAX_SOUND_FILE_MEGABYTES = 20;
@@ -20,7 +20,7 @@ async function deleteImportedFile(
   uri: string | null,
 ): Promise<void> {
   if (uri !== null && getCustomSoundId(uri) === 'file') {
-    await runIsolated(platform.errorLog, 'delete sound file', () =>
+    await runIsolatedAsync(platform.errorLog, 'delete sound file', () =>
       platform.fileStorage.deleteFile(uri),
     );
   }

@@ -95,7 +95,7 @@ describe('IMEI', () => {
   });
 });
 
-describe('recovery steps', () => {
+describe('theft steps', () => {
   it('stay checked after a restart', async () => {
     const app = await openTheftKit();
     await pressControl('checkbox', /^Block the SIM/);

@@ -15,8 +15,8 @@ import { BillCard } from './BillCard';
 import { createKitMessage } from './createKitMessage';
 import { IMEI_FIELDS } from './imeiFields';
 import { ImeiInput } from './ImeiInput';
-import { RECOVERY_SECTIONS } from './recoverySteps';
-import { RecoveryStepsCard } from './RecoveryStepsCard';
+import { THEFT_SECTIONS } from './theftSteps';
+import { TheftStepsCard } from './TheftStepsCard';
 import { useImeiForm } from './useImeiForm';
 
 export function TheftKitScreen(): ReactElement {
@@ -68,8 +68,8 @@ export function TheftKitScreen(): ReactElement {
         ))}
       </Card>
       <BillCard />
-      {RECOVERY_SECTIONS.map(section => (
-        <RecoveryStepsCard key={section.id} section={section} />
+      {THEFT_SECTIONS.map(section => (
+        <TheftStepsCard key={section.id} section={section} />
       ))}
     </Screen>
   );

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { SharedContent } from '../../platform/externalApps';
 import type { TheftKit } from '../../store/schemas/theftKit';
-import { AFTER_THEFT_SECTIONS, type RecoveryStep } from './recoverySteps';
 import { joinParagraphs, listImeiLines } from './sharedText';
+import { AFTER_THEFT_SECTIONS, type TheftStep } from './theftSteps';
 
-function listStepLines({ id, url }: RecoveryStep, t: TFunction): string[] {
+function listStepLines({ id, url }: TheftStep, t: TFunction): string[] {
   return [
     `• ${t(`theftKit.steps.${id}.title`)}`,
     t(`theftKit.steps.${id}.detail`),
@@ -12,7 +12,7 @@ function listStepLines({ id, url }: RecoveryStep, t: TFunction): string[] {
   ];
 }
 
-/** What the owner needs on another device once this phone is gone. */
+/** What the owner needs on another device after a theft. */
 export function createKitMessage(
   theftKit: TheftKit,
   t: TFunction,

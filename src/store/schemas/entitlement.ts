@@ -4,7 +4,7 @@ export const entitlementSchema = z.object({
   pro: z.boolean().default(false),
   purchaseToken: z.string().nullable().default(null),
   verifiedAt: z.number().nullable().default(null),
-  /** True from the launch of a purchase flow until the store reports its outcome. */
+  /** True from the launch of a purchase flow until Play reports its outcome. */
   isPurchaseStarted: z.boolean().default(false),
   isPending: z.boolean().default(false),
   isAcknowledged: z.boolean().default(false),

@@ -11,11 +11,11 @@ import { useRecord } from '../../hooks/useRecord';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { PinPrompt } from '../pin/PinPrompt';
 
-interface RecoveryScreenProps {
+interface ErrorScreenProps {
   onRetry(): void;
 }
 
-export function RecoveryScreen({ onRetry }: RecoveryScreenProps): ReactElement {
+export function ErrorScreen({ onRetry }: ErrorScreenProps): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
   const armState = useRecord('armState');

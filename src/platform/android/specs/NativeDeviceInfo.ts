@@ -10,4 +10,4 @@ export interface Spec extends TurboModule {
   getSimCountryCode(): string;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('StayPutEnvironment');
+export default TurboModuleRegistry.getEnforcing<Spec>('StayPutDeviceInfo');

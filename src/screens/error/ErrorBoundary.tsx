@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import type { ErrorLog } from '../../platform/system';
-import { RecoveryScreen } from './RecoveryScreen';
+import { ErrorScreen } from './ErrorScreen';
 
 interface ErrorBoundaryProps {
   errorLog: ErrorLog;
@@ -28,7 +28,7 @@ export class ErrorBoundary extends Component<
 
   render(): ReactNode {
     return this.state.hasError ? (
-      <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />
+      <ErrorScreen onRetry={() => this.setState({ hasError: false })} />
     ) : (
       this.props.children
     );

@@ -9,10 +9,10 @@ import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
-import type { RecoverySection, RecoveryStep } from './recoverySteps';
 import { StepLink } from './StepLink';
+import type { TheftSection, TheftStep } from './theftSteps';
 
-const STEP_ICONS: Record<RecoveryStep['id'], IconName> = {
+const STEP_ICONS: Record<TheftStep['id'], IconName> = {
   enableRemoteLock: 'toggle-on',
   lockPhone: 'lock',
   findPhone: 'location-dot',
@@ -23,20 +23,18 @@ const STEP_ICONS: Record<RecoveryStep['id'], IconName> = {
   reportFraud: 'indian-rupee-sign',
 };
 
-interface RecoveryStepsCardProps {
-  section: RecoverySection;
+interface TheftStepsCardProps {
+  section: TheftSection;
 }
 
-export function RecoveryStepsCard({
-  section,
-}: RecoveryStepsCardProps): ReactElement {
+export function TheftStepsCard({ section }: TheftStepsCardProps): ReactElement {
   const { t } = useTranslation();
   const { stepsDone } = useRecord('theftKit');
   const backgroundColor = usePalette().rowBackground;
   const hasIcons = !useWindowClass().isNarrow;
   const saveKit = useSaveRecord('theftKit');
 
-  function toggleStep(stepId: RecoveryStep['id']): void {
+  function toggleStep(stepId: TheftStep['id']): void {
     const nextStepsDone = stepsDone.includes(stepId)
       ? stepsDone.filter(id => id !== stepId)
       : [...stepsDone, stepId];

@@ -10,7 +10,7 @@ import { TEST_PIN } from '../../../dev/testPins';
 // React reports each error that a boundary catches on the console.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
 
-it('shows the recovery screen after a render error', async () => {
+it('shows the error screen after a render error', async () => {
   await renderApp({ setUp: injectRenderError });
 
   expect(

@@ -10,12 +10,12 @@ import type { Unsubscribe } from '../../platform/system';
 export const PRACTICE_COUNTDOWN_MS = 3000;
 export const SAMPLE_TIMEOUT_MS = 2000;
 
-export type MotionTestPhase =
+export type PracticeArmingPhase =
   'countdown' | 'monitoring' | 'triggered' | 'sensorStalled';
 
-interface MotionTestOptions {
+interface PracticeArmingOptions {
   sensitivity: number;
-  onPhaseChange(phase: MotionTestPhase): void;
+  onPhaseChange(phase: PracticeArmingPhase): void;
   /** Called for every sample, with its distance from rest and the largest one so far. */
   onReading(deviationG: number, peakG: number): void;
 }
@@ -24,9 +24,9 @@ interface MotionTestOptions {
  * Arms the motion detector alone, with no output. As in a real arming, the last second of the
  * countdown is the baseline. The sensor stops at `triggered` and at `sensorStalled`.
  */
-export function startMotionTest(
+export function startPracticeArming(
   platform: PlatformServices,
-  { sensitivity, onPhaseChange, onReading }: MotionTestOptions,
+  { sensitivity, onPhaseChange, onReading }: PracticeArmingOptions,
 ): () => void {
   const detector = createMotionDetector(sensitivity);
   let unsubscribe: Unsubscribe | undefined;
@@ -38,7 +38,7 @@ export function startMotionTest(
       unsubscribe = subscribeWithSupervision(platform, {
         stallTimeoutMs: SAMPLE_TIMEOUT_MS,
         onSample: handleSample,
-        onStallCheck: isStalled => isStalled && finishTest('sensorStalled'),
+        onStallCheck: isStalled => isStalled && finishPractice('sensorStalled'),
       });
     },
   );
@@ -50,23 +50,23 @@ export function startMotionTest(
     peakG = Math.max(peakG, deviationG);
     onReading(deviationG, peakG);
     if (isMotionDetected) {
-      finishTest('triggered');
+      finishPractice('triggered');
     } else if (detector.hasBaseline() && !hadBaseline) {
       onPhaseChange('monitoring');
     }
   }
 
-  function finishTest(phase: MotionTestPhase): void {
-    stopTest();
+  function finishPractice(phase: PracticeArmingPhase): void {
+    stopPractice();
     onPhaseChange(phase);
   }
 
-  function stopTest(): void {
+  function stopPractice(): void {
     cancelTimer();
     unsubscribe?.();
     unsubscribe = undefined;
   }
 
   onPhaseChange('countdown');
-  return stopTest;
+  return stopPractice;
 }

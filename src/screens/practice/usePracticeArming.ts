@@ -5,11 +5,11 @@ import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useServices } from '../../services/ServicesContext';
 import {
   PRACTICE_COUNTDOWN_MS,
-  startMotionTest,
-  type MotionTestPhase,
-} from './motionTest';
+  startPracticeArming,
+  type PracticeArmingPhase,
+} from './practiceArming';
 
-export type PracticePhase = MotionTestPhase | 'idle';
+export type PracticePhase = PracticeArmingPhase | 'idle';
 
 /** Shared values, so that a sample causes no React render. */
 export interface MotionReading {
@@ -17,15 +17,15 @@ export interface MotionReading {
   peakG: SharedValue<number>;
 }
 
-interface MotionTest extends MotionReading {
+interface PracticeArming extends MotionReading {
   phase: PracticePhase;
   countdownSeconds: number;
-  startTest(): void;
-  stopTest(): void;
+  startPractice(): void;
+  stopPractice(): void;
 }
 
 /** A started test restarts when `sensitivity` changes, and stops when the screen is hidden. */
-export function useMotionTest(sensitivity: number): MotionTest {
+export function usePracticeArming(sensitivity: number): PracticeArming {
   const { platform } = useServices();
   const isVisible = useIsScreenVisible();
   const deviationG = useSharedValue(0);
@@ -51,7 +51,7 @@ export function useMotionTest(sensitivity: number): MotionTest {
     setCountdownDeadlineMs(
       platform.clock.getMonotonicTimeMs() + PRACTICE_COUNTDOWN_MS,
     );
-    return startMotionTest(platform, {
+    return startPracticeArming(platform, {
       sensitivity,
       onPhaseChange: setPhase,
       onReading: setReading,
@@ -64,7 +64,7 @@ export function useMotionTest(sensitivity: number): MotionTest {
     peakG,
     // The countdown ends with the baseline, which a slow sensor completes after the deadline.
     countdownSeconds: Math.max(1, remainingSeconds),
-    startTest: () => setAttemptCount(attemptCount + 1),
-    stopTest: () => setAttemptCount(0),
+    startPractice: () => setAttemptCount(attemptCount + 1),
+    stopPractice: () => setAttemptCount(0),
   };
 }

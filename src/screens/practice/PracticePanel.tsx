@@ -9,7 +9,7 @@ import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import { MotionMeter } from './MotionMeter';
-import { useMotionTest, type PracticePhase } from './useMotionTest';
+import { usePracticeArming, type PracticePhase } from './usePracticeArming';
 
 const PHASE_APPEARANCES: Record<
   PracticePhase,
@@ -22,11 +22,11 @@ const PHASE_APPEARANCES: Record<
   sensorStalled: { tone: 'warning', icon: 'triangle-exclamation' },
 };
 
-export function MotionTestPanel(): ReactElement {
+export function PracticePanel(): ReactElement {
   const { t } = useTranslation();
   const { sensitivity } = useEffectiveSettings();
-  const { phase, countdownSeconds, startTest, stopTest, ...reading } =
-    useMotionTest(sensitivity);
+  const { phase, countdownSeconds, startPractice, stopPractice, ...reading } =
+    usePracticeArming(sensitivity);
   const { tone, icon } = PHASE_APPEARANCES[phase];
   return (
     <>
@@ -59,12 +59,12 @@ export function MotionTestPanel(): ReactElement {
         <Button
           label={t('practice.stop')}
           variant="secondary"
-          onPress={stopTest}
+          onPress={stopPractice}
         />
       ) : (
         <Button
           label={t(phase === 'idle' ? 'practice.start' : 'common.tryAgain')}
-          onPress={startTest}
+          onPress={startPractice}
         />
       )}
     </>

@@ -27,7 +27,7 @@ export const AFTER_THEFT_SECTIONS = [
 ] as const;
 
 /** Step IDs are stored in `stepsDone`, so they must not be renamed. */
-export const RECOVERY_SECTIONS = [PREPARATION_SECTION, ...AFTER_THEFT_SECTIONS];
+export const THEFT_SECTIONS = [PREPARATION_SECTION, ...AFTER_THEFT_SECTIONS];
 
-export type RecoverySection = (typeof RECOVERY_SECTIONS)[number];
-export type RecoveryStep = RecoverySection['steps'][number];
+export type TheftSection = (typeof THEFT_SECTIONS)[number];
+export type TheftStep = TheftSection['steps'][number];
