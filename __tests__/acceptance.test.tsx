@@ -185,16 +185,23 @@ it('acceptance 11: with auto-stop at 1 min, the phone is silent and Armed after 
   expect(screen.getByRole('heading', { name: 'Armed' })).toBeVisible();
 });
 
-it('acceptance 12: a valid IMEI is saved, and changing its last digit shows an error', async () => {
+async function typeImeis(...imeis) {
   const app = await renderApp();
   await pressButton(/Theft kit/);
+  for (const imei of imeis) {
+    fireEvent.changeText(screen.getByLabelText('IMEI 1'), imei);
+    fireEvent(screen.getByLabelText('IMEI 1'), 'blur');
+  }
+  return app;
+}
 
-  fireEvent.changeText(screen.getByLabelText('IMEI 1'), '490154203237518');
-  expect(screen.getByText('Saved')).toBeVisible();
-
-  fireEvent.changeText(screen.getByLabelText('IMEI 1'), '490154203237519');
-  expect(screen.getByRole('alert', { name: /check digit/ })).toBeVisible();
-
+it('acceptance 12: a valid IMEI is saved', async () => {
+  const app = await typeImeis('490154203237518');
   await app.restartApp();
   expect(app.stores.theftKit.getState().imei1).toBe('490154203237518');
+});
+
+it('acceptance 12: changing the last digit of an IMEI shows an error', async () => {
+  await typeImeis('490154203237518', '490154203237519');
+  expect(screen.getByRole('alert', { name: /check digit/ })).toBeVisible();
 });

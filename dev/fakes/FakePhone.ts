@@ -93,6 +93,7 @@ export class FakePhone implements PlatformServices {
     this.clock,
     this.systemSettings,
     this.fileStorage,
+    this.deviceMonitor,
   );
   readonly frontCamera = new FakeFrontCamera(
     this.clock,

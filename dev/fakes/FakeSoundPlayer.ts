@@ -5,6 +5,7 @@ import type {
   SoundSource,
 } from '../../src/platform/audio';
 import type { Clock } from '../../src/platform/time';
+import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import type { FakeFileStorage } from './FakeFileStorage';
 import type { FakeSystemSettings } from './FakeSystemSettings';
 import type { CallBehavior } from './promises';
@@ -17,8 +18,8 @@ const SOUND_LOAD_TIMEOUT_MS = 3000;
 interface AudibleSound {
   source: SoundSource;
   volume: number;
-  /** The route that `playLoop` requests. Only a phone shows whether Android honors it. */
-  route: 'speaker';
+  /** Assumes that Android honors the requested route, which only a phone can show. */
+  route: 'speaker' | 'earpiece' | 'earphones';
 }
 
 interface Player extends PlaybackOptions {
@@ -42,6 +43,7 @@ export class FakeSoundPlayer implements SoundPlayer {
     private readonly clock: Clock,
     private readonly systemSettings: FakeSystemSettings,
     private readonly fileStorage: FakeFileStorage,
+    private readonly deviceMonitor: FakeDeviceMonitor,
   ) {}
 
   /** Null while nothing plays, or Do Not Disturb mutes the alarm stream. */
@@ -50,7 +52,11 @@ export class FakeSoundPlayer implements SoundPlayer {
       ({ isLoaded, isPaused }) => isLoaded && !isPaused,
     );
     return player && this.systemSettings.requirements.audibleAlarms
-      ? { source: player.source, volume: player.volume, route: 'speaker' }
+      ? {
+          source: player.source,
+          volume: player.volume,
+          route: this.resolveRoute(player),
+        }
       : null;
   }
 
@@ -92,6 +98,17 @@ export class FakeSoundPlayer implements SoundPlayer {
 
   releaseProcessResources(): void {
     this.players.clear();
+  }
+
+  private resolveRoute({ route }: Player): AudibleSound['route'] {
+    const { earphones, callState } = this.deviceMonitor.state;
+    if (route === 'speaker') {
+      return 'speaker';
+    }
+    if (earphones.length > 0) {
+      return 'earphones';
+    }
+    return callState === 'active' ? 'earpiece' : 'speaker';
   }
 
   private getLoadBehavior(source: SoundSource): CallBehavior {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { MIN_TOUCH_TARGET } from '../../src/theme/metrics';
 
-interface KeypadMeasurement {
+export interface KeypadMeasurement {
   /** The size and offset in pixels, as "272x204+24+332". */
   bounds: string;
   /** The names of the keys that are too small, covered or outside the window. */

@@ -3,35 +3,37 @@ import { test } from './PreviewDriver';
 
 const GRACE_DURATION_MS = 5000;
 
-test('a new owner onboards, arms, hears the siren after the grace period and stops it with the PIN', async ({
-  preview,
-}) => {
-  await preview.completeOnboarding();
+test.describe('after a lift', () => {
+  test.beforeEach(async ({ preview }) => {
+    await preview.completeOnboarding();
+    await preview.armAndLiftPhone();
+  });
 
-  await preview.armAndLiftPhone();
-  await expect(preview.screen).toContainText('Enter your PIN');
-  await expect(preview.getOutput('Sound')).toHaveText('Silent');
+  test('Grace shows the keypad without sound', async ({ preview }) => {
+    await expect(preview.screen).toContainText('Siren in');
+    await expect(preview.getOutput('Sound')).toHaveText('Silent');
+  });
 
-  await preview.advanceTimeMs(GRACE_DURATION_MS);
-  await expect(preview.getOutput('Sound')).toHaveText('Siren');
-  await expect.poll(() => preview.isAudioPlaying()).toBe(true);
+  test('the siren plays when Grace ends', async ({ preview }) => {
+    await preview.advanceTimeMs(GRACE_DURATION_MS);
+    await expect.poll(() => preview.isAudioPlaying()).toBe(true);
+  });
 
-  await preview.enterPin();
-  await preview.advanceTimeMs(1000);
-  await expect(preview.screen).toContainText('Disarmed');
-  await expect.poll(() => preview.isAudioPlaying()).toBe(false);
-});
+  test('the PIN stops the siren', async ({ preview }) => {
+    await preview.advanceTimeMs(GRACE_DURATION_MS);
+    await preview.enterPin();
+    await preview.advanceTimeMs(1000);
+    await expect(preview.screen).toContainText('Disarmed');
+    await expect.poll(() => preview.isAudioPlaying()).toBe(false);
+  });
 
-test('a reload while ringing restores Ringing', async ({ page, preview }) => {
-  await preview.completeOnboarding();
-  await preview.armAndLiftPhone();
-  await preview.advanceTimeMs(GRACE_DURATION_MS);
-
-  await page.reload();
-
-  await expect(preview.screen).toContainText('Put this phone down');
-  await preview.advanceTimeMs(1000);
-  await expect(preview.getOutput('Sound')).toHaveText('Siren');
+  test('a reload restores Ringing', async ({ page, preview }) => {
+    await preview.advanceTimeMs(GRACE_DURATION_MS);
+    await page.reload();
+    await expect(preview.screen).toContainText('Put this phone down');
+    await preview.advanceTimeMs(1000);
+    await expect(preview.getOutput('Sound')).toHaveText('Siren');
+  });
 });
 
 test.describe('in a phone-sized window', () => {

@@ -6,7 +6,11 @@ export type SoundSource =
   /** `uri` is a ringtone's content URI or a `FileStorage` path. */
   | { kind: 'custom'; uri: string };
 
+/** `speaker` is the built-in speaker, also with earphones or during a call. */
+export type AudioRoute = 'speaker' | 'systemDefault';
+
 export interface PlaybackOptions {
+  route: AudioRoute;
   /** Gain from 0 to 1, relative to the alarm stream's volume. */
   volume: number;
   /** Called at most once, asynchronously, and never after `stop`. The playback has then ended. */
@@ -21,7 +25,7 @@ export interface Playback {
 }
 
 export interface SoundPlayer {
-  /** Loops `source` on the alarm stream through the built-in speaker. */
+  /** Loops `source` on the alarm stream. */
   playLoop(source: SoundSource, options: PlaybackOptions): Playback;
   /** Loads `source` without playing it. */
   canPlay(source: SoundSource): Promise<boolean>;

@@ -50,6 +50,7 @@ export function startSirenPlayback(
     }
     try {
       playback = soundPlayer.playLoop(currentSource, {
+        route: 'speaker',
         volume: 1,
         onError: handleError,
       });

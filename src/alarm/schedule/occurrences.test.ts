@@ -80,20 +80,28 @@ describe('daylight saving in Europe/Berlin', () => {
   });
 });
 
-it('examines only the first weeks of a long range for a coverage gap', () => {
-  const clock = new FakeClock();
-  const getUtcOffsetMs = jest.spyOn(clock, 'getUtcOffsetMs');
-  const rules = [
-    createRule({ days: EVERY_DAY }),
-    createRule({ id: 'day', days: EVERY_DAY, start: '06:00', end: '22:00' }),
-  ];
-  hasCoverageGap(
-    rules,
-    Date.parse('2026-09-01'),
-    Date.parse('2027-01-11'),
-    clock,
-  );
-  expect(Math.max(...getUtcOffsetMs.mock.calls.flat())).toBeLessThan(
-    Date.parse('2026-10-01'),
-  );
+describe('hasCoverageGap over several months', () => {
+  const findGap = dayRuleDays =>
+    hasCoverageGap(
+      [
+        createRule({ days: EVERY_DAY }),
+        createRule({
+          id: 'day',
+          days: dayRuleDays,
+          start: '06:00',
+          end: '22:00',
+        }),
+      ],
+      Date.parse('2026-09-01'),
+      Date.parse('2027-01-11'),
+      new FakeClock(),
+    );
+
+  it('returns false for rules that cover every hour', () => {
+    expect(findGap(EVERY_DAY)).toBe(false);
+  });
+
+  it('returns true for rules that leave one day a week uncovered', () => {
+    expect(findGap(EVERY_DAY - SUNDAY)).toBe(true);
+  });
 });

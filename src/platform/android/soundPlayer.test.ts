@@ -37,7 +37,11 @@ function createFixture() {
 function startPlayback(source: SoundSource = SIREN) {
   const fixture = createFixture();
   const onError = jest.fn();
-  const playback = fixture.player.playLoop(source, { volume: 0.4, onError });
+  const playback = fixture.player.playLoop(source, {
+    route: 'speaker',
+    volume: 0.4,
+    onError,
+  });
   return { ...fixture, playback, onError };
 }
 
@@ -52,13 +56,23 @@ describe('playLoop', () => {
     ['content://media/7', { kind: 'custom', uri: 'content://media/7' }],
   ])('loads %s with an empty basePath', (name, source) => {
     const { SoundClass } = startPlayback(source);
-    expect(SoundClass).toHaveBeenCalledWith(name, '', expect.any(Function));
+    expect(SoundClass).toHaveBeenCalledWith(
+      name,
+      '',
+      expect.any(Function),
+      expect.anything(),
+    );
   });
 
   it('loops the loaded sound indefinitely', async () => {
     const { sound, finishLoading } = startPlayback();
     await finishLoading();
     expect(sound.setNumberOfLoops).toHaveBeenCalledWith(-1);
+  });
+
+  it('passes the route to the library', () => {
+    const { SoundClass } = startPlayback();
+    expect(SoundClass.mock.lastCall[3]).toEqual({ route: 'speaker' });
   });
 
   it('applies the volume option', async () => {

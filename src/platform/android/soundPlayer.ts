@@ -1,6 +1,7 @@
 import type Sound from 'react-native-sound';
 import { rejectAfterTimeout } from '../../async/timers';
 import type {
+  AudioRoute,
   Playback,
   PlaybackOptions,
   SoundPlayer,
@@ -67,24 +68,35 @@ export function createAndroidSoundPlayer(
   SoundClass: typeof Sound,
   clock: Clock,
 ): SoundPlayer {
-  function prepareSound(source: SoundSource): Promise<Sound> {
+  function prepareSound(
+    source: SoundSource,
+    route: AudioRoute,
+  ): Promise<Sound> {
     const name = source.kind === 'bundled' ? source.soundId : source.uri;
     return new Promise((resolve, reject) => {
       // mixWithOthers must be true: the library otherwise pauses on audio focus loss.
       SoundClass.setCategory('Alarm', true);
       // basePath must be passed: a callback in its position becomes part of the path.
-      const sound: Sound = new SoundClass(name, '', error => {
-        if (error) {
-          reject(new Error(`Cannot load ${name}: ${JSON.stringify(error)}`));
-        } else {
-          resolve(sound);
-        }
-      });
+      const sound: Sound = new SoundClass(
+        name,
+        '',
+        error => {
+          if (error) {
+            reject(new Error(`Cannot load ${name}: ${JSON.stringify(error)}`));
+          } else {
+            resolve(sound);
+          }
+        },
+        { route },
+      );
     });
   }
 
-  async function loadSound(source: SoundSource): Promise<Sound> {
-    const pendingSound = prepareSound(source);
+  async function loadSound(
+    source: SoundSource,
+    route: AudioRoute,
+  ): Promise<Sound> {
+    const pendingSound = prepareSound(source, route);
     try {
       return await rejectAfterTimeout(
         pendingSound,
@@ -102,10 +114,11 @@ export function createAndroidSoundPlayer(
   }
 
   return {
-    playLoop: (source, options) => createPlayback(loadSound(source), options),
+    playLoop: (source, options) =>
+      createPlayback(loadSound(source, options.route), options),
 
     canPlay: source =>
-      loadSound(source).then(
+      loadSound(source, 'systemDefault').then(
         sound => {
           // A header with no samples loads, and would loop as silence.
           const hasSamples = sound.getDuration() !== 0;

@@ -31,6 +31,7 @@ export function useSoundPreview(): SoundPreview {
       return;
     }
     const playback = soundPlayer.playLoop(playingSource, {
+      route: 'systemDefault',
       volume: PREVIEW_VOLUME,
       onError(error) {
         errorLog.logError('preview sound', error);
