@@ -111,8 +111,8 @@ export class FakeAlarmService implements AlarmService {
   /** On a phone that is in use, a full-screen intent is only a heads-up notification. */
   private canLaunchActivity(): boolean {
     const { overlay, fullScreenIntent } = this.systemSettings.requirements;
-    const { state, isKeyguardShowing } = this.deviceMonitor;
-    const isInUse = state.isScreenOn && !isKeyguardShowing;
+    const { isScreenOn, isKeyguardLocked } = this.deviceMonitor.state;
+    const isInUse = isScreenOn && !isKeyguardLocked;
     return (
       overlay || (fullScreenIntent && this.notification !== null && !isInUse)
     );

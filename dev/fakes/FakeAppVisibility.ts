@@ -18,12 +18,12 @@ export class FakeAppVisibility implements AppVisibility {
   }
 
   isForeground(): boolean {
-    const { state, isKeyguardShowing } = this.deviceMonitor;
+    const { state } = this.deviceMonitor;
     return (
       this.topActivity === 'app' &&
       !this.isPaused &&
       state.isScreenOn &&
-      (!isKeyguardShowing || this.showsOverLockScreen())
+      (!state.isKeyguardLocked || this.showsOverLockScreen())
     );
   }
 

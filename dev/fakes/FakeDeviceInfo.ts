@@ -2,7 +2,9 @@ import type { DeviceInfo } from '../../src/platform/device';
 
 export class FakeDeviceInfo implements DeviceInfo {
   manufacturer = 'Google';
+  model = 'Pixel 9';
   appVersion = '1.0.0';
+  appUpdateTimeMs = Date.parse('2027-01-01T00:00:00Z');
   languageTags = ['en-IN'];
   regionCode = 'IN';
   simRegionCode: string | null = null;
@@ -15,6 +17,14 @@ export class FakeDeviceInfo implements DeviceInfo {
 
   getAppVersion(): string {
     return this.appVersion;
+  }
+
+  getModel(): string {
+    return this.model;
+  }
+
+  getAppUpdateTimeMs(): number {
+    return this.appUpdateTimeMs;
   }
 
   getLanguageTags(): string[] {

@@ -16,15 +16,18 @@ export class FakeDeviceMonitor implements DeviceMonitor {
     isScreenOn: true,
     isDeviceSecure: true,
     isDeviceLocked: false,
+    isKeyguardLocked: false,
     isAirplaneModeOn: false,
     simSlots: ['present', 'absent'],
     earphones: [],
+    callDeviceIds: [],
     callState: 'idle',
     isAlarmAudioPlaying: false,
+    isAlarmMuted: false,
     nextClockAlarmMs: null,
   };
-  /** Unlike `isDeviceLocked`, also true for a lock screen that a swipe dismisses. */
-  isKeyguardShowing = false;
+  /** A trusted place or device keeps the lock screen from asking for the credential. */
+  isExtendUnlockActive = false;
   isChargeLimitReached = false;
   readonly listeners = new ListenerSet<DeviceState>();
   /** Other parts of the fake OS. They persist after the app's process ends. */
@@ -63,29 +66,33 @@ export class FakeDeviceMonitor implements DeviceMonitor {
 
   /** The power key: turns the screen off and shows the lock screen. */
   lockPhone(): void {
-    this.isKeyguardShowing = true;
     this.updateState({
       isScreenOn: false,
-      isDeviceLocked: this.state.isDeviceSecure,
+      isKeyguardLocked: true,
+      isDeviceLocked: this.state.isDeviceSecure && !this.isExtendUnlockActive,
     });
   }
 
   /** Turns the screen on, then enters the device credential. */
   unlockPhone(): void {
     this.setScreenOn(true);
-    this.isKeyguardShowing = false;
+    this.updateState({ isDeviceLocked: false, isKeyguardLocked: false });
+  }
+
+  /** Face unlock: accepts the owner and leaves the lock screen showing. */
+  recognizeFace(): void {
+    this.setScreenOn(true);
     this.updateState({ isDeviceLocked: false });
   }
 
   /** Turns the screen on, and dismisses a lock screen that needs no credential. */
   swipeLockScreen(): void {
     this.setScreenOn(true);
-    this.isKeyguardShowing = this.state.isDeviceLocked;
-    this.updateState({});
+    this.updateState({ isKeyguardLocked: this.state.isDeviceLocked });
   }
 
   setSecureLock(isDeviceSecure: boolean): void {
-    const isDeviceLocked = isDeviceSecure && this.isKeyguardShowing;
+    const isDeviceLocked = isDeviceSecure && this.state.isKeyguardLocked;
     this.updateState({ isDeviceSecure, isDeviceLocked });
   }
 
@@ -104,6 +111,15 @@ export class FakeDeviceMonitor implements DeviceMonitor {
     this.updateState({
       earphones: isConnected ? [...others, { id, connection }] : others,
     });
+  }
+
+  setWatchConnected(isConnected: boolean): void {
+    this.updateState({ callDeviceIds: isConnected ? ['watch'] : [] });
+  }
+
+  /** A silenced call lights the screen and leaves the audio mode unchanged. */
+  receiveSilencedCall(): void {
+    this.setScreenOn(true);
   }
 
   setAirplaneMode(isAirplaneModeOn: boolean): void {
@@ -151,8 +167,8 @@ export class FakeDeviceMonitor implements DeviceMonitor {
   }
 
   resetForBoot(): void {
-    this.isKeyguardShowing = true;
     this.updateState({
+      isKeyguardLocked: true,
       isScreenOn: true,
       isDeviceLocked: this.state.isDeviceSecure,
       callState: 'idle',

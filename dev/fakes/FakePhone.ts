@@ -91,7 +91,6 @@ export class FakePhone implements PlatformServices {
   );
   readonly soundPlayer = new FakeSoundPlayer(
     this.clock,
-    this.systemSettings,
     this.fileStorage,
     this.deviceMonitor,
   );
@@ -217,6 +216,7 @@ export class FakePhone implements PlatformServices {
 
   updateApp(): void {
     this.terminateProcess();
+    this.deviceInfo.appUpdateTimeMs += 1;
     this.wakeServiceIfNeeded();
   }
 

@@ -7,7 +7,6 @@ import type {
 import type { Clock } from '../../src/platform/time';
 import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import type { FakeFileStorage } from './FakeFileStorage';
-import type { FakeSystemSettings } from './FakeSystemSettings';
 import type { CallBehavior } from './promises';
 
 /** A file with any other content is corrupt. */
@@ -41,7 +40,7 @@ export class FakeSoundPlayer implements SoundPlayer {
 
   constructor(
     private readonly clock: Clock,
-    private readonly systemSettings: FakeSystemSettings,
+
     private readonly fileStorage: FakeFileStorage,
     private readonly deviceMonitor: FakeDeviceMonitor,
   ) {}
@@ -51,7 +50,7 @@ export class FakeSoundPlayer implements SoundPlayer {
     const player = Array.from(this.players).find(
       ({ isLoaded, isPaused }) => isLoaded && !isPaused,
     );
-    return player && this.systemSettings.requirements.audibleAlarms
+    return player && !this.deviceMonitor.state.isAlarmMuted
       ? {
           source: player.source,
           volume: player.volume,
@@ -108,7 +107,9 @@ export class FakeSoundPlayer implements SoundPlayer {
     if (earphones.length > 0) {
       return 'earphones';
     }
-    return callState === 'active' ? 'earpiece' : 'speaker';
+    return callState === 'active' || callState === 'communication'
+      ? 'earpiece'
+      : 'speaker';
   }
 
   private getLoadBehavior(source: SoundSource): CallBehavior {

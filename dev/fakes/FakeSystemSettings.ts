@@ -13,8 +13,10 @@ import { applyBehavior, type CallBehavior } from './promises';
 export class FakeSystemSettings implements SystemSettings {
   /** Applies to `getStatus` and `openPage`. */
   behavior: CallBehavior = 'succeed';
-  /** `screenLock` is part of the device monitor's state. */
-  requirements: Omit<SystemStatus, 'screenLock'> = {
+  /** The Do Not Disturb policy, which Android 11 and later reveal while the mode is off. */
+  doesPolicyExcludeAlarms = false;
+  /** The other two requirements follow the device monitor's state. */
+  requirements: Omit<SystemStatus, 'screenLock' | 'audibleAlarms'> = {
     notifications: true,
     camera: true,
     phoneCalls: true,
@@ -24,7 +26,6 @@ export class FakeSystemSettings implements SystemSettings {
     batteryExemption: true,
     backgroundUsage: true,
     hibernationExemption: true,
-    audibleAlarms: true,
   };
   /** The answer to the prompt for a permission that is not yet granted. */
   promptResults: Record<RuntimePermission, PromptResult> = {
@@ -41,8 +42,12 @@ export class FakeSystemSettings implements SystemSettings {
   ) {}
 
   get status(): SystemStatus {
-    const screenLock = this.deviceMonitor.state.isDeviceSecure;
-    return { ...this.requirements, screenLock };
+    const { isDeviceSecure, isAlarmMuted } = this.deviceMonitor.state;
+    return {
+      ...this.requirements,
+      screenLock: isDeviceSecure,
+      audibleAlarms: !isAlarmMuted && !this.doesPolicyExcludeAlarms,
+    };
   }
 
   async getStatus(): Promise<SystemStatus> {
@@ -70,10 +75,13 @@ export class FakeSystemSettings implements SystemSettings {
     this.appVisibility.setTopActivity('systemSettings');
   }
 
-  /** Android sends no event for this; the app finds out from its next `getStatus`. */
+  /** Android sends an event only for Do Not Disturb. Otherwise the app finds out from its next `getStatus`. */
   setRequirement(requirement: SystemRequirement, isMet: boolean): void {
     if (requirement === 'screenLock') {
       this.deviceMonitor.setSecureLock(isMet);
+    } else if (requirement === 'audibleAlarms') {
+      this.doesPolicyExcludeAlarms &&= !isMet;
+      this.deviceMonitor.updateState({ isAlarmMuted: !isMet });
     } else {
       this.requirements[requirement] = isMet;
     }

@@ -42,6 +42,7 @@ function generateBoolean(truePercent: number): fc.Arbitrary<boolean> {
 const settingsArbitrary = fc.record<AlarmSettings>({
   biometricEnabled: fc.boolean(),
   graceSeconds: fc.constantFrom(0, 1, 5),
+  graceVibration: fc.boolean(),
   countdownSeconds: fc.constantFrom(3, 5),
   sensitivity: fc.integer({ min: 1, max: 9 }),
   stopOnUnlock: fc.boolean(),
@@ -56,6 +57,7 @@ const settingsArbitrary = fc.record<AlarmSettings>({
 
 const triggersArbitrary = fc.record<TriggerToggles>({
   motion: generateBoolean(80),
+  carry: generateBoolean(80),
   charger: fc.boolean(),
   screen: fc.boolean(),
   sim: fc.boolean(),

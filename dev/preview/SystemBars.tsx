@@ -22,7 +22,7 @@ export function SystemBars({ phone }: { phone: FakePhone }): ReactElement {
           {state.callState !== 'idle' && <PreviewIcon name="phone" />}
         </span>
         <span>
-          {!phone.systemSettings.requirements.audibleAlarms && (
+          {phone.deviceMonitor.state.isAlarmMuted && (
             <PreviewIcon name="circle-minus" />
           )}
           {state.earphones.length > 0 && <PreviewIcon name="headphones" />}

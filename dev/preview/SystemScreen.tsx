@@ -79,7 +79,7 @@ export function SystemScreen({ phone }: SystemScreenProps): ReactElement {
       </button>
     );
   }
-  if (deviceMonitor.isKeyguardShowing) {
+  if (deviceMonitor.state.isKeyguardLocked) {
     return <LockScreen phone={phone} />;
   }
   return appVisibility.topActivity === 'systemSettings' ? (

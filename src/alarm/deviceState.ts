@@ -9,11 +9,14 @@ const UNKNOWN_DEVICE_STATE: DeviceState = {
   isScreenOn: true,
   isDeviceSecure: true,
   isDeviceLocked: false,
+  isKeyguardLocked: false,
   isAirplaneModeOn: true,
   simSlots: [],
   earphones: [],
+  callDeviceIds: [],
   callState: 'idle',
   isAlarmAudioPlaying: false,
+  isAlarmMuted: false,
   nextClockAlarmMs: null,
 };
 

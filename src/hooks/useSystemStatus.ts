@@ -1,18 +1,36 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
+import { subscribeToDeviceState } from '../alarm/deviceState';
 import { rejectAfterTimeout } from '../async/timers';
 import type { SystemStatus } from '../platform/system';
 import { useServices } from '../services/ServicesContext';
 import { useDeviceQuery, type DeviceQuery } from './useDeviceQuery';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Arming waits for the status, so a read that never settles must not block it. */
 export const STATUS_TIMEOUT_MS = 3000;
 
 export function useSystemStatus(): DeviceQuery<SystemStatus> {
-  const { systemSettings, clock } = useServices().platform;
+  const { platform } = useServices();
+  const { systemSettings, clock } = platform;
   const readStatus = useCallback(
     () =>
       rejectAfterTimeout(systemSettings.getStatus(), STATUS_TIMEOUT_MS, clock),
     [clock, systemSettings],
   );
-  return useDeviceQuery('read system status', readStatus);
+  const query = useDeviceQuery('read system status', readStatus);
+  const { refreshValue } = query;
+  const isVisible = useIsScreenVisible();
+
+  // The notification shade switches Do Not Disturb without pausing the activity.
+  useEffect(() => {
+    if (isVisible) {
+      return subscribeToDeviceState(platform, (current, previous) => {
+        if (current.isAlarmMuted !== previous.isAlarmMuted) {
+          refreshValue();
+        }
+      });
+    }
+  }, [isVisible, platform, refreshValue]);
+
+  return query;
 }

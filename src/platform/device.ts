@@ -2,7 +2,11 @@ import type { Unsubscribe } from './system';
 
 /** `unknown` includes the not-ready and error states of a modem reset. */
 export type SimSlotState = 'present' | 'absent' | 'unknown';
-export type CallState = 'idle' | 'ringing' | 'active';
+/**
+ * The audio mode. `communication` is an internet call, or any app that holds that mode.
+ * A silenced call stays `idle` until it is answered.
+ */
+export type CallState = 'idle' | 'ringing' | 'active' | 'communication';
 
 export interface Earphones {
   /** Stable across reconnections, Bluetooth profile changes and process restarts. */
@@ -18,12 +22,19 @@ export interface DeviceState {
   isDeviceSecure: boolean;
   /** True when that credential is required now. Always false without one. */
   isDeviceLocked: boolean;
+  /** True while the lock screen shows, also one that a swipe dismisses. */
+  isKeyguardLocked: boolean;
   isAirplaneModeOn: boolean;
   simSlots: SimSlotState[];
+  /** The outputs that play media. */
   earphones: Earphones[];
+  /** The Bluetooth devices that carry calls, which include watches. */
+  callDeviceIds: string[];
   callState: CallState;
   /** True while any app plays audio with alarm usage. */
   isAlarmAudioPlaying: boolean;
+  /** True while Do Not Disturb is on and excludes alarms. */
+  isAlarmMuted: boolean;
   /** Wall time of the next alarm set in a clock app. */
   nextClockAlarmMs: number | null;
 }
@@ -38,7 +49,11 @@ export interface DeviceMonitor {
 export interface DeviceInfo {
   /** `Build.MANUFACTURER`, in the vendor's own letter case. */
   getManufacturer(): string;
+  /** `Build.MODEL`. */
+  getModel(): string;
   getAppVersion(): string;
+  /** Wall time at which the app was installed or last updated. */
+  getAppUpdateTimeMs(): number;
   /** BCP 47 tags of the phone's languages, the preferred one first. */
   getLanguageTags(): string[];
   /** ISO 3166-1 alpha-2 code of the region of the phone's locale. */

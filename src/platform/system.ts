@@ -35,7 +35,7 @@ export type SystemRequirement =
   | 'batteryExemption'
   | 'backgroundUsage'
   | 'hibernationExemption'
-  /** Met when Do Not Disturb is off or lets alarms through. */
+  /** Unmet when Do Not Disturb mutes alarms, or from Android 11 would once it is on. */
   | 'audibleAlarms'
   | 'screenLock';
 

@@ -10,6 +10,7 @@ export type AlarmStateName = (typeof ALARM_STATES)[number];
 
 export const TRIGGERS = [
   'motion',
+  'carry',
   'charger',
   'screen',
   'sim',

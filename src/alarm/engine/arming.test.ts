@@ -41,7 +41,7 @@ describe('usable triggers', () => {
   it('excludes the charger trigger when unplugged', async () => {
     const app = await startApp();
     await app.armPhone();
-    expect(app.armState.activeTriggers).toEqual(['motion']);
+    expect(app.armState.activeTriggers).toEqual(['motion', 'carry']);
   });
 
   it('includes a charger attached during the countdown', async () => {
@@ -49,7 +49,7 @@ describe('usable triggers', () => {
     app.engine.requestArming();
     app.phone.deviceMonitor.setPluggedIn(true);
     await app.advanceTimeMs(5000);
-    expect(app.armState.activeTriggers).toEqual(['motion', 'charger']);
+    expect(app.armState.activeTriggers).toEqual(['motion', 'carry', 'charger']);
   });
 
   it('stays Disarmed with noUsableTrigger when none is usable', async () => {

@@ -51,7 +51,7 @@ it('arms without pocket mode after 15000 ms with no near reading', async () => {
   await app.advanceTimeMs(15_000);
   expect(app.armState).toMatchObject({
     state: 'Armed',
-    activeTriggers: ['motion', 'screen'],
+    activeTriggers: ['motion', 'carry', 'screen'],
     problems: ['pocketNotDetected'],
   });
 });

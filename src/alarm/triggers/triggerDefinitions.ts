@@ -6,6 +6,7 @@ import { TRIGGERS, type Trigger } from '../../types/alarm';
 
 export type UnavailableReason =
   | 'noSensor'
+  | 'motionOff'
   | 'notPluggedIn'
   | 'noSim'
   | 'noEarphones'
@@ -34,7 +35,10 @@ interface TriggerDefinition {
   loggingPriority: 0 | 1;
   /** Empty for a trigger that has a monitor of its own. */
   deviceChanges: DeviceChange[];
-  getUnavailableReason(conditions: TriggerConditions): UnavailableReason | null;
+  getUnavailableReason(
+    conditions: TriggerConditions,
+    toggles: TriggerToggles,
+  ): UnavailableReason | null;
 }
 
 function createEarphonesChange(
@@ -58,6 +62,18 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     deviceChanges: [],
     getUnavailableReason: ({ hasAccelerometer }) =>
       hasAccelerometer ? null : 'noSensor',
+  },
+  carry: {
+    isOnByDefault: true,
+    isReplacedByPocket: true,
+    loggingPriority: 0,
+    deviceChanges: [],
+    getUnavailableReason({ hasAccelerometer }, toggles) {
+      if (!hasAccelerometer) {
+        return 'noSensor';
+      }
+      return toggles.motion ? null : 'motionOff';
+    },
   },
   charger: {
     isOnByDefault: true,
@@ -145,7 +161,7 @@ export function getUnavailableReason(
     conditions.hasProximitySensor &&
     definition.isReplacedByPocket
     ? 'replacedByPocket'
-    : definition.getUnavailableReason(conditions);
+    : definition.getUnavailableReason(conditions, toggles);
 }
 
 /** Returns the triggers that are switched on and available. */

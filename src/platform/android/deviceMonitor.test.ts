@@ -58,5 +58,16 @@ it('delivers a converted state to a subscriber', () => {
   const listener = jest.fn();
   monitor.subscribe(listener);
   stateChanges.emitValue({ isPluggedIn: true, audioOutputs: [] });
-  expect(listener).toHaveBeenCalledWith({ isPluggedIn: true, earphones: [] });
+  expect(listener).toHaveBeenCalledWith({
+    isPluggedIn: true,
+    earphones: [],
+    callDeviceIds: [],
+  });
+});
+
+it('does not report a call-only device as earphones', () => {
+  const { monitor } = createFixture([
+    { ...EARBUDS, connection: 'bluetoothCall' },
+  ]);
+  expect(monitor.getState().earphones).toEqual([]);
 });

@@ -15,7 +15,10 @@ function listEarphones(audioOutputs: NativeAudioOutput[]): Earphones[] {
     if (connection === 'wired') {
       // A jack has no address, and a USB address changes at each connection.
       earphonesById.set('wired', { id: 'wired', connection });
-    } else if (!UNASSIGNED_ADDRESS_PATTERN.test(address)) {
+    } else if (
+      connection === 'bluetooth' &&
+      !UNASSIGNED_ADDRESS_PATTERN.test(address)
+    ) {
       earphonesById.set(address, { id: address, connection });
     }
   }
@@ -26,7 +29,10 @@ function convertState({
   audioOutputs,
   ...state
 }: NativeDeviceState): DeviceState {
-  return { ...state, earphones: listEarphones(audioOutputs) };
+  const callDeviceIds = audioOutputs
+    .filter(({ connection }) => connection === 'bluetoothCall')
+    .map(({ address }) => address);
+  return { ...state, earphones: listEarphones(audioOutputs), callDeviceIds };
 }
 
 export function createAndroidDeviceMonitor(nativeModule: Spec): DeviceMonitor {

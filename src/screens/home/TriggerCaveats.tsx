@@ -15,7 +15,10 @@ export function TriggerCaveats({
 }): ReactElement[] {
   const { t } = useTranslation();
   return triggers
-    .filter(trigger => trigger !== 'motion' && trigger !== 'pocket')
+    .filter(
+      trigger =>
+        trigger !== 'motion' && trigger !== 'carry' && trigger !== 'pocket',
+    )
     .map(trigger => (
       <View key={trigger} style={styles.caveat}>
         <View style={styles.icon}>

@@ -17,7 +17,9 @@ import { PocketModeRow } from '../settings/PocketModeRow';
 import { TriggerCaveats } from './TriggerCaveats';
 import { TriggerTile } from './TriggerTile';
 
-const FREE_TRIGGERS = TRIGGERS.filter(trigger => trigger !== 'pocket');
+const FREE_TRIGGERS = TRIGGERS.filter(
+  trigger => trigger !== 'carry' && trigger !== 'pocket',
+);
 
 export function TriggersCard(): ReactElement {
   const { t } = useTranslation();

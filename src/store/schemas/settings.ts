@@ -19,6 +19,8 @@ function createRangeSchema(range: {
 export const alarmSettingsSchema = z.object({
   biometricEnabled: z.boolean().default(false),
   graceSeconds: createRangeSchema(GRACE_SECONDS_RANGE).default(5),
+  /** One short vibration a second during Grace. */
+  graceVibration: z.boolean().default(false),
   countdownSeconds: createRangeSchema(COUNTDOWN_SECONDS_RANGE).default(5),
   sensitivity: createRangeSchema(SENSITIVITY_RANGE).default(5),
   stopOnUnlock: z.boolean().default(false),

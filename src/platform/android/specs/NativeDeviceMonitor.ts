@@ -3,7 +3,7 @@ import { TurboModuleRegistry } from 'react-native';
 
 /** One audio output. Bluetooth earphones have one per profile. */
 export type NativeAudioOutput = {
-  connection: 'wired' | 'bluetooth';
+  connection: 'wired' | 'bluetooth' | 'bluetoothCall';
   address: string;
 };
 
@@ -12,11 +12,13 @@ export type NativeDeviceState = {
   isScreenOn: boolean;
   isDeviceSecure: boolean;
   isDeviceLocked: boolean;
+  isKeyguardLocked: boolean;
   isAirplaneModeOn: boolean;
   simSlots: Array<'present' | 'absent' | 'unknown'>;
   audioOutputs: NativeAudioOutput[];
-  callState: 'idle' | 'ringing' | 'active';
+  callState: 'idle' | 'ringing' | 'active' | 'communication';
   isAlarmAudioPlaying: boolean;
+  isAlarmMuted: boolean;
   nextClockAlarmMs: number | null;
 };
 
