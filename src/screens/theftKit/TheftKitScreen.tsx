@@ -21,7 +21,7 @@ import { useImeiForm } from './useImeiForm';
 
 export function TheftKitScreen(): ReactElement {
   const { t } = useTranslation();
-  const store = useServices().stores.theftKit;
+  const services = useServices();
   const { hasUnsentChanges } = useRecord('theftKit');
   const { isSharing, shareContent } = useShareSheet();
   const saveKit = useSaveRecord('theftKit');
@@ -31,7 +31,7 @@ export function TheftKitScreen(): ReactElement {
   async function sendKit(): Promise<void> {
     if (!imeiForm.finishEditing()) {
       showToast(t('theftKit.imei.fixBeforeSending'), 'danger');
-    } else if (await shareContent(createKitMessage(store.getState(), t))) {
+    } else if (await shareContent(createKitMessage(services, t))) {
       saveKit({ hasUnsentChanges: false });
     }
   }

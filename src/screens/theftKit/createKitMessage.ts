@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { SharedContent } from '../../platform/externalApps';
-import type { TheftKit } from '../../store/schemas/theftKit';
-import { joinParagraphs, listImeiLines } from './sharedText';
+import type { AppServices } from '../../services/createAppServices';
+import { joinParagraphs, listIdentityLines } from './sharedText';
 import { AFTER_THEFT_SECTIONS, type TheftStep } from './theftSteps';
 
 function listStepLines({ id, url }: TheftStep, t: TFunction): string[] {
@@ -14,9 +14,10 @@ function listStepLines({ id, url }: TheftStep, t: TFunction): string[] {
 
 /** What the owner needs on another device after a theft. */
 export function createKitMessage(
-  theftKit: TheftKit,
+  services: AppServices,
   t: TFunction,
 ): SharedContent {
+  const theftKit = services.stores.theftKit.getState();
   const subject = t('theftKit.subject');
   const stepParagraphs = AFTER_THEFT_SECTIONS.flatMap(({ id, steps }) => [
     [t(`theftKit.sections.${id}`)],
@@ -26,7 +27,7 @@ export function createKitMessage(
     subject,
     text: joinParagraphs([
       [subject],
-      listImeiLines(theftKit, t),
+      listIdentityLines(services, t),
       ...stepParagraphs,
     ]),
     imagePaths: theftKit.billPhotoPath === null ? [] : [theftKit.billPhotoPath],

@@ -1,4 +1,8 @@
 import type { TFunction } from 'i18next';
+import { getBrand } from '../../checklist/vendors';
+import { formatPhoneNumber } from '../../contact/finderContact';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
+import type { AppServices } from '../../services/createAppServices';
 import type { TheftKit } from '../../store/schemas/theftKit';
 import { IMEI_FIELDS } from './imeiFields';
 
@@ -18,4 +22,26 @@ export function listImeiLines(theftKit: TheftKit, t: TFunction): string[] {
       value: theftKit[field],
     }),
   );
+}
+
+/** The lines that identify the phone and its owner. A value that is not stored has no line. */
+export function listIdentityLines(
+  { platform: { deviceInfo }, stores }: AppServices,
+  t: TFunction,
+): string[] {
+  const theftKit = stores.theftKit.getState();
+  const { name, phone } = stores.ownerContact.getState();
+  const entries = [
+    [t('sharing.brand'), getBrand(deviceInfo.getManufacturer()).displayName],
+    [t('sharing.model'), deviceInfo.getModel()],
+    ...IMEI_FIELDS.map(field => [t(`theftKit.imei.${field}`), theftKit[field]]),
+    [t('sharing.owner'), name],
+    [
+      t('sharing.contactNumber'),
+      phone && isolateLeftToRight(formatPhoneNumber(phone)),
+    ],
+  ];
+  return entries
+    .filter(([, value]) => value)
+    .map(([label, value]) => t('sharing.labeledValue', { label, value }));
 }
