@@ -2,11 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import type { Tone } from '../theme/palettes';
+import { Hero } from './Hero';
 import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
+import { PhoneIllustration } from './PhoneIllustration';
 import { TitledMessage, type TitledMessageProps } from './TitledMessage';
 
 interface EmptyStateProps extends TitledMessageProps {
+  /** The badge of the illustration. */
   icon: IconName;
   tone?: Tone;
   /** The `Button` for the next action. */
@@ -22,19 +24,20 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} />
-      <TitledMessage title={title} message={message} />
-      {action}
-    </View>
+    <Hero>
+      <PhoneIllustration icon={icon} tone={tone} />
+      <View style={styles.text}>
+        <TitledMessage title={title} message={message} />
+        {action}
+      </View>
+    </Hero>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    justifyContent: 'center',
+  text: {
+    alignSelf: 'stretch',
     gap: spacing.xl,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
 });

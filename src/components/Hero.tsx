@@ -14,9 +14,11 @@ export function Hero({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
+    // Yoga measures a growing child at its largest, which would push siblings out.
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
   },
-  spacious: { gap: spacing.xl, paddingVertical: spacing.lg },
+  spacious: { gap: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -20,6 +20,11 @@ const darkColors = {
   /** The track or outline of a control that is off. */
   controlOff: '#707070',
   scrim: '#000000b8',
+  /** The phone in `PhoneIllustration`. */
+  deviceScreen: '#0d0f0d',
+  deviceOutline: '#8a918b',
+  deviceSide: '#3d423e',
+  deviceShadow: '#00000080',
 };
 
 export type ColorToken = keyof typeof darkColors;
@@ -54,6 +59,10 @@ export const lightPalette: Palette = {
   textOnFill: '#ffffff',
   controlOff: '#858585',
   scrim: '#00000073',
+  deviceScreen: '#0d0f0d',
+  deviceOutline: '#8a918b',
+  deviceSide: '#3d423e',
+  deviceShadow: '#00000024',
 };
 
 export const ringingPalette: Palette = {

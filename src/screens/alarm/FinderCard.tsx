@@ -10,7 +10,7 @@ import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 
 export interface FinderCardProps extends OwnerContact {
-  /** `compact` is for a screen with another main action; `flat` has no outline. */
+  /** `compact` is for a phone that is only armed and has no call button; `flat` has no outline. */
   variant?: 'outlined' | 'compact' | 'flat';
   /** Replaces the first line, so that the number and the button stay in view. */
   error?: string;
@@ -26,55 +26,64 @@ export function FinderCard({
   variant = 'outlined',
   error,
   onCallPress,
-}: FinderCardProps): ReactElement {
+}: FinderCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { isShort, isNarrow } = useWindowClass();
-  const isCompact = isShort || variant === 'compact';
+  const isCompact = variant === 'compact';
+  const hasSmallText = isShort || isCompact;
+  const textVariant = hasSmallText ? 'caption' : 'body';
   const hasPhone = phone !== '';
-  const request = (
-    <AppText color="textSecondary" isCentered>
-      {t(hasPhone ? 'finder.pleaseCall' : 'finder.noContact')}
-    </AppText>
-  );
-  if (!hasPhone && name === '' && message === '') {
-    return request;
+
+  function getRequest(): string | undefined {
+    if (hasPhone) {
+      return name === ''
+        ? t('finder.pleaseCall')
+        : t('finder.pleaseCallName', { name });
+    }
+    return name === '' ? undefined : t('finder.belongsTo', { name });
+  }
+
+  const request = getRequest();
+  if (request === undefined && message === '') {
+    return isCompact ? null : (
+      <AppText color="textSecondary" isCentered>
+        {t('finder.handIn')}
+      </AppText>
+    );
   }
   return (
     <Card
       style={[
-        isShort ? styles.shortCard : styles.card,
+        isShort && !isCompact ? styles.shortCard : styles.card,
         variant === 'flat' && styles.flat,
       ]}
     >
-      <View accessible>
-        {error === undefined ? (
-          request
-        ) : (
-          <AppText role="alert" variant="label" color="warningText" isCentered>
-            {error}
-          </AppText>
-        )}
-        {name !== '' && (
-          <AppText variant={isCompact ? 'label' : 'heading'} isCentered>
-            {name}
-          </AppText>
-        )}
-        {hasPhone && (
+      {request !== undefined && (
+        <View accessible>
           <AppText
-            variant={isCompact || isNarrow ? 'title' : 'headline'}
-            fontLanguage="en"
-            isLeftToRight
+            role={error ? 'alert' : undefined}
+            variant={textVariant}
+            color={error ? 'warningText' : 'textSecondary'}
             isCentered
           >
-            {formatPhoneNumber(phone)}
+            {error ?? request}
           </AppText>
-        )}
-      </View>
-      {hasPhone && (
+          {hasPhone && (
+            <AppText
+              variant={hasSmallText || isNarrow ? 'title' : 'headline'}
+              fontLanguage="en"
+              isLeftToRight
+              isCentered
+            >
+              {formatPhoneNumber(phone)}
+            </AppText>
+          )}
+        </View>
+      )}
+      {hasPhone && !isCompact && (
         <View aria-hidden={!onCallPress} style={!onCallPress && styles.inert}>
           <Button
-            variant={variant === 'compact' ? 'secondary' : 'primary'}
-            isCompact={isCompact}
+            isCompact={isShort}
             icon="phone"
             label={t('alarm.callOwner')}
             onPress={() => onCallPress?.()}
@@ -83,7 +92,7 @@ export function FinderCard({
       )}
       {/* Last, so that a long message never pushes the button out of view. */}
       {message !== '' && (
-        <AppText variant={isShort ? 'caption' : 'body'} isCentered>
+        <AppText variant={textVariant} isCentered>
           {message}
         </AppText>
       )}
@@ -92,7 +101,7 @@ export function FinderCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.lg },
+  card: { padding: spacing.md },
   shortCard: { gap: spacing.xs },
   flat: { borderWidth: 0, padding: 0 },
   inert: { pointerEvents: 'none' },
