@@ -19,12 +19,7 @@ export class FakeExternalApps implements ExternalApps {
 
   async shareContent(content: SharedContent): Promise<boolean> {
     await applyBehavior(this.behavior, 'shareContent');
-    const missingPath = content.imagePaths.find(
-      imagePath => !(imagePath in this.fileStorage.files),
-    );
-    if (missingPath !== undefined) {
-      throw new Error(`Cannot share imagePath ${missingPath}: ENOENT`);
-    }
+    this.fileStorage.createShareCopies(content.imagePaths);
     await this.appVisibility.showSystemActivity();
     if (!this.dismissesShareSheet) {
       this.sharedContents.push(content);

@@ -1,6 +1,7 @@
 import type { FileStorage } from '../../src/platform/storage';
 
 const UNDECODABLE_IMAGE_URI = 'data:image/jpeg;base64,';
+const SHARE_DIRECTORY_URI = 'file:///cache/share';
 
 /** The content of an image file is a data URI. */
 export class FakeFileStorage implements FileStorage {
@@ -22,6 +23,7 @@ export class FakeFileStorage implements FileStorage {
 
   async deleteFile(filePath: string): Promise<void> {
     delete this.files[filePath];
+    delete this.temporaryFiles[SHARE_DIRECTORY_URI + filePath];
   }
 
   async hasFile(filePath: string): Promise<boolean> {
@@ -51,6 +53,21 @@ export class FakeFileStorage implements FileStorage {
     this.requireFreeSpace(uri);
     this.temporaryFiles[uri] = content;
     return uri;
+  }
+
+  /** Replaces the cache copies of the previous share with copies of `filePaths`. */
+  createShareCopies(filePaths: string[]): void {
+    Object.keys(this.temporaryFiles)
+      .filter(uri => uri.startsWith(SHARE_DIRECTORY_URI))
+      .forEach(uri => delete this.temporaryFiles[uri]);
+    for (const filePath of filePaths) {
+      if (!(filePath in this.files)) {
+        throw new Error(`Cannot copy filePath ${filePath}: ENOENT`);
+      }
+      const uri = SHARE_DIRECTORY_URI + filePath;
+      this.requireFreeSpace(uri);
+      this.temporaryFiles[uri] = this.files[filePath];
+    }
   }
 
   private requireFreeSpace(destination: string): void {

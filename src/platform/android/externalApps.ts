@@ -2,27 +2,7 @@ import type { Linking } from 'react-native';
 import type Share from 'react-native-share';
 import type { ShareOptions } from 'react-native-share';
 import type { ExternalApps } from '../externalApps';
-import type { FileSystemLibrary } from './fileStorage';
-
-/** The share library's FileProvider serves only the cache directory. */
-async function copyToCache(
-  fileSystem: FileSystemLibrary,
-  filePaths: string[],
-): Promise<string[]> {
-  const directory = `${fileSystem.CachesDirectoryPath}/share`;
-  // The receiving app reads after the sheet closes, so a copy lasts until the next share.
-  if (await fileSystem.exists(directory)) {
-    await fileSystem.unlink(directory);
-  }
-  await fileSystem.mkdir(directory);
-  return Promise.all(
-    filePaths.map(async filePath => {
-      const copyPath = `${directory}/${filePath.split('/').pop()}`;
-      await fileSystem.copyFile(filePath, copyPath);
-      return `file://${copyPath}`;
-    }),
-  );
-}
+import { createShareCopies, type FileSystemLibrary } from './fileStorage';
 
 /** `urls` selects ACTION_SEND_MULTIPLE, which fewer apps accept, and must not be empty. */
 function getAttachmentOptions(uris: string[]): ShareOptions {
@@ -36,7 +16,7 @@ export function createAndroidExternalApps(
 ): ExternalApps {
   return {
     async shareContent({ subject, text, imagePaths }) {
-      const imageUris = await copyToCache(loadFileSystem(), imagePaths);
+      const imageUris = await createShareCopies(loadFileSystem(), imagePaths);
       const { success } = await loadShare().open({
         title: subject,
         subject,

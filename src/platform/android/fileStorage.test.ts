@@ -1,5 +1,6 @@
 import {
   createAndroidFileStorage,
+  createShareCopies,
   type FileSystemLibrary,
 } from './fileStorage';
 
@@ -8,7 +9,10 @@ const TEMPORARY_URI = 'file:///cache/photo.jpg';
 function createFixture() {
   const paths = new Set([TEMPORARY_URI]);
   const fileSystem = {
+    CachesDirectoryPath: '/cache',
     mkdir: jest.fn(),
+    copyFile: async (_sourcePath, destinationPath) =>
+      paths.add(destinationPath),
     exists: async (path: string) => paths.has(path),
     moveFile: jest.fn(async (sourcePath: string, destinationPath: string) => {
       paths.delete(sourcePath);
@@ -51,4 +55,19 @@ it('importFile leaves neither file when the disk fills during a copy', async () 
 it('deleteFile resolves when the file does not exist', async () => {
   const { fileStorage } = createFixture();
   await expect(fileStorage.deleteFile('/missing.jpg')).resolves.toBeUndefined();
+});
+
+it('deleteFile also deletes the copy that was shared', async () => {
+  const { fileStorage, fileSystem, paths } = createFixture();
+  const filePath = await fileStorage.importFile(TEMPORARY_URI, 'a.jpg');
+  await createShareCopies(fileSystem, [filePath]);
+  await fileStorage.deleteFile(filePath);
+  expect([...paths]).toEqual([]);
+});
+
+it('deleteFile keeps the shared copy of another file', async () => {
+  const { fileStorage, fileSystem, paths } = createFixture();
+  await createShareCopies(fileSystem, ['/media/a.jpg', '/media/b.jpg']);
+  await fileStorage.deleteFile('/media/a.jpg');
+  expect(paths).toContain('/cache/share/b.jpg');
 });

@@ -85,6 +85,23 @@ describe('bill photo', () => {
     expect(app.stores.theftKit.getState()).toEqual(originalKit);
   });
 
+  it('leaves no cache copy when it is deleted after being sent', async () => {
+    const { phone } = await openTheftKit(addSampleTheftKit);
+    await pressButton('Send to myself');
+    expect(Object.keys(phone.fileStorage.temporaryFiles)).toHaveLength(1);
+    await pressButton(/View or replace/);
+    await pressButton('Delete photo');
+    await pressButton('Delete');
+    expect(phone.fileStorage.temporaryFiles).toEqual({});
+  });
+
+  it('is not sent when the disk has no room for its cache copy', async () => {
+    const { phone } = await openTheftKit(addSampleTheftKit);
+    phone.fileStorage.isDiskFull = true;
+    await pressButton('Send to myself');
+    expect(screen.getByText(/Could not share/)).toBeOnTheScreen();
+  });
+
   it('is removed together with its file', async () => {
     const { app } = await openBill();
     await pressButton('Delete photo');
