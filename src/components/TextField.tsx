@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     borderWidth: 1,
   },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  multiline: { minHeight: 80, textAlignVertical: 'top' },
 });

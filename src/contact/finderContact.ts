@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { formatIncompletePhoneNumber } from 'libphonenumber-js';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { isolateLeftToRight } from '../i18n/isolateLeftToRight';
 import type { Dialer } from '../platform/externalApps';
 import type { OwnerContact } from '../store/schemas/ownerContact';

@@ -6,7 +6,10 @@ import { useShowDialog } from '../components/DialogProvider';
  * Asks before a navigation action removes a screen with unsaved changes. It cannot
  * delay an alarm screen, which unmounts the navigator without dispatching an action.
  */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
+export function useDiscardConfirmation(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showDialog = useShowDialog();
@@ -20,7 +23,10 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
         {
           label: t('discard.confirm'),
           variant: 'danger',
-          onPress: () => navigation.dispatch(data.action),
+          onPress: () => {
+            onDiscard?.();
+            navigation.dispatch(data.action);
+          },
         },
       ],
       dismissLabel: t('discard.keepEditing'),

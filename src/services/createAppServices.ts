@@ -9,10 +9,12 @@ import { findPreferredLanguage } from '../i18n/languages';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { createStores, type Stores } from '../store/createStores';
 import type { LanguageCode } from '../types/languages';
+import { createFormDrafts, type FormDrafts } from './formDrafts';
 
 export interface AppServices {
   platform: PlatformServices;
   stores: Stores;
+  drafts: FormDrafts;
   i18n: I18n;
   engine: AlarmEngine;
   purchases: PurchaseService;
@@ -37,6 +39,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
   return {
     platform,
     stores,
+    drafts: createFormDrafts(),
     i18n,
     engine,
     purchases,

@@ -1,18 +1,29 @@
-import { normalizeNumericText, removeSeparators } from './numericText';
+import {
+  collapseSeparators,
+  normalizeNumericText,
+  removeSeparators,
+} from './numericText';
 
 export const IMEI_LENGTH = 15;
 
-/** "IMEI", "IMEI1:", "IMEI 2" or "IMEI (SIM slot 1)", as dialers and Settings print it. */
-const LABEL_PREFIX = /^imei\s*(?:\([^)]*\)|[12](?!\d))?\s*:?/i;
+/** "IMEI No:", "IMEI1:", "SIM1 IMEI:" or "IMEI (SIM slot 1)", as dialers and boxes print it. */
+const LABEL =
+  /(?:(?:sim|slot)\s*[12][\s:-]*)?imei[\s-]*(?:number|no|nr|#)?[.\s]*(?:\([^)]*\)|(?:sim|slot)?\s*[12](?!\d))?\s*(?:number|no|nr)?[.\s]*:?/gi;
 
-/** Some dialers print the software version after the IMEI, as in "/01". */
-const IMEI_WITH_SOFTWARE_VERSION = /^(\d{15})\/\d{0,2}$/;
+/** Labeled values that dialers and boxes print beside the IMEIs. */
+const OTHER_IDENTIFIER =
+  /\b(?:imei\s*sv|s\/?n|serial(?: number| no)?|m?eid|iccid)[\s.:]+\w+/gi;
 
+/** 15 digits, in any grouping, and the two-digit software version that some dialers append. */
+const IMEI_PATTERN = String.raw`((?:\d ?){14}\d)(?: \d\d)?`;
+const ONE_IMEI = new RegExp(`^${IMEI_PATTERN}$`);
+const TWO_IMEIS = new RegExp(`^${IMEI_PATTERN} ${IMEI_PATTERN}$`);
+
+/** `imei` is null for empty or invalid text. */
 export type ImeiResult =
-  /** `imei` is null for an empty field. */
-  | { error: null; imei: string | null }
-  | { error: 'length'; digitCount: number }
-  | { error: 'characters' | 'checkDigit' | 'duplicate' };
+  | { imei: string | null; error: null }
+  | { imei: null; error: 'length'; digitCount: number }
+  | { imei: null; error: 'characters' | 'checkDigit' | 'zeros' };
 
 function passesLuhnCheck(imei: string): boolean {
   const checksum = Array.from(imei, Number)
@@ -21,26 +32,46 @@ function passesLuhnCheck(imei: string): boolean {
   return checksum % 10 === 0;
 }
 
-/** Reads an IMEI as typed or pasted. `otherImei` is the one stored for the other SIM slot. */
-export function parseImei(text: string, otherImei: string | null): ImeiResult {
-  const normalizedText = normalizeNumericText(text);
-  if (normalizedText === '') {
-    return { error: null, imei: null };
+/** Returns the groups of characters that remain without labels, separated by single spaces. */
+function extractGroups(text: string): string {
+  return collapseSeparators(
+    normalizeNumericText(text)
+      .replace(OTHER_IDENTIFIER, ' ')
+      .replace(LABEL, ' ')
+      .replace(/[,;]/g, ' '),
+  );
+}
+
+/** Reads one IMEI as typed or pasted. */
+export function parseImei(text: string): ImeiResult {
+  if (normalizeNumericText(text) === '') {
+    return { imei: null, error: null };
   }
-  const digits = removeSeparators(normalizedText.replace(LABEL_PREFIX, ''))
-    .replace(IMEI_WITH_SOFTWARE_VERSION, '$1')
-    .replaceAll('/', '');
+  const digits = removeSeparators(extractGroups(text).replace(ONE_IMEI, '$1'));
   if (/\D/.test(digits)) {
-    return { error: 'characters' };
+    return { imei: null, error: 'characters' };
   }
   if (digits.length !== IMEI_LENGTH) {
-    return { error: 'length', digitCount: digits.length };
+    return { imei: null, error: 'length', digitCount: digits.length };
   }
-  if (!passesLuhnCheck(digits)) {
-    return { error: 'checkDigit' };
+  // Zeros pass the Luhn check, and a phone that has lost its IMEI reports them.
+  if (/^0+$/.test(digits)) {
+    return { imei: null, error: 'zeros' };
   }
-  if (digits === otherImei) {
-    return { error: 'duplicate' };
-  }
-  return { error: null, imei: digits };
+  return passesLuhnCheck(digits)
+    ? { imei: digits, error: null }
+    : { imei: null, error: 'checkDigit' };
+}
+
+/** Returns the digits of each IMEI when `text` holds two, and null otherwise. */
+export function splitImeiPair(
+  text: string,
+): { imei1: string; imei2: string } | null {
+  const match = TWO_IMEIS.exec(extractGroups(text));
+  return (
+    match && {
+      imei1: removeSeparators(match[1]),
+      imei2: removeSeparators(match[2]),
+    }
+  );
 }

@@ -8,6 +8,9 @@ it.each([
   ['Odia', '୦୧୨୩୪୫୬୭୮୯'],
   ['Tamil', '௦௧௨௩௪௫௬௭௮௯'],
   ['Telugu', '౦౧౨౩౪౫౬౭౮౯'],
+  ['Gujarati', '૦૧૨૩૪૫૬૭૮૯'],
+  ['Kannada', '೦೧೨೩೪೫೬೭೮೯'],
+  ['Thai', '๐๑๒๓๔๕๖๗๘๙'],
   ['full-width', '０１２３４５６７８９'],
 ])('converts %s digits to ASCII', (_script, digits) => {
   expect(normalizeNumericText(digits)).toBe('0123456789');

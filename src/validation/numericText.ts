@@ -1,20 +1,22 @@
-/** Code points of zero: Arabic, Eastern Arabic, Devanagari, Bengali, Odia, Tamil, Telugu. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xb66, 0xbe6, 0xc66];
+const DECIMAL_DIGIT = /\p{Nd}/u;
 
 /** Zero-width spaces, soft hyphens and bidirectional marks, which come with pasted text. */
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
-/** White space, periods, brackets, hyphens, dashes and the minus sign. */
-const SEPARATORS = /[\s.()[\]\u2010-\u2015\u2212-]/g;
+/** White space, periods, slashes, brackets, hyphens, dashes and the minus sign. */
+const SEPARATORS = /[\s./()[\]\u2010-\u2015\u2212-]+/g;
 
+/** Unicode encodes the digits of every script as a run from 0 to 9. */
 function convertToAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zeroCodePoint = ZERO_CODE_POINTS.find(
-    zero => codePoint >= zero && codePoint <= zero + 9,
-  );
-  return zeroCodePoint === undefined
-    ? character
-    : String(codePoint - zeroCodePoint);
+  if (!DECIMAL_DIGIT.test(character)) {
+    return character;
+  }
+  const codePoint = character.codePointAt(0)!;
+  let offset = 0;
+  while (DECIMAL_DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) {
+    offset += 1;
+  }
+  return String(offset % 10);
 }
 
 /** Converts native digits and full-width forms to ASCII, and removes invisible characters. */
@@ -25,4 +27,9 @@ export function normalizeNumericText(text: string): string {
 
 export function removeSeparators(text: string): string {
   return text.replace(SEPARATORS, '');
+}
+
+/** Replaces each run of separators with one space. */
+export function collapseSeparators(text: string): string {
+  return text.replace(SEPARATORS, ' ').trim();
 }

@@ -1,3 +1,5 @@
+import examples from 'libphonenumber-js/mobile/examples';
+import { getExampleNumber } from 'libphonenumber-js/max';
 import { parsePhoneNumber } from './phoneNumber';
 
 const E164 = '+919876543210';
@@ -17,6 +19,10 @@ it.each([
   '＋９１　９８７６５－４３２１０',
   '\u202a+91\u00a098765–43210\u202c',
   'tel:+91-98765-43210',
+  'Tel. 098765 43210',
+  'Tel.: +91 98765 43210',
+  'Tel.-Nr. (098765) 43210',
+  'Mobile 98765 43210',
   'मोबाइल: 98765 43210',
 ])('reads %j in region IN', text => {
   expect(parsePhoneNumber(text, 'IN').phoneNumber).toMatchObject({
@@ -48,10 +54,42 @@ it.each([
 it.each([
   ['98765 4321', 'IN'],
   ['98765 43210', 'US'],
+  ['0171 123', 'DE'],
+  ['91234-5678', 'BR'],
 ])('marks %j as outside the numbering plan of %s', (text, regionCode) => {
   expect(
     parsePhoneNumber(text, regionCode).phoneNumber?.isInNumberingPlan,
   ).toBe(false);
+});
+
+it.each([
+  ['4915112345678', 'DE', '+4915112345678'],
+  ['55 11 91234-5678', 'BR', '+5511912345678'],
+])(
+  'reads the country code of %j without a plus in region %s',
+  (text, regionCode, expected) => {
+    expect(parsePhoneNumber(text, regionCode).phoneNumber?.e164).toBe(expected);
+  },
+);
+
+it.each([
+  ['04921 1234567', 'DE', '+4949211234567'],
+  ['(55) 99123-4567', 'BR', '+5555991234567'],
+  ['91987 65432', 'IN', '+919198765432'],
+])(
+  'keeps the leading digits of %j that equal the country code of %s',
+  (text, regionCode, expected) => {
+    expect(parsePhoneNumber(text, regionCode).phoneNumber?.e164).toBe(expected);
+  },
+);
+
+it('reads the example mobile number of every region in its national format', () => {
+  const misreadRegions = Object.keys(examples).filter(regionCode => {
+    const example = getExampleNumber(regionCode, examples);
+    const result = parsePhoneNumber(example.formatNational(), regionCode);
+    return result.phoneNumber?.e164 !== example.number;
+  });
+  expect(misreadRegions).toEqual([]);
 });
 
 it('reads blank text as no number', () => {

@@ -1,14 +1,16 @@
 import {
+  getCountryCallingCode,
   isSupportedCountry,
   isValidPhoneNumber,
   parsePhoneNumberWithError,
   validatePhoneNumberLength,
-} from 'libphonenumber-js';
+  type CountryCode,
+} from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { normalizeNumericText, removeSeparators } from './numericText';
 
-/** "tel:", "Mobile:" or another label that was copied with the number. */
-const LABEL_PREFIX = /^[^\d+]*:/;
+/** "tel:", "Tel.", "Mobile" or another label that was copied with the number. */
+const LABEL_PREFIX = /^[^\d+]*(?::|[\p{L}\p{M}][.\s])/u;
 
 const ERRORS_BY_LENGTH_RESULT = {
   NOT_A_NUMBER: 'tooShort',
@@ -33,6 +35,27 @@ export interface PhoneNumberResult {
     'characters' | 'tooShort' | 'tooLong' | 'length' | 'countryCode' | null;
 }
 
+/** Adds the "+" that `typedNumber` implies, if any. */
+function getDialString(
+  typedNumber: string,
+  region: CountryCode | undefined,
+): string {
+  // Read as national, 4915112345678 would be a valid German landline with the area code 491.
+  if (
+    region !== undefined &&
+    typedNumber.startsWith(getCountryCallingCode(region)) &&
+    isValidPhoneNumber(`+${typedNumber}`)
+  ) {
+    return `+${typedNumber}`;
+  }
+  // "00" stands for "+", unless it starts the region's own exit code, such as 0011 in Australia.
+  const candidates = [typedNumber.replace(/^00/, '+'), typedNumber];
+  return (
+    candidates.find(candidate => isValidPhoneNumber(candidate, region)) ??
+    candidates[0]
+  );
+}
+
 /** Reads a phone number as typed or pasted. A national number belongs to `regionCode`. */
 export function parsePhoneNumber(
   text: string,
@@ -44,17 +67,13 @@ export function parsePhoneNumber(
   }
   const typedNumber = removeSeparators(
     normalizedText.replace(LABEL_PREFIX, ''),
-  ).replaceAll('/', '');
+  );
   if (!/^\+?\d*$/.test(typedNumber)) {
     return { phoneNumber: null, error: 'characters' };
   }
 
   const region = isSupportedCountry(regionCode) ? regionCode : undefined;
-  // "00" stands for "+", unless it starts the region's own exit code, such as 0011 in Australia.
-  const candidates = [typedNumber.replace(/^00/, '+'), typedNumber];
-  const dialString =
-    candidates.find(candidate => isValidPhoneNumber(candidate, region)) ??
-    candidates[0];
+  const dialString = getDialString(typedNumber, region);
   const lengthResult = validatePhoneNumberLength(dialString, region);
   if (lengthResult !== undefined) {
     return { phoneNumber: null, error: ERRORS_BY_LENGTH_RESULT[lengthResult] };

@@ -83,6 +83,7 @@ export function ContactFields({
         label={t('contact.message')}
         value={draft.message}
         placeholder={t('contact.messagePlaceholder')}
+        hint={t('contact.messageHint')}
         counter={result.message}
         error={getLengthError(result.message, t)}
         multiline

@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { Button } from '../../components/Button';
 import { useShowDialog } from '../../components/DialogProvider';
@@ -29,13 +30,13 @@ function createDraft(contact: OwnerContact): ContactDraft {
 
 export function OwnerContactScreen(): ReactElement {
   const { t } = useTranslation();
-  const { platform, stores } = useServices();
+  const { platform, stores, drafts } = useServices();
   const savedContact = useRecord('ownerContact');
   const callPermission = useRuntimePermission('phoneCalls');
   const showDialog = useShowDialog();
   const trySave = useTrySave();
   const fieldsRef = useRef<ContactFieldsHandle>(null);
-  const [draft, setDraft] = useState(() => createDraft(savedContact));
+  const draft = useStore(drafts.contact) ?? createDraft(savedContact);
   // Many phones outside the United States have the locale en-US.
   const regionCode =
     platform.deviceInfo.getSimRegionCode() ??
@@ -44,13 +45,13 @@ export function OwnerContactScreen(): ReactElement {
   const { contact, firstInvalidField } = result;
   const hasChanges =
     firstInvalidField !== undefined || !shallow(contact, savedContact);
-  useDiscardConfirmation(hasChanges);
+  useDiscardConfirmation(hasChanges, () => drafts.contact.setState(null));
 
   function saveContact(): void {
     if (!trySave(() => stores.ownerContact.saveChanges(contact))) {
       return;
     }
-    setDraft(createDraft(contact));
+    drafts.contact.setState(null);
     Keyboard.dismiss();
     showToast(t('contact.saved'), 'accent');
     if (contact.phone !== '') {
@@ -104,7 +105,10 @@ export function OwnerContactScreen(): ReactElement {
         draft={draft}
         result={result}
         onChange={changes =>
-          setDraft(previous => ({ ...previous, ...changes }))
+          drafts.contact.setState(previous => ({
+            ...(previous ?? draft),
+            ...changes,
+          }))
         }
       />
       <FinderPreview contact={contact} />

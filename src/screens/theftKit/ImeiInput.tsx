@@ -2,10 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/TextField';
+import { useRecord } from '../../hooks/useRecord';
 import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
-import { IMEI_LENGTH } from '../../validation/imei';
-import type { ImeiField } from './imeiFields';
-import type { ImeiFieldState, ImeiForm } from './useImeiForm';
+import { IMEI_LENGTH, parseImei } from '../../validation/imei';
+import { findDuplicateField, type ImeiField } from '../../validation/imeiForm';
+import type { ImeiForm } from './useImeiForm';
 
 const IMEI_DIAL_CODE = '*#06#';
 
@@ -17,43 +18,48 @@ interface ImeiInputProps {
 }
 
 function getErrorMessage(
-  { result, isBeingTyped }: ImeiFieldState,
+  field: ImeiField,
+  { draft, typedField }: ImeiForm,
   t: TFunction,
 ): string | undefined {
-  if (result.error === null) {
-    return undefined;
+  const result = parseImei(draft.texts[field]);
+  switch (result.error) {
+    case null:
+      return findDuplicateField(draft) === field
+        ? t('theftKit.imei.errors.duplicate')
+        : undefined;
+    case 'length':
+      return typedField === field && result.digitCount < IMEI_LENGTH
+        ? undefined
+        : t('theftKit.imei.errors.length', { digitCount: result.digitCount });
+    default:
+      return t(`theftKit.imei.errors.${result.error}`);
   }
-  if (result.error !== 'length') {
-    return t(`theftKit.imei.errors.${result.error}`);
-  }
-  const { digitCount } = result;
-  return isBeingTyped && digitCount < IMEI_LENGTH
-    ? undefined
-    : t('theftKit.imei.errors.length', { digitCount });
 }
 
 export function ImeiInput({ field, form }: ImeiInputProps): ReactElement {
   const { t } = useTranslation();
-  const fieldState = form.getFieldState(field);
-  const { text, result, status } = fieldState;
-  const showsStatus = status !== 'empty' && result.error === null;
+  const storedImei = useRecord('theftKit')[field];
+  const text = form.draft.texts[field];
+  const { imei } = parseImei(text);
+  const status = imei === storedImei ? 'stored' : 'unsaved';
   const dialCode = isolateLeftToRight(IMEI_DIAL_CODE);
   return (
     <TextField
       label={t(`theftKit.imei.${field}`)}
       value={text}
       hint={
-        showsStatus
-          ? t(`theftKit.imei.statuses.${status}`)
-          : t(`theftKit.imei.hints.${field}`, { dialCode })
+        imei === null
+          ? t(`theftKit.imei.hints.${field}`, { dialCode })
+          : t(`theftKit.imei.statuses.${status}`)
       }
-      hintColor={showsStatus ? STATUS_COLORS[status] : 'textSecondary'}
-      error={getErrorMessage(fieldState, t)}
+      hintColor={imei === null ? 'textSecondary' : STATUS_COLORS[status]}
+      error={getErrorMessage(field, form, t)}
       inputMode="numeric"
       autoComplete="off"
       isLeftToRight
       onChangeText={nextText => form.changeText(field, nextText)}
-      onBlur={form.finishEditing}
+      onBlur={form.finishTyping}
     />
   );
 }

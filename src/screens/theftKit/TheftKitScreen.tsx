@@ -1,23 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { NoticeBanner } from '../../components/NoticeBanner';
+import { LinkRow } from '../../components/LinkRow';
+import { ListRow } from '../../components/ListRow';
+import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { TitledMessage } from '../../components/TitledMessage';
 import { showToast } from '../../components/Toast';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { formatPhoneNumber } from '../../contact/finderContact';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useShareSheet } from '../../hooks/useShareSheet';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import { useServices } from '../../services/ServicesContext';
+import { IMEI_FIELDS } from '../../validation/imeiForm';
+import { useBrand } from '../checklist/useBrand';
 import { BillCard } from './BillCard';
 import { createKitMessage } from './createKitMessage';
-import { IMEI_FIELDS } from './imeiFields';
 import { ImeiInput } from './ImeiInput';
 import { THEFT_SECTIONS } from './theftSteps';
 import { TheftStepsCard } from './TheftStepsCard';
 import { useImeiForm } from './useImeiForm';
+
+/** The parts of the sent kit that come from the phone and from the owner contact. */
+function IdentityCard(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { deviceInfo } = useServices().platform;
+  const brand = useBrand();
+  const { name, phone } = useRecord('ownerContact');
+  return (
+    <Card title={t('theftKit.identity.title')}>
+      <ListRow
+        icon="mobile-screen"
+        title={deviceInfo.getModel()}
+        subtitle={brand.displayName}
+      />
+      <LinkRow
+        icon="address-card"
+        title={name || t('contact.title')}
+        subtitle={
+          phone === ''
+            ? t('theftKit.identity.noContact')
+            : isolateLeftToRight(formatPhoneNumber(phone))
+        }
+        onPress={() => navigate('OwnerContact')}
+      />
+    </Card>
+  );
+}
 
 export function TheftKitScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,10 +61,9 @@ export function TheftKitScreen(): ReactElement {
   const { isSharing, shareContent } = useShareSheet();
   const saveKit = useSaveRecord('theftKit');
   const imeiForm = useImeiForm();
-  useDiscardConfirmation(imeiForm.hasUnsavedText);
 
   async function sendKit(): Promise<void> {
-    if (!imeiForm.finishEditing()) {
+    if (!imeiForm.submitDraft()) {
       showToast(t('theftKit.imei.fixBeforeSending'), 'danger');
     } else if (await shareContent(createKitMessage(services, t))) {
       saveKit({ hasUnsentChanges: false });
@@ -40,34 +74,42 @@ export function TheftKitScreen(): ReactElement {
     <Screen
       header={<ScreenHeader title={t('theftKit.title')} />}
       footer={
-        <Button
-          icon="paper-plane"
-          label={t('theftKit.send')}
-          isLoading={isSharing}
-          onPress={sendKit}
-        />
+        <>
+          {/* In the footer, so that it appears without moving the control that caused it. */}
+          {hasUnsentChanges && (
+            <AppText
+              aria-live="polite"
+              variant="label"
+              color="warningText"
+              isCentered
+            >
+              {t('theftKit.unsent.title')}
+            </AppText>
+          )}
+          <Button
+            icon="paper-plane"
+            label={t('theftKit.send')}
+            isLoading={isSharing}
+            onPress={sendKit}
+          />
+        </>
       }
     >
-      {hasUnsentChanges ? (
-        <NoticeBanner
-          icon="paper-plane"
-          title={t('theftKit.unsent.title')}
-          message={t('theftKit.unsent.message')}
-        />
-      ) : (
-        <NoticeBanner
-          icon="toolbox"
-          tone="accent"
-          title={t('theftKit.intro.title')}
-          message={t('theftKit.intro.message')}
-        />
-      )}
-      <Card title={t('theftKit.imei.title')}>
+      <PhoneIllustration icon="toolbox" />
+      <TitledMessage
+        title={t('theftKit.intro.title')}
+        message={t('theftKit.intro.message')}
+      />
+      <Card
+        title={t('theftKit.imei.title')}
+        footnote={t('theftKit.imei.explanation')}
+      >
         {IMEI_FIELDS.map(field => (
           <ImeiInput key={field} field={field} form={imeiForm} />
         ))}
       </Card>
       <BillCard />
+      <IdentityCard />
       {THEFT_SECTIONS.map(section => (
         <TheftStepsCard key={section.id} section={section} />
       ))}

@@ -38,7 +38,7 @@ export function TheftStepsCard({ section }: TheftStepsCardProps): ReactElement {
     const nextStepsDone = stepsDone.includes(stepId)
       ? stepsDone.filter(id => id !== stepId)
       : [...stepsDone, stepId];
-    saveKit({ stepsDone: nextStepsDone });
+    saveKit({ stepsDone: nextStepsDone, hasUnsentChanges: true });
   }
 
   return (

@@ -2,11 +2,16 @@ import type { TFunction } from 'i18next';
 import type { SharedContent } from '../../platform/externalApps';
 import type { AppServices } from '../../services/createAppServices';
 import { joinParagraphs, listIdentityLines } from './sharedText';
-import { AFTER_THEFT_SECTIONS, type TheftStep } from './theftSteps';
+import { THEFT_SECTIONS, type TheftStep } from './theftSteps';
 
-function listStepLines({ id, url }: TheftStep, t: TFunction): string[] {
+function listStepLines(
+  { id, url }: TheftStep,
+  isDone: boolean,
+  t: TFunction,
+): string[] {
+  const title = t(`theftKit.steps.${id}.title`);
   return [
-    `• ${t(`theftKit.steps.${id}.title`)}`,
+    isDone ? `✓ ${t('theftKit.doneStep', { title })}` : `• ${title}`,
     t(`theftKit.steps.${id}.detail`),
     ...(url === null ? [] : [url]),
   ];
@@ -19,9 +24,11 @@ export function createKitMessage(
 ): SharedContent {
   const theftKit = services.stores.theftKit.getState();
   const subject = t('theftKit.subject');
-  const stepParagraphs = AFTER_THEFT_SECTIONS.flatMap(({ id, steps }) => [
+  const stepParagraphs = THEFT_SECTIONS.flatMap(({ id, steps }) => [
     [t(`theftKit.sections.${id}`)],
-    ...steps.map(step => listStepLines(step, t)),
+    ...steps.map(step =>
+      listStepLines(step, theftKit.stepsDone.includes(step.id), t),
+    ),
   ]);
   return {
     subject,

@@ -4,7 +4,7 @@ import { formatPhoneNumber } from '../../contact/finderContact';
 import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import type { AppServices } from '../../services/createAppServices';
 import type { TheftKit } from '../../store/schemas/theftKit';
-import { IMEI_FIELDS } from './imeiFields';
+import { IMEI_FIELDS } from '../../validation/imeiForm';
 
 /** Joins lists of lines into plain text, and skips the empty lists. */
 export function joinParagraphs(paragraphs: string[][]): string {

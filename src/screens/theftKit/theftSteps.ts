@@ -1,12 +1,11 @@
 const FIND_HUB_URL = 'https://android.com/find';
 
-const PREPARATION_SECTION = {
-  id: 'preparation',
-  steps: [{ id: 'enableRemoteLock', url: FIND_HUB_URL }],
-} as const;
-
-/** In order. Locking and locating precede the SIM block, which ends the phone's mobile data. */
-export const AFTER_THEFT_SECTIONS = [
+/**
+ * In order. Locking and locating precede the SIM block, which ends the phone's mobile data.
+ * Step IDs are stored in `stepsDone`, so they must not be renamed.
+ */
+export const THEFT_SECTIONS = [
+  { id: 'preparation', steps: [{ id: 'enableRemoteLock', url: FIND_HUB_URL }] },
   {
     id: 'afterTheft',
     steps: [
@@ -25,9 +24,6 @@ export const AFTER_THEFT_SECTIONS = [
     ],
   },
 ] as const;
-
-/** Step IDs are stored in `stepsDone`, so they must not be renamed. */
-export const THEFT_SECTIONS = [PREPARATION_SECTION, ...AFTER_THEFT_SECTIONS];
 
 export type TheftSection = (typeof THEFT_SECTIONS)[number];
 export type TheftStep = TheftSection['steps'][number];
