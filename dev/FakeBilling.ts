@@ -6,9 +6,9 @@ import type {
 import type { Unsubscribe } from '../src/platform/system';
 import { ListenerSet } from './fakes/ListenerSet';
 
-/** `fail` and `hang` apply to every call, `cancel` and `pending` to `buy` only. */
+/** `fail` and `hang` apply to every call, the others to `buy` only. */
 export type BillingBehavior =
-  'succeed' | 'cancel' | 'pending' | 'fail' | 'hang';
+  'succeed' | 'cancel' | 'pending' | 'failAfterPayment' | 'fail' | 'hang';
 
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 
@@ -49,6 +49,9 @@ export class FakeBilling implements Billing {
     if (this.purchase.purchaseToken === null && this.behavior !== 'cancel') {
       this.purchase =
         this.behavior === 'pending' ? PENDING_PURCHASE : COMPLETED_PURCHASE;
+    }
+    if (this.behavior === 'failAfterPayment') {
+      throw new Error('buy failed: SERVICE_DISCONNECTED');
     }
     return this.purchase;
   }

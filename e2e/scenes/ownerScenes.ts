@@ -80,6 +80,17 @@ export const ownerScenes: Scene[] = [
     },
   },
   {
+    name: 'kit-pasted-pair',
+    setUp: addSampleContact,
+    async runSteps(app) {
+      await openTheftKit(app);
+      await app.typeText(
+        'theftKit.imei.imei1',
+        'IMEI1: 490154203237518 IMEI2: 000000000000000',
+      );
+    },
+  },
+  {
     name: 'kit-camera-denied',
     async runSteps(app) {
       app.phone.systemSettings.setRequirement('camera', false);

@@ -44,6 +44,15 @@ export const proScenes: Scene[] = [
   { name: 'pending', runSteps: app => buyPro(app, 'pending') },
   { name: 'owned', runSteps: app => buyPro(app, 'succeed') },
   {
+    name: 'owned-camera-denied',
+    isPro: true,
+    settings: { intruderPhoto: true, spokenWarning: true },
+    async runSteps(app) {
+      app.phone.systemSettings.setRequirement('camera', false);
+      await openPro(app);
+    },
+  },
+  {
     name: 'nothing-to-restore',
     async runSteps(app) {
       await openPro(app);
@@ -66,6 +75,7 @@ export const proScenes: Scene[] = [
     async runSteps(app) {
       await openSound(app);
       await app.pressControl('sound.chooseFile');
+      await app.pressControl('sound.chooseRingtone');
     },
   },
   {

@@ -30,6 +30,7 @@ export const settingsScenes: Scene[] = [
       intruderPhoto: true,
       biometricEnabled: true,
       autoStopMinutes: 3,
+      graceVibration: true,
       countdownSeconds: 12,
     },
     triggers: { pocket: true },
@@ -40,6 +41,7 @@ export const settingsScenes: Scene[] = [
     name: 'unavailable',
     isPro: true,
     settings: { spokenWarning: true, intruderPhoto: true, graceSeconds: 0 },
+    triggers: { motion: false },
     async runSteps(app) {
       const { phone } = app;
       phone.speech.languagesWithoutVoice = [...LANGUAGE_CODES];

@@ -101,6 +101,12 @@ describe('buyPro', () => {
     expect(getEntitlement(app).pro).toBe(true);
   });
 
+  it('grants Pro without rejecting when the flow fails after the payment', async () => {
+    const { app, onFailure } = await startPurchase('failAfterPayment');
+    expect(getEntitlement(app).pro).toBe(true);
+    expect(onFailure).not.toHaveBeenCalled();
+  });
+
   it('grants Pro when the storage write fails', async () => {
     const app = await startApp();
     app.phone.storage.failsWrites = true;
@@ -198,16 +204,16 @@ describe('restorePurchase', () => {
     expect(getEntitlement(app).pro).toBe(true);
   });
 
-  it('removes Pro when Play lists no purchase', async () => {
+  it('keeps Pro when the current account has no purchase', async () => {
     const app = await startApp({ isPro: true });
     await app.services.purchases.restorePurchase();
-    expect(getEntitlement(app).pro).toBe(false);
+    expect(getEntitlement(app).pro).toBe(true);
   });
 
   it.each(['fail', 'hang'] as const)(
     'rejects when Play behavior is %s',
     async behavior => {
-      const app = await startApp({ isPro: true });
+      const app = await startApp();
       const onFailure = jest.fn();
       app.phone.billing.behavior = behavior;
       app.services.purchases.restorePurchase().catch(onFailure);

@@ -12,6 +12,7 @@ export const ACKNOWLEDGEMENT_RETRY_INTERVAL_MS = 5 * 60_000;
 /**
  * Synchronizes `stores.entitlement` with Google Play. A request rejects when Play fails
  * or times out; a result that arrives after the timeout still reaches the entitlement.
+ * Nothing removes Pro, because Play lists only the purchases of the current Google account.
  */
 export interface PurchaseService {
   /** Follows an unfinished purchase until it is acknowledged. Called once per process. */
@@ -20,8 +21,7 @@ export interface PurchaseService {
   loadPrice(): Promise<string>;
   /** Also resolves when the owner cancels or the payment is pending. */
   buyPro(): Promise<void>;
-  /** The only request that can remove Pro. */
-  restorePurchase(): Promise<PurchaseResult>;
+  restorePurchase(): Promise<void>;
 }
 
 export function createPurchaseService(
@@ -57,55 +57,54 @@ export function createPurchaseService(
     );
   }
 
-  function replaceEntitlement(result: PurchaseResult): void {
+  function applyResult({
+    pro,
+    purchaseToken,
+    isPending,
+    isAcknowledged,
+  }: PurchaseResult): void {
+    if (getEntitlement().pro && !pro) {
+      return;
+    }
     updateEntitlement({
-      ...result,
+      pro,
+      purchaseToken,
+      isPending,
+      isAcknowledged,
       isPurchaseStarted: false,
       verifiedAt: clock.getWallTimeMs(),
     });
     acknowledgePurchase();
   }
 
-  /** Ignores a `result` that would remove Pro. */
-  function applyResult(result: PurchaseResult): void {
-    if (result.pro || !getEntitlement().pro) {
-      replaceEntitlement(result);
+  async function runQuery<Result extends PurchaseResult>(
+    query: () => Promise<Result>,
+  ): Promise<Result> {
+    const entitlementAtQuery = getEntitlement();
+    const result = await query();
+    // A slow query that finds no purchase must not undo one that began after it was sent.
+    if (
+      result.purchaseToken !== null ||
+      getEntitlement() === entitlementAtQuery
+    ) {
+      applyResult(result);
     }
-  }
-
-  /** A slow query that finds no purchase must not undo one that began after it was sent. */
-  function isOutdated(
-    result: PurchaseResult,
-    entitlementAtQuery: Entitlement,
-  ): boolean {
-    return (
-      result.purchaseToken === null && getEntitlement() !== entitlementAtQuery
-    );
+    return result;
   }
 
   async function queryProduct(): Promise<string> {
-    const entitlementAtQuery = getEntitlement();
-    const { price, ...result } = await billing.getProduct();
-    if (!isOutdated(result, entitlementAtQuery)) {
-      applyResult(result);
-    }
-    return price;
+    return (await runQuery(() => billing.getProduct())).price;
   }
 
   async function runPurchaseFlow(): Promise<void> {
     updateEntitlement({ isPurchaseStarted: true });
-    applyResult(await billing.buy());
-  }
-
-  async function runRestore(): Promise<PurchaseResult> {
-    const entitlementAtQuery = getEntitlement();
-    const result = await billing.restore();
-    if (result.purchaseToken !== null) {
-      applyResult(result);
-    } else if (!isOutdated(result, entitlementAtQuery)) {
-      replaceEntitlement(result);
+    try {
+      applyResult(await billing.buy());
+    } catch (error) {
+      // Play can report an error after it has taken the payment.
+      await runIsolatedAsync(errorLog, 'check purchase', queryProduct);
+      throw error;
     }
-    return result;
   }
 
   function resumeUnfinishedPurchase(): void {
@@ -127,7 +126,28 @@ export function createPurchaseService(
       resumeUnfinishedPurchase();
     },
     loadPrice: () => applyBillingTimeout(queryProduct(), platform),
-    buyPro: () => applyBillingTimeout(runPurchaseFlow(), platform),
-    restorePurchase: () => applyBillingTimeout(runRestore(), platform),
+    async buyPro() {
+      try {
+        await applyBillingTimeout(runPurchaseFlow(), platform);
+      } catch (error) {
+        // A query can find the purchase although its flow failed or timed out.
+        const { pro, isPending } = getEntitlement();
+        if (!pro && !isPending) {
+          throw error;
+        }
+      }
+    },
+    async restorePurchase() {
+      try {
+        await applyBillingTimeout(
+          runQuery(() => billing.restore()),
+          platform,
+        );
+      } catch (error) {
+        if (!getEntitlement().pro) {
+          throw error;
+        }
+      }
+    },
   };
 }

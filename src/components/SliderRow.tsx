@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsRightToLeft } from '../i18n/LanguageContext';
@@ -20,7 +20,8 @@ interface SliderRowProps {
   minimumValue: number;
   maximumValue: number;
   value: number;
-  onChange(value: number): void;
+  /** Returns false to refuse `value`, which moves the thumb back. */
+  onChange(value: number): boolean;
   /** When set, the row shows the Pro badge and acts as one button. */
   onLockedPress?(): void;
 }
@@ -37,8 +38,17 @@ export function SliderRow({
   const { t } = useTranslation();
   const palette = usePalette();
   const isRightToLeft = useIsRightToLeft();
+  // The native thumb moves by itself and ignores `value` during a drag, so only a remount resets it.
+  const [refusalCount, setRefusalCount] = useState(0);
   const isLocked = onLockedPress !== undefined;
   const rowStyle = [styles.row, { backgroundColor: palette.rowBackground }];
+
+  function submitValue(nextValue: number): void {
+    if (!onChange(nextValue)) {
+      setRefusalCount(refusalCount + 1);
+    }
+  }
+
   const content = (
     <>
       <AppText aria-hidden color="textSecondary">
@@ -49,16 +59,19 @@ export function SliderRow({
         style={[styles.track, leftToRightStyle, isLocked && styles.inert]}
       >
         <Slider
+          key={refusalCount}
           // The native slider does not translate aria-label.
           accessibilityLabel={label}
           // TalkBack would otherwise read only a percentage.
           accessibilityValue={{ text: String(value) }}
+          // Android mirrors the view for `inverted` and also in a right-to-left layout.
+          // The parent's left-to-right direction keeps the two from canceling out.
           inverted={isRightToLeft}
           step={1}
           minimumValue={minimumValue}
           maximumValue={maximumValue}
           value={value}
-          onValueChange={isLocked ? undefined : onChange}
+          onValueChange={isLocked ? undefined : submitValue}
           minimumTrackTintColor={
             isLocked ? palette.controlOff : palette.accentText
           }

@@ -12,7 +12,14 @@ export function BillingControls({
     <ControlCard title="Play Store">
       <SelectInput
         label="Billing result"
-        options={['succeed', 'cancel', 'pending', 'fail', 'hang']}
+        options={[
+          'succeed',
+          'cancel',
+          'pending',
+          'failAfterPayment',
+          'fail',
+          'hang',
+        ]}
         {...bindField(billing, 'behavior')}
       />
       <div className="action-grid">

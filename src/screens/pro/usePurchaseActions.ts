@@ -17,13 +17,14 @@ const FAILURE_MESSAGE_KEYS = {
 
 export function usePurchaseActions(): PurchaseActions {
   const { t } = useTranslation();
-  const { platform, purchases } = useServices();
+  const { platform, purchases, stores } = useServices();
   const [runningAction, setRunningAction] = useState<PurchaseAction | null>(
     null,
   );
 
   async function restorePurchase(): Promise<void> {
-    const { pro, isPending } = await purchases.restorePurchase();
+    await purchases.restorePurchase();
+    const { pro, isPending } = stores.entitlement.getState();
     if (pro) {
       showToast(t('pro.restored'), 'accent');
     } else {

@@ -25,6 +25,7 @@ export function IntruderPhotoRow(): ReactElement {
     <>
       <ProSwitchRow
         icon="camera"
+        iconColor="proText"
         title={t('pro.features.photo.title')}
         subtitle={t('pro.features.photo.description')}
         isOn={isOn}

@@ -25,3 +25,35 @@ it('selects the nearest level for a stored Pro value without Pro', async () => {
 
   expect(screen.getByRole('radio', { name: 'High' })).toBeChecked();
 });
+
+describe('the native slider', () => {
+  const getSlider = () => screen.getByLabelText('Sensitivity from 1 to 9');
+
+  it('is mounted again at the stored value after a failed write', async () => {
+    const app = await renderApp({ isPro: true });
+    const draggedSlider = getSlider();
+    app.phone.storage.failsWrites = true;
+
+    fireEvent(draggedSlider, 'valueChange', 7);
+
+    expect(draggedSlider).not.toBeOnTheScreen();
+    expect(getSlider()).toHaveProp('value', 5);
+  });
+
+  it('stays mounted during a drag that is saved', async () => {
+    await renderApp({ isPro: true });
+    const draggedSlider = getSlider();
+
+    fireEvent(draggedSlider, 'valueChange', 7);
+
+    expect(draggedSlider).toBeOnTheScreen();
+  });
+
+  it('is inverted in Arabic', async () => {
+    const app = await renderApp({ isPro: true, settings: { language: 'ar' } });
+
+    expect(
+      screen.getByLabelText(app.services.i18n.t('sensitivity.slider')),
+    ).toHaveProp('inverted', true);
+  });
+});

@@ -26,8 +26,8 @@ export function SensitivityCard({
   const entitlement = useRecord('entitlement');
   const saveSettings = useSaveRecord('settings');
 
-  function saveSensitivity(value: number): void {
-    saveSettings({ sensitivity: value });
+  function saveSensitivity(value: number): boolean {
+    return saveSettings({ sensitivity: value });
   }
 
   return (

@@ -18,6 +18,7 @@ describe('free settings', () => {
     ['switch', /Vibration/, { vibration: false }],
     ['switch', /Stop when I unlock/, { stopOnUnlock: true }],
     ['switch', /Fingerprint/, { biometricEnabled: true }],
+    ['switch', /Buzz before the siren/, { graceVibration: true }],
     ['radio', '3 min', { autoStopMinutes: 3 }],
     ['radio', 'High', { sensitivity: 8 }],
     ['radio', 'Light', { theme: 'light' }],
@@ -44,6 +45,49 @@ describe('free settings', () => {
     expect(
       screen.getByRole('button', { name: /Grace period/ }),
     ).toHaveTextContent(/Off/);
+  });
+
+  it('describes the grace period in plain words', async () => {
+    await openSettings();
+
+    expect(
+      screen.getByText('5 seconds to enter your PIN before the siren'),
+    ).toBeVisible();
+  });
+
+  it('says that the buzz needs a grace period when it is 0 seconds', async () => {
+    await openSettings({ settings: { graceSeconds: 0 } });
+
+    expect(screen.getByText('Works only with a grace period')).toBeVisible();
+  });
+
+  it('saves "Carried away" as a trigger', async () => {
+    const { stores } = await openSettings();
+
+    await pressControl('switch', /Carried away/);
+
+    expect(stores.triggers.getState().carry).toBe(false);
+  });
+
+  it('says that "Carried away" needs Motion when Motion is off', async () => {
+    await openSettings({ triggers: { motion: false } });
+
+    expect(screen.getByText(/Works only with Motion/)).toBeVisible();
+  });
+
+  it('lists the ways to stop the alarm first and the Pro rows last', async () => {
+    await openSettings();
+
+    const titles = screen
+      .getAllByText(/^(Fingerprint|Grace period|Language|Intruder photo)$/)
+      .map(element => element.props.children);
+
+    expect(titles).toEqual([
+      'Fingerprint',
+      'Grace period',
+      'Language',
+      'Intruder photo',
+    ]);
   });
 
   it('reports a failed write', async () => {

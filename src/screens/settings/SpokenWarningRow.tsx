@@ -25,6 +25,7 @@ export function SpokenWarningRow(): ReactElement {
     <>
       <ProSwitchRow
         icon="comment"
+        iconColor="proText"
         title={t('pro.features.speech.title')}
         subtitle={t(
           isVoiceMissing

@@ -2,46 +2,62 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { useRecord } from '../../hooks/useRecord';
-import { getCustomSoundId, MAX_SOUND_FILE_MEGABYTES } from './customSound';
+import type { CustomSound } from '../../store/schemas/settings';
+import {
+  CUSTOM_SOUND_IDS,
+  findCustomSound,
+  getCustomSoundId,
+  getSelectionChanges,
+  MAX_SOUND_FILE_MEGABYTES,
+} from './customSound';
 import { SoundImportRow } from './SoundImportRow';
 import { SoundRow } from './SoundRow';
 import { useIsUnplayable } from './useIsUnplayable';
 import type { SoundPreview } from './useSoundPreview';
 
+interface CustomSoundCardProps {
+  preview: SoundPreview;
+}
+
+function CustomSoundRow({
+  sound,
+  preview,
+}: CustomSoundCardProps & { sound: CustomSound }): ReactElement {
+  const { t } = useTranslation();
+  const settings = useRecord('settings');
+  const isUnplayable = useIsUnplayable(sound.uri);
+  const soundId = getCustomSoundId(sound.uri);
+  const kindName = t(`sound.names.${soundId}`);
+  const problem = t(
+    soundId === settings.soundId ? 'sound.unplayable' : 'sound.cannotPlay',
+  );
+  return (
+    <SoundRow
+      selectionChanges={getSelectionChanges(settings, sound)}
+      name={sound.name || kindName}
+      subtitle={isUnplayable ? problem : kindName}
+      subtitleColor={isUnplayable ? 'dangerText' : 'textSecondary'}
+      source={{ kind: 'custom', uri: sound.uri }}
+      preview={preview}
+    />
+  );
+}
+
 export function CustomSoundCard({
   preview,
-}: {
-  preview: SoundPreview;
-}): ReactElement {
+}: CustomSoundCardProps): ReactElement {
   const { t } = useTranslation();
-  const {
-    soundId: chosenId,
-    customSoundUri,
-    customSoundName,
-  } = useRecord('settings');
-  const isUnplayable = useIsUnplayable(customSoundUri);
-
-  function renderStoredSound(uri: string): ReactElement {
-    const soundId = getCustomSoundId(uri);
-    const kindName = t(`sound.names.${soundId}`);
-    const problem = t(
-      soundId === chosenId ? 'sound.unplayable' : 'sound.cannotPlay',
-    );
-    return (
-      <SoundRow
-        soundId={soundId}
-        name={customSoundName || kindName}
-        subtitle={isUnplayable ? problem : kindName}
-        subtitleColor={isUnplayable ? 'dangerText' : 'textSecondary'}
-        source={{ kind: 'custom', uri }}
-        preview={preview}
-      />
-    );
-  }
-
+  const settings = useRecord('settings');
   return (
     <Card title={t('sound.customTitle')} footnote={t('sound.customFootnote')}>
-      {customSoundUri !== null && renderStoredSound(customSoundUri)}
+      {CUSTOM_SOUND_IDS.map(soundId => {
+        const sound = findCustomSound(settings, soundId);
+        return (
+          sound && (
+            <CustomSoundRow key={soundId} sound={sound} preview={preview} />
+          )
+        );
+      })}
       <SoundImportRow
         soundId="ringtone"
         icon="music"

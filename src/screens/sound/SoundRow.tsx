@@ -5,25 +5,24 @@ import type { RowContentProps } from '../../components/ListRow';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
-import {
-  DEFAULT_ALARM_SETTINGS,
-  type Settings,
-} from '../../store/schemas/settings';
+import { DEFAULT_ALARM_SETTINGS } from '../../store/schemas/settings';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { ProLockedRow } from '../pro/ProLockedRow';
+import type { SoundSelectionChanges } from './customSound';
 import { PreviewButton, type PreviewButtonProps } from './PreviewButton';
 
 interface SoundRowProps
   extends
     PreviewButtonProps,
     Pick<RowContentProps, 'subtitle' | 'subtitleColor'> {
-  soundId: Settings['soundId'];
+  /** What choosing this sound saves. */
+  selectionChanges: SoundSelectionChanges;
 }
 
 /** Choosing a sound is silent; only its preview button plays it, with or without Pro. */
 export function SoundRow({
-  soundId,
+  selectionChanges,
   name,
   source,
   preview,
@@ -31,6 +30,7 @@ export function SoundRow({
 }: SoundRowProps): ReactElement {
   const { rowBackground } = usePalette();
   const saveSettings = useSaveRecord('settings');
+  const { soundId } = selectionChanges;
   const isChosen = useEffectiveSettings().soundId === soundId;
   const isLocked =
     !useRecord('entitlement').pro && soundId !== DEFAULT_ALARM_SETTINGS.soundId;
@@ -49,7 +49,7 @@ export function SoundRow({
             onPress={() => {
               // Without Pro the siren shows as chosen, and saving it would erase the stored choice.
               if (!isChosen) {
-                saveSettings({ soundId });
+                saveSettings(selectionChanges);
               }
             }}
           />

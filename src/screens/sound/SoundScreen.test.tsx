@@ -50,6 +50,27 @@ describe('choosing a sound', () => {
     expect(app.stores.settings.getState().soundId).toBe('file');
   });
 
+  it('rings with the imported file when it is chosen again after a ringtone', async () => {
+    const app = await openSound();
+    await pressButton(/Choose a sound file/);
+    await pressButton(/Choose a ringtone/);
+    await pressControl('radio', /Guard dog/);
+    await app.startRinging();
+    expect(app.phone.soundPlayer.audibleSound?.source).toEqual({
+      kind: 'custom',
+      uri: app.phone.fileStorage.listFilePaths()[0],
+    });
+  });
+
+  it('keeps the ringtone in the list after a file is imported', async () => {
+    await openSound();
+    await pressButton(/Choose a ringtone/);
+    await pressButton(/Choose a sound file/);
+    expect(
+      screen.getByRole('radio', { name: /Morning Bells/ }),
+    ).not.toBeChecked();
+  });
+
   it('names the limit when a file is too large', async () => {
     const app = await openSound();
     app.phone.mediaPicker.soundFile = 'oversized';

@@ -20,7 +20,7 @@ export function SoundScreen(): ReactElement {
         {BUNDLED_SOUND_IDS.map(soundId => (
           <SoundRow
             key={soundId}
-            soundId={soundId}
+            selectionChanges={{ soundId }}
             name={t(`sound.names.${soundId}`)}
             source={{ kind: 'bundled', soundId }}
             preview={preview}

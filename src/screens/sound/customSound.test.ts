@@ -34,10 +34,20 @@ it('deletes the file that another file replaces', async () => {
   ]);
 });
 
-it('deletes the file that a ringtone replaces', async () => {
+it('keeps the imported file when a ringtone is chosen', async () => {
   const { phone, services } = await startAppWithSoundFile();
   await importCustomSound(services, 'ringtone');
-  expect(phone.fileStorage.listFilePaths()).toEqual([]);
+  await importCustomSound(services, 'ringtone');
+  expect(phone.fileStorage.listFilePaths()).toHaveLength(1);
+});
+
+it('deletes the replaced file while a ringtone is chosen', async () => {
+  const { phone, services, stores } = await startAppWithSoundFile();
+  await importCustomSound(services, 'ringtone');
+  await importCustomSound(services, 'file');
+  expect(phone.fileStorage.listFilePaths()).toEqual([
+    stores.settings.getState().customSoundUri,
+  ]);
 });
 
 it('refuses a ringtone that does not load', async () => {

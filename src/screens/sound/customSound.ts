@@ -1,11 +1,16 @@
 import { v4 as createUuid } from 'uuid';
 import { runIsolatedAsync } from '../../async/runIsolated';
 import type { AppServices } from '../../services/createAppServices';
+import type { CustomSound, Settings } from '../../store/schemas/settings';
 
 export const MAX_SOUND_FILE_MEGABYTES = 20;
 const MAX_SOUND_FILE_BYTES = MAX_SOUND_FILE_MEGABYTES * 1024 * 1024;
 
-export type CustomSoundId = 'ringtone' | 'file';
+export const CUSTOM_SOUND_IDS = ['ringtone', 'file'] as const;
+
+export type CustomSoundId = (typeof CUSTOM_SOUND_IDS)[number];
+export type SoundSelectionChanges = Partial<Settings> &
+  Pick<Settings, 'soundId'>;
 type SoundImportResult =
   'saved' | 'canceled' | 'tooLarge' | 'unplayable' | 'failed';
 type ImportServices = Pick<AppServices, 'platform' | 'stores'>;
@@ -13,6 +18,38 @@ type ImportServices = Pick<AppServices, 'platform' | 'stores'>;
 /** An imported file has an absolute path, and a ringtone a URI with a scheme. */
 export function getCustomSoundId(uri: string): CustomSoundId {
   return uri.startsWith('/') ? 'file' : 'ringtone';
+}
+
+/** The settings hold at most one ringtone and one file. */
+export function findCustomSound(
+  { customSoundUri, customSoundName, alternateCustomSound }: Settings,
+  soundId: CustomSoundId,
+): CustomSound | null {
+  const sounds = [
+    customSoundUri === null
+      ? null
+      : { uri: customSoundUri, name: customSoundName },
+    alternateCustomSound,
+  ];
+  return (
+    sounds.find(sound => sound && getCustomSoundId(sound.uri) === soundId) ??
+    null
+  );
+}
+
+/** The changes that make `sound` the alarm sound, and keep the custom sound of the other kind. */
+export function getSelectionChanges(
+  settings: Settings,
+  sound: CustomSound,
+): SoundSelectionChanges {
+  const soundId = getCustomSoundId(sound.uri);
+  const otherSoundId = soundId === 'file' ? 'ringtone' : 'file';
+  return {
+    soundId,
+    customSoundUri: sound.uri,
+    customSoundName: sound.name,
+    alternateCustomSound: findCustomSound(settings, otherSoundId),
+  };
 }
 
 async function deleteImportedFile(
@@ -26,10 +63,10 @@ async function deleteImportedFile(
   }
 }
 
-/** Test-loads and selects the sound at `uri`, then deletes the file that is not in use. */
+/** Test-loads and selects the sound at `uri`, then deletes the file that was refused or replaced. */
 async function saveCustomSound(
   services: ImportServices,
-  { uri, name }: { uri: string; name: string },
+  { uri, name }: CustomSound,
 ): Promise<SoundImportResult> {
   const { platform, stores } = services;
   let unusedUri: string | null = uri;
@@ -37,13 +74,9 @@ async function saveCustomSound(
     if (!(await platform.soundPlayer.canPlay({ kind: 'custom', uri }))) {
       return 'unplayable';
     }
-    const previousUri = stores.settings.getState().customSoundUri;
-    stores.settings.saveChanges({
-      soundId: getCustomSoundId(uri),
-      customSoundUri: uri,
-      customSoundName: name,
-    });
-    unusedUri = previousUri;
+    const settings = stores.settings.getState();
+    stores.settings.saveChanges(getSelectionChanges(settings, { uri, name }));
+    unusedUri = findCustomSound(settings, getCustomSoundId(uri))?.uri ?? null;
     return 'saved';
   } finally {
     await deleteImportedFile(services, unusedUri);

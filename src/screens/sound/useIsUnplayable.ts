@@ -3,12 +3,12 @@ import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../services/ServicesContext';
 
 /** Test-loads the custom sound at `uri` each time the calling screen becomes visible. */
-export function useIsUnplayable(uri: string | null): boolean {
+export function useIsUnplayable(uri: string): boolean {
   const { soundPlayer } = useServices().platform;
   const isVisible = useIsScreenVisible();
   const [unplayableUri, setUnplayableUri] = useState<string>();
   useEffect(() => {
-    if (isVisible && uri !== null) {
+    if (isVisible) {
       soundPlayer
         .canPlay({ kind: 'custom', uri })
         .then(canPlay => setUnplayableUri(canPlay ? undefined : uri));

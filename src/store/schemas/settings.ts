@@ -34,14 +34,22 @@ export const alarmSettingsSchema = z.object({
   intruderPhoto: z.boolean().default(false),
 });
 
+const customSoundSchema = z.object({
+  uri: z.string(),
+  name: z.string().nullable(),
+});
+
 export const settingsSchema = alarmSettingsSchema.extend({
   isOnboarded: z.boolean().default(false),
   /** Null follows the phone's language. */
   language: z.enum(LANGUAGE_CODES).nullable().default(null),
   theme: z.enum(THEME_PREFERENCES).default('system'),
   customSoundName: z.string().nullable().default(null),
+  /** The imported file while `customSoundUri` is a ringtone, and the reverse. */
+  alternateCustomSound: customSoundSchema.nullable().default(null),
 });
 
+export type CustomSound = z.infer<typeof customSoundSchema>;
 export type AlarmSettings = z.infer<typeof alarmSettingsSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
