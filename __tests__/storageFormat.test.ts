@@ -17,6 +17,12 @@ const EXPECTED_STATES = {
       fixture[key].data,
     ]),
   ),
+  // Version 2 replaces these two flags with `startMode` and `pendingTriggers`.
+  armState: Object.fromEntries(
+    Object.entries(fixture.armState.data).filter(
+      ([name]) => !['isStartDeferred', 'isWaitingForPocket'].includes(name),
+    ),
+  ),
   events: {
     events: [
       ...fixture[FIRST_PAGE_KEY].data.events,

@@ -127,7 +127,10 @@ function createAlarmEvent(phone: FakePhone, sample: SampleAlarm): AlarmEvent {
     kind: 'alarm',
     id,
     startedAt,
+    utcOffsetMs: phone.clock.getUtcOffsetMs(startedAt),
     endedAt: startedAt + durationMs,
+    durationMs,
+    sirenDurationMs: sample.outcome === 'OwnerGrace' ? null : durationMs - 5000,
     photos,
   };
 }
@@ -141,6 +144,8 @@ export function addSampleEvents(phone: FakePhone, stores: Stores): void {
     stores.events.saveEvent({
       ...fields,
       kind: 'interruption',
+      alarmId: null,
+      utcOffsetMs: 0,
       id: `${fields.cause}-event`,
       startedAt:
         phone.clock.getWallTimeMs() - ageMinutes * millisecondsInMinute,

@@ -43,8 +43,20 @@ export class FakeAlarmService implements AlarmService {
 
   /** What the widget and the tile show. They claim no protection while the service is stopped. */
   get displayedSnapshot(): AlarmSnapshot | null {
-    const isCurrent = this.isRunning || this.snapshot?.state === 'Disarmed';
-    return isCurrent ? this.snapshot : null;
+    const { snapshot } = this;
+    if (
+      !snapshot ||
+      snapshot.state === 'Disarmed' ||
+      (this.isRunning && !this.isInLockedBoot)
+    ) {
+      return snapshot;
+    }
+    const label = snapshot.text.serviceStoppedLabel;
+    return {
+      ...snapshot,
+      protectionStatus: 'unprotected',
+      text: { ...snapshot.text, statusLabel: label, tileSubtitle: label },
+    };
   }
 
   get isLockedBootSirenPlaying(): boolean {

@@ -91,6 +91,12 @@ export class FakeClock implements Clock {
     await flushMicrotasks();
   }
 
+  /** Advances the time and postpones every timer by the same amount. */
+  skipTimeMs(durationMs: number): void {
+    this.monotonicTimeMs += durationMs;
+    this.timers.forEach(timer => (timer.deadlineMs += durationMs));
+  }
+
   setWallTimeMs(wallTimeMs: number): void {
     this.bootWallTimeMs = wallTimeMs - this.monotonicTimeMs;
     this.timeChangeListeners.emitValue();

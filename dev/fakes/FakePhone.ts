@@ -104,6 +104,7 @@ export class FakePhone implements PlatformServices {
   readonly TimePicker: TimePicker;
   /** How many times the process has started. */
   processCount = 0;
+  private isTileWaitingForUnlock = false;
   private process: FakeProcess | null = null;
 
   constructor(private readonly options: FakePhoneOptions = {}) {
@@ -114,6 +115,7 @@ export class FakePhone implements PlatformServices {
     this.deviceMonitor.systemListeners.addListener(() =>
       this.finishBootIfUnlocked(),
     );
+    this.deviceMonitor.systemListeners.addListener(() => this.resolveTileTap());
   }
 
   get isProcessRunning(): boolean {
@@ -148,7 +150,19 @@ export class FakePhone implements PlatformServices {
     this.appVisibility.setTopActivity('launcher');
   }
 
-  /** The tile and the "Arm now" shortcut behave identically. */
+  /** On a locked phone, a tap that would arm waits for the unlock. */
+  tapTile(): void {
+    if (
+      this.deviceMonitor.state.isKeyguardLocked &&
+      this.alarmService.snapshot?.acceptsArmRequest
+    ) {
+      this.isTileWaitingForUnlock = true;
+    } else {
+      this.tapWidget();
+    }
+  }
+
+  /** The "Arm now" shortcut behaves identically. */
   tapWidget(): void {
     if (this.alarmService.isInLockedBoot) {
       return;
@@ -207,6 +221,11 @@ export class FakePhone implements PlatformServices {
     }
   }
 
+  /** A vendor's freezer: neither the process's timers nor its alarms run for `durationMs`. */
+  freezeProcess(durationMs: number): void {
+    this.clock.skipTimeMs(durationMs);
+  }
+
   /** The sticky restart that follows `terminateProcess`. */
   restartService(): void {
     if (!this.process && this.alarmService.snapshot?.isServiceNeeded) {
@@ -232,6 +251,16 @@ export class FakePhone implements PlatformServices {
     this.finishBootIfUnlocked();
   }
 
+  /** Turning the screen off cancels the unlock prompt. */
+  private resolveTileTap(): void {
+    const { isScreenOn, isKeyguardLocked } = this.deviceMonitor.state;
+    const isUnlocked = this.isTileWaitingForUnlock && !isKeyguardLocked;
+    this.isTileWaitingForUnlock &&= isScreenOn && isKeyguardLocked;
+    if (isUnlocked) {
+      this.tapWidget();
+    }
+  }
+
   private finishBootIfUnlocked(): void {
     const { isDeviceLocked } = this.deviceMonitor.state;
     if (this.alarmService.isInLockedBoot && !isDeviceLocked) {
@@ -242,7 +271,11 @@ export class FakePhone implements PlatformServices {
 
   private wakeServiceIfNeeded(): void {
     const { snapshot } = this.alarmService;
-    if (snapshot?.isServiceNeeded || snapshot?.hasSchedule) {
+    if (
+      snapshot?.isServiceNeeded ||
+      snapshot?.hasSchedule ||
+      snapshot?.hasPinDeadline
+    ) {
       this.wakeService();
     }
   }

@@ -1,4 +1,7 @@
-import { isRinging } from '../../src/alarm/stateMachine/statePredicates';
+import {
+  findPendingReason,
+  isRinging,
+} from '../../src/alarm/stateMachine/statePredicates';
 import { TRIGGERS } from '../../src/types/alarm';
 import { listLiftsOfSettledPhone } from './invariants';
 import type { StepRecord, Trace, Transition } from './observation';
@@ -52,7 +55,9 @@ export const COVERAGE_CONDITIONS: Record<string, TracePredicate> = {
       before.armState.isScheduled &&
       after.armState.state === 'Disarmed',
   ),
-  'a deferred start': matchTransition(({ next }) => next.isStartDeferred),
+  'a trigger that waits for the lock': matchTransition(
+    ({ next }) => findPendingReason(next) === 'phoneInUse',
+  ),
   'a lift of a settled phone': trace =>
     listLiftsOfSettledPhone(trace).length > 0,
   'a failed write': matchFailure('write'),

@@ -1,5 +1,5 @@
 import { createPinCredential } from '../../src/alarm/pin/pinCredential';
-import { REST_DURATION_MS } from '../../src/alarm/triggers/deferredStartMonitor';
+import { STATIONARY_DURATIONS_MS } from '../../src/alarm/triggers/accelerometerMonitor';
 import {
   createAppServices,
   type AppServices,
@@ -141,10 +141,10 @@ export class TestApp {
     await this.advanceTimeMs(this.armState.settings.graceSeconds * 1000);
   }
 
-  /** Locks the phone and leaves it at rest until a deferred start ends. */
-  async settlePhone(): Promise<void> {
+  /** Locks the phone and waits until the triggers of an automatic start are active. */
+  async lockAndWaitForTriggers(): Promise<void> {
     await this.runAction(() => this.phone.deviceMonitor.lockPhone());
-    await this.advanceTimeMs(REST_DURATION_MS);
+    await this.advanceTimeMs(STATIONARY_DURATIONS_MS.automatic + 100);
   }
 
   /** Terminates the process and opens the app again after `downtimeMs`. */

@@ -8,7 +8,9 @@ export function addInterruptions({ events }: Stores, eventCount: number): void {
       id: `earlier-${index}`,
       cause: 'appStopped',
       startedAt: index,
+      utcOffsetMs: 0,
       durationMs: 0,
+      alarmId: null,
     });
   }
 }

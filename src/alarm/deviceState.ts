@@ -49,19 +49,14 @@ export function subscribeToDeviceState(
   });
 }
 
-/** `isScreenOn` alone is not sufficient: a screen saver keeps a locked, charging phone on. */
-export function isPhoneInUse(device: DeviceState): boolean {
+/** An app can hold communication mode for hours, so that mode counts only with the screen on. */
+export function isPhoneInUse({
+  callState,
+  isScreenOn,
+  isKeyguardLocked,
+}: DeviceState): boolean {
   return (
-    (device.isScreenOn && !device.isDeviceLocked) || device.callState !== 'idle'
-  );
-}
-
-/** A swipe without a credential changes no `isDeviceLocked`, so it never counts. */
-export function isSecureUnlock(
-  previous: DeviceState,
-  current: DeviceState,
-): boolean {
-  return (
-    previous.isDeviceLocked && !current.isDeviceLocked && current.isDeviceSecure
+    callState === 'active' ||
+    (isScreenOn && (!isKeyguardLocked || callState === 'communication'))
   );
 }

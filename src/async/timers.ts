@@ -12,16 +12,20 @@ export function createDebouncer(
   durationMs: number,
   callback: () => void,
 ): Debouncer {
+  let wasMet = false;
   let cancelTimer: CancelTimer | undefined;
   return {
     setCondition(isMet) {
+      if (isMet === wasMet) {
+        return;
+      }
+      wasMet = isMet;
       if (!isMet) {
         cancelTimer?.();
-        cancelTimer = undefined;
       } else if (durationMs === 0) {
         callback();
       } else {
-        cancelTimer ??= clock.startTimer(durationMs, callback);
+        cancelTimer = clock.startTimer(durationMs, callback);
       }
     },
   };

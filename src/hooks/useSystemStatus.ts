@@ -1,13 +1,11 @@
 import { useCallback, useEffect } from 'react';
 import { subscribeToDeviceState } from '../alarm/deviceState';
+import { STATUS_TIMEOUT_MS } from '../alarm/engine/systemStatusMonitor';
 import { rejectAfterTimeout } from '../async/timers';
 import type { SystemStatus } from '../platform/system';
 import { useServices } from '../services/ServicesContext';
 import { useDeviceQuery, type DeviceQuery } from './useDeviceQuery';
 import { useIsScreenVisible } from './useIsScreenVisible';
-
-/** Arming waits for the status, so a read that never settles must not block it. */
-export const STATUS_TIMEOUT_MS = 3000;
 
 export function useSystemStatus(): DeviceQuery<SystemStatus> {
   const { platform } = useServices();

@@ -1,5 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-import { millisecondsInDay } from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 import { setDay } from 'date-fns/setDay';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { convertToLocalDate } from '../platform/time';
@@ -11,8 +11,8 @@ export interface DateFormatter {
   formatTime(wallTimeMs: number): string;
   /** "22:00" becomes "10:00 PM". */
   formatTimeOfDay(timeOfDay: string): string;
-  /** "Mon 10:00 PM" */
-  formatWeekdayAndTime(wallTimeMs: number): string;
+  /** "Mon 10:00 PM", or "Mon, Jan 18, 10:00 PM" from a week ahead. */
+  formatUpcomingTime(wallTimeMs: number): string;
   /** "Monday, January 11, 2027" */
   formatDate(wallTimeMs: number): string;
   /** `weekday` is 0 for Sunday to 6 for Saturday. */
@@ -56,13 +56,30 @@ export function createDateFormatter(
     return formatLocalDate(convertToLocalDate(wallTimeMs, clock), options);
   }
 
+  function getDayIndex(wallTimeMs: number): number {
+    return Math.floor(
+      (wallTimeMs + clock.getUtcOffsetMs(wallTimeMs)) / millisecondsInDay,
+    );
+  }
+
   return {
     languageTag,
     formatTime: wallTimeMs => formatWallTime(wallTimeMs, timeOptions),
     formatTimeOfDay: timeOfDay =>
       formatLocalDate(new Date(`1970-01-01T${timeOfDay}:00Z`), timeOptions),
-    formatWeekdayAndTime: wallTimeMs =>
-      formatWallTime(wallTimeMs, { ...timeOptions, weekday: 'short' }),
+    formatUpcomingTime(wallTimeMs) {
+      const dayCount =
+        getDayIndex(wallTimeMs) - getDayIndex(clock.getWallTimeMs());
+      const dateOptions =
+        dayCount >= daysInWeek
+          ? ({ day: 'numeric', month: 'short' } as const)
+          : {};
+      return formatWallTime(wallTimeMs, {
+        ...timeOptions,
+        ...dateOptions,
+        weekday: 'short',
+      });
+    },
     formatDate: wallTimeMs =>
       formatWallTime(wallTimeMs, {
         weekday: 'long',
@@ -72,9 +89,6 @@ export function createDateFormatter(
       }),
     formatWeekday: (weekday, width) =>
       formatLocalDate(setDay(new UTCDate(0), weekday), { weekday: width }),
-    getDayIndex: wallTimeMs =>
-      Math.floor(
-        (wallTimeMs + clock.getUtcOffsetMs(wallTimeMs)) / millisecondsInDay,
-      ),
+    getDayIndex,
   };
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { isSetUp } from '../alarm/effectiveSettings';
 import { DialogProvider } from '../components/DialogProvider';
 import { ToastHost } from '../components/Toast';
 import { useRecord } from '../hooks/useRecord';
+import { ALARM_SCREEN_NATIVE_ID } from '../platform/alarmService';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { ErrorBoundary } from '../screens/error/ErrorBoundary';
 import { useServices } from '../services/ServicesContext';
@@ -17,16 +19,18 @@ export function RootSwitch(): ReactElement {
   const { state } = useRecord('armState');
   const settings = useRecord('settings');
   const pin = useRecord('pin');
-  // The boundaries have distinct keys, so an error on one side never hides the other.
+  // Each side has its own boundary, so an error on one side never hides the other.
   if (state !== 'Disarmed') {
     return (
-      <ErrorBoundary key="alarm" errorLog={errorLog}>
-        <AlarmScreen />
-      </ErrorBoundary>
+      <View nativeID={ALARM_SCREEN_NATIVE_ID} style={styles.alarm}>
+        <ErrorBoundary errorLog={errorLog}>
+          <AlarmScreen />
+        </ErrorBoundary>
+      </View>
     );
   }
   return (
-    <ErrorBoundary key="disarmed" errorLog={errorLog}>
+    <ErrorBoundary errorLog={errorLog}>
       <DialogProvider>
         <AppNavigator isSetUp={isSetUp(settings, pin)} />
         <ToastHost />
@@ -34,3 +38,5 @@ export function RootSwitch(): ReactElement {
     </ErrorBoundary>
   );
 }
+
+const styles = StyleSheet.create({ alarm: { flex: 1 } });

@@ -1,5 +1,8 @@
-import type { AlarmStateName } from '../types/alarm';
+import type { AlarmStateName, ProtectionStatus } from '../types/alarm';
 import type { Unsubscribe } from './system';
+
+/** The `nativeID` that MainActivity.kt requires of any content over the lock screen. */
+export const ALARM_SCREEN_NATIVE_ID = 'alarm-screen';
 
 /** Translated text for the surfaces that Android draws. */
 export interface AlarmSnapshotText {
@@ -10,9 +13,12 @@ export interface AlarmSnapshotText {
   /** Replace the notification text between a reboot and the first unlock. */
   lockedBootTitle: string;
   lockedBootBody: string;
-  /** The state, as the widget and the tile show it. */
+  /** The state or the protection status, as the widget shows it. */
   statusLabel: string;
-  /** What a tap on the widget does. */
+  /** Replaces `statusLabel` while a needed service is not running. */
+  serviceStoppedLabel: string;
+  tileSubtitle: string;
+  /** The reason for a warning, or what a tap on the widget does. */
   widgetHint: string;
   shortcutLabel: string;
 }
@@ -20,12 +26,16 @@ export interface AlarmSnapshotText {
 /** Everything Kotlin needs to act while JavaScript is not running. */
 export interface AlarmSnapshot {
   state: AlarmStateName;
+  /** Null while Disarmed. */
+  protectionStatus: ProtectionStatus | null;
   isServiceNeeded: boolean;
   holdsWakeLock: boolean;
   /** When false, the widget, tile and shortcut open the app instead. */
   acceptsArmRequest: boolean;
   /** When true, a boot, update or time change starts the engine even while Disarmed. */
   hasSchedule: boolean;
+  /** The same, for a lockout or a fail count whose stored deadline must follow the clock. */
+  hasPinDeadline: boolean;
   showsOverLockScreen: boolean;
   /** Turns the screen on and keeps it on while the activity is in front. */
   keepsScreenOn: boolean;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { UTCDate } from '@date-fns/utc';
+import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 
 export type CancelTimer = () => void;
@@ -50,7 +51,7 @@ export function convertToLocalDate(wallTimeMs: number, clock: Clock): UTCDate {
 
 /**
  * The inverse of `convertToLocalDate`. At a daylight-saving change, a repeated time means
- * its first occurrence, and a skipped time moves forward by the length of the gap.
+ * its first occurrence, and a skipped time means the change itself, which keeps the order of times.
  */
 export function convertToWallTimeMs(localDate: UTCDate, clock: Clock): number {
   const localMs = localDate.getTime();
@@ -61,6 +62,6 @@ export function convertToWallTimeMs(localDate: UTCDate, clock: Clock): number {
   return (
     candidates.find(
       wallTimeMs => wallTimeMs + clock.getUtcOffsetMs(wallTimeMs) === localMs,
-    ) ?? candidates[0]
+    ) ?? convertToWallTimeMs(addMinutes(localDate, 1), clock)
   );
 }

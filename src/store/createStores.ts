@@ -5,7 +5,8 @@ import {
   type EventStore,
   type EventStoreServices,
 } from './eventStore';
-import { armStateSchema } from './schemas/armState';
+import { armingSummarySchema } from './schemas/armingSummary';
+import { armStateSchema, migrateArmStateToVersion2 } from './schemas/armState';
 import { checklistSchema } from './schemas/checklist';
 import { entitlementSchema } from './schemas/entitlement';
 import { ownerContactSchema } from './schemas/ownerContact';
@@ -26,7 +27,8 @@ import { createWriteQueue, type WriteQueue } from './writeQueue';
 
 /** Each name is also the record's storage key. */
 const RECORD_DEFINITIONS = {
-  armState: { schema: armStateSchema },
+  armingSummary: { schema: armingSummarySchema },
+  armState: { schema: armStateSchema, migrations: [migrateArmStateToVersion2] },
   checklist: { schema: checklistSchema },
   entitlement: { schema: entitlementSchema },
   ownerContact: { schema: ownerContactSchema },
@@ -56,6 +58,7 @@ export type RecordStores = { [Name in RecordName]: RecordStore<Records[Name]> };
 
 export interface Stores extends RecordStores {
   events: EventStore;
+  writeQueue: WriteQueue;
 }
 
 function createRecordStore(
@@ -93,5 +96,9 @@ export function createStores(services: EventStoreServices): Stores {
       createRecordStore(services, writeQueue, key, definition),
     ]),
   ) as RecordStores;
-  return { ...recordStores, events: createEventStore(services, writeQueue) };
+  return {
+    ...recordStores,
+    writeQueue,
+    events: createEventStore(services, writeQueue),
+  };
 }

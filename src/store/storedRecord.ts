@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { runIsolated } from '../async/runIsolated';
 import type { PlatformServices } from '../platform/PlatformServices';
 
-type Fields = Record<PropertyKey, unknown>;
+export type StoredFields = Record<PropertyKey, unknown>;
 
 export type StorageServices = Pick<PlatformServices, 'storage' | 'errorLog'>;
 
@@ -10,7 +10,7 @@ export interface RecordDefinition<Schema extends z.ZodObject = z.ZodObject> {
   /** Every top-level field has a default. */
   schema: Schema;
   /** Item 0 converts version 1 to version 2, and so on. It receives unvalidated data. */
-  migrations?: ((data: Fields) => Fields)[];
+  migrations?: ((data: StoredFields) => StoredFields)[];
 }
 
 const envelopeSchema = z.object({
@@ -31,11 +31,11 @@ function parseEnvelope(json: string): z.infer<typeof envelopeSchema> | null {
 }
 
 /** Removes the value at `path`. If it is absent already, it has no default, and its parent is removed. */
-function removeInvalidValue(data: Fields, path: PropertyKey[]): void {
+function removeInvalidValue(data: StoredFields, path: PropertyKey[]): void {
   const parentPath = path.slice(0, -1);
   const key = path[path.length - 1];
   const parent = parentPath.reduce(
-    (value: Fields, parentKey) => value[parentKey] as Fields,
+    (value: StoredFields, parentKey) => value[parentKey] as StoredFields,
     data,
   );
   if (Array.isArray(parent)) {

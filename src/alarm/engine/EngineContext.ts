@@ -1,17 +1,18 @@
 import type { i18n as I18n } from 'i18next';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Stores } from '../../store/createStores';
-import type { ArmState, Problem } from '../../store/schemas/armState';
-import type { AlarmInput, SensorReadings } from '../stateMachine/AlarmInput';
+import type { ArmState } from '../../store/schemas/armState';
+import type { Problem } from '../../types/alarm';
+import type { AlarmInput, Readings } from '../stateMachine/AlarmInput';
 
 /** The dependencies of every monitor, output and scheduler. */
 export interface EngineContext {
   platform: PlatformServices;
   stores: Stores;
   i18n: I18n;
-  readings: SensorReadings;
-  /** Sends `input` to the state machine. It is queued while another input is being processed. */
-  dispatch(input: AlarmInput): void;
+  readings: Readings;
+  /** Applies `inputs` in order, then runs the effects. They are queued while others are being handled. */
+  dispatch(...inputs: AlarmInput[]): void;
 }
 
 export type StopEffect = () => void;
@@ -33,5 +34,17 @@ export function reportProblem(
 ): void {
   if (stores.armState.getState().problems.includes(problem) !== isPresent) {
     dispatch({ type: 'problemChanged', problem, isPresent });
+  }
+}
+
+/** Refreshes the engine only for a change, so that a sample reaches nothing but its detector. */
+export function reportReading<Name extends keyof Readings>(
+  { readings, dispatch }: EngineContext,
+  name: Name,
+  value: Readings[Name],
+): void {
+  if (readings[name] !== value) {
+    readings[name] = value;
+    dispatch({ type: 'refreshRequested' });
   }
 }

@@ -7,21 +7,22 @@ import { createPhotoQueue } from '../outputs/intruderPhoto';
 import { createSirenOutput } from '../outputs/siren';
 import { createSnapshotOutput } from '../outputs/snapshot';
 import { createTorchOutput } from '../outputs/torch';
-import { createVibrationOutput } from '../outputs/vibration';
+import {
+  createGraceVibrationOutput,
+  createVibrationOutput,
+} from '../outputs/vibration';
 import { createVolumeOutput } from '../outputs/volumeLock';
 import { createUnlockMonitor } from '../pin/unlockMonitor';
 import type { Scheduler } from '../schedule/scheduler';
 import { createAccelerometerMonitor } from '../triggers/accelerometerMonitor';
-import { createDeferredStartMonitor } from '../triggers/deferredStartMonitor';
 import { createDeviceStateMonitor } from '../triggers/deviceStateMonitor';
 import { createPocketMonitor } from '../triggers/pocketMonitor';
 import { createScreenMonitor } from '../triggers/screenMonitor';
-import { createCallMonitor } from './callMonitor';
-import { createDoNotDisturbMonitor } from './doNotDisturbMonitor';
 import type { Effect, EngineContext, StopEffect } from './EngineContext';
-import { createHeartbeatEffect } from './heartbeat';
+import { createSystemStatusMonitor } from './systemStatusMonitor';
+import { createWatchdog } from './watchdog';
 
-const START_RETRY_DELAY_MS = 1000;
+const RETRY_DELAY_MS = 1000;
 
 /** Effects start in this order and stop in the reverse one. */
 function listEffects(context: EngineContext, scheduler: Scheduler): Effect[] {
@@ -30,16 +31,15 @@ function listEffects(context: EngineContext, scheduler: Scheduler): Effect[] {
     createSirenOutput(context),
     createVolumeOutput(context),
     createVibrationOutput(context),
+    createGraceVibrationOutput(context),
     createTorchOutput(context, photoQueue),
     createAccelerometerMonitor(context),
     createDeviceStateMonitor(context),
     createScreenMonitor(context),
     createPocketMonitor(context),
-    createDeferredStartMonitor(context),
     createUnlockMonitor(context),
-    createCallMonitor(context),
-    createDoNotDisturbMonitor(context),
-    createHeartbeatEffect(context),
+    createSystemStatusMonitor(context),
+    createWatchdog(context, scheduler),
     createSnapshotOutput(context, scheduler),
     // The activity reads its lock-screen flags from the snapshot, so it is launched after it.
     createAlarmScreenOutput(context),
@@ -48,10 +48,11 @@ function listEffects(context: EngineContext, scheduler: Scheduler): Effect[] {
   ];
 }
 
-/** An effect's error does not affect the others, and a failed start is retried. */
+/** An effect's error does not affect the others, and a failed start or update is retried. */
 interface EffectRunner {
   stopUnneededEffects(armState: ArmState): void;
-  runNeededEffects(armState: ArmState): void;
+  /** Also starts the missing effects, and updates all that are needed. */
+  syncEffects(armState: ArmState): void;
 }
 
 export function createEffectRunner(
@@ -63,31 +64,36 @@ export function createEffectRunner(
   const runningEffects = new Map<Effect, StopEffect | undefined>();
   let cancelRetry: CancelTimer | undefined;
 
-  return {
-    stopUnneededEffects(armState) {
-      for (const [effect, stopEffect] of [...runningEffects].reverse()) {
-        if (!effect.isNeeded(armState)) {
-          runningEffects.delete(effect);
-          runIsolated(errorLog, `stop ${effect.name}`, () => stopEffect?.());
+  function stopUnneededEffects(armState: ArmState): void {
+    for (const [effect, stopEffect] of [...runningEffects].reverse()) {
+      if (!effect.isNeeded(armState)) {
+        runningEffects.delete(effect);
+        runIsolated(errorLog, `stop ${effect.name}`, () => stopEffect?.());
+      }
+    }
+  }
+
+  function syncEffects(armState: ArmState): void {
+    cancelRetry?.();
+    stopUnneededEffects(armState);
+    let hasFailed = false;
+    for (const effect of effects.filter(({ isNeeded }) => isNeeded(armState))) {
+      try {
+        if (!runningEffects.has(effect)) {
+          runningEffects.set(effect, effect.startEffect?.(armState));
         }
+        effect.updateEffect?.(armState);
+      } catch (error) {
+        errorLog.logError(`run ${effect.name}`, error);
+        hasFailed = true;
       }
-    },
-    runNeededEffects(armState) {
-      cancelRetry?.();
-      const neededEffects = effects.filter(effect => effect.isNeeded(armState));
-      for (const effect of neededEffects) {
-        runIsolated(errorLog, `run ${effect.name}`, () => {
-          if (!runningEffects.has(effect)) {
-            runningEffects.set(effect, effect.startEffect?.(armState));
-          }
-          effect.updateEffect?.(armState);
-        });
-      }
-      if (neededEffects.some(effect => !runningEffects.has(effect))) {
-        cancelRetry = clock.startTimer(START_RETRY_DELAY_MS, () =>
-          context.dispatch({ type: 'refreshRequested' }),
-        );
-      }
-    },
-  };
+    }
+    if (hasFailed) {
+      cancelRetry = clock.startTimer(RETRY_DELAY_MS, () =>
+        context.dispatch({ type: 'refreshRequested' }),
+      );
+    }
+  }
+
+  return { stopUnneededEffects, syncEffects };
 }

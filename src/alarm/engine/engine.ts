@@ -1,5 +1,8 @@
+import { runIsolatedAsync } from '../../async/runIsolated';
+import { readDeviceState } from '../deviceState';
 import {
   promptFingerprint,
+  resetAttempts,
   submitPin,
   type PinResult,
 } from '../pin/authenticator';
@@ -7,11 +10,16 @@ import { createPinCredential } from '../pin/pinCredential';
 import type { EngineContext } from './EngineContext';
 import { createArmRequest, createInputLoop } from './inputLoop';
 import { restoreStoredState } from './restore';
+import { readSystemProblems, type SystemProblem } from './systemStatusMonitor';
+
+type ArmingProblem = SystemProblem | 'sirenMuted' | 'storageFailing';
 
 /** The commands that screens give to the alarm. They read its state from `stores.armState`. */
 export interface AlarmEngine {
   /** Restores the stored state and starts listening. Called once per process. */
   startEngine(): void;
+  /** Resolves with the problems that an arming would have now. It never rejects. */
+  findArmingProblems(): Promise<ArmingProblem[]>;
   /** Starts the countdown, or sets `armingFailure` and stays Disarmed. */
   requestArming(): void;
   cancelCountdown(): void;
@@ -20,7 +28,7 @@ export interface AlarmEngine {
   submitPin(pin: string): PinResult;
   /** Shows the system prompt, and disarms when it recognizes the owner. */
   promptFingerprint(): Promise<void>;
-  /** Replaces the PIN. Throws, and keeps the old one, when the write fails. */
+  /** Replaces the PIN and clears the attempts. Throws, and keeps the old one, when the write fails. */
   savePin(pin: string): void;
 }
 
@@ -44,6 +52,7 @@ export function createAlarmEngine(
       stores.pin,
       stores.ownerContact,
       stores.schedule,
+      stores.writeQueue,
     ]) {
       store.subscribe(refreshEngine);
     }
@@ -60,15 +69,37 @@ export function createAlarmEngine(
     });
   }
 
+  async function findArmingProblems(): Promise<ArmingProblem[]> {
+    const problems: ArmingProblem[] = readDeviceState(platform).isAlarmMuted
+      ? ['sirenMuted']
+      : [];
+    await runIsolatedAsync(
+      platform.errorLog,
+      'check system status',
+      async () => {
+        problems.push(...(await readSystemProblems(context)));
+      },
+    );
+    try {
+      stores.armState.saveChanges({});
+    } catch {
+      problems.push('storageFailing');
+    }
+    return problems;
+  }
+
   return {
     startEngine,
+    findArmingProblems,
     requestArming: () => context.dispatch(createArmRequest(stores)),
     cancelCountdown: () => context.dispatch({ type: 'countdownCanceled' }),
     dismissArmingFailure: () =>
       context.dispatch({ type: 'armingFailureDismissed' }),
     submitPin: pin => submitPin(context, pin),
     promptFingerprint: () => promptFingerprint(context),
-    savePin: pin =>
-      stores.pin.saveChanges({ credential: createPinCredential(pin) }),
+    savePin(pin) {
+      stores.pin.saveChanges({ credential: createPinCredential(pin) });
+      resetAttempts(context);
+    },
   };
 }

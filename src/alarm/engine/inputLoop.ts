@@ -4,6 +4,7 @@ import type { CancelTimer } from '../../platform/time';
 import type { Stores } from '../../store/createStores';
 import { readDeviceState } from '../deviceState';
 import { readEffectiveSettings, readIsSetUp } from '../effectiveSettings';
+import { refreshAttempts, resetAttempts } from '../pin/authenticator';
 import { getLockoutRemainingMs } from '../pin/lockout';
 import { createScheduler, type Scheduler } from '../schedule/scheduler';
 import type { AlarmInput, TransitionFacts } from '../stateMachine/AlarmInput';
@@ -11,9 +12,17 @@ import { getEndedEvent } from '../stateMachine/eventTransitions';
 import { getNextDeadlineMs, getNextState } from '../stateMachine/getNextState';
 import { isTriggered } from '../stateMachine/statePredicates';
 import { readSensorAvailability } from '../triggers/triggerDefinitions';
+import { logEvent, updateArmingSummary } from './armingSummary';
 import { createEffectRunner } from './effects';
 import type { EngineContext } from './EngineContext';
-import { recordHeartbeat } from './heartbeat';
+import { createHeartbeatRecorder } from './heartbeat';
+
+/** When one of these ends in Disarmed, the running rules must not arm again. */
+const SKIPPING_INPUT_TYPES: AlarmInput['type'][] = [
+  'authenticated',
+  'scheduleStarted',
+  'serviceRefused',
+];
 
 export function createArmRequest(stores: Stores): AlarmInput {
   return readIsSetUp(stores)
@@ -27,14 +36,18 @@ function readFacts({
   readings,
 }: EngineContext): TransitionFacts {
   const { clock } = platform;
+  const wallTimeMs = clock.getWallTimeMs();
   return {
     ...readSensorAvailability(platform),
     ...readings,
     device: readDeviceState(platform),
-    wallTimeMs: clock.getWallTimeMs(),
+    wallTimeMs,
+    utcOffsetMs: clock.getUtcOffsetMs(wallTimeMs),
     monotonicTimeMs: clock.getMonotonicTimeMs(),
     isLockedOut:
       getLockoutRemainingMs(stores.pinAttempts.getState(), clock) > 0,
+    bootCount: clock.getBootCount(),
+    hasPendingWrites: stores.writeQueue.getState().hasPendingWrites,
     newEventId: createUuid(),
   };
 }
@@ -47,34 +60,41 @@ export function createInputLoop(
   const { clock, errorLog } = platform;
   const context: EngineContext = {
     ...services,
-    readings: { isProximityNear: false },
+    readings: {
+      isStationary: false,
+      isProximityNear: false,
+      stableProximity: null,
+      isServiceConfirmed: false,
+    },
     dispatch,
   };
   const scheduler = createScheduler(context);
   const effectRunner = createEffectRunner(context, scheduler);
-  /** The first item is the input being handled. */
-  const inputQueue: AlarmInput[] = [];
+  const heartbeatRecorder = createHeartbeatRecorder(context);
+  /** The first item is being handled. */
+  const inputQueue: AlarmInput[][] = [];
   let cancelDeadlineTimer: CancelTimer | undefined;
 
-  function dispatch(input: AlarmInput): void {
-    inputQueue.push(input);
+  function dispatch(...inputs: AlarmInput[]): void {
+    inputQueue.push(inputs);
     if (inputQueue.length > 1) {
       return;
     }
     while (inputQueue.length > 0) {
-      runIsolated(errorLog, 'handle input', () => handleInput(inputQueue[0]));
+      runIsolated(errorLog, 'handle inputs', () => runPass(inputQueue[0]));
       inputQueue.shift();
     }
   }
 
-  function handleInput(input: AlarmInput): void {
-    applyInput(input);
+  function runPass(inputs: AlarmInput[]): void {
+    refreshAttempts(context);
+    inputs.forEach(applyInput);
     // Both precede the effects, so a service started for an arming never sees Disarmed and stops.
     if (platform.alarmService.takeArmRequest()) {
       applyInput(createArmRequest(stores));
     }
     runIsolated(errorLog, 'apply schedule', applySchedule);
-    effectRunner.runNeededEffects(stores.armState.getState());
+    effectRunner.syncEffects(stores.armState.getState());
     restartDeadlineTimer();
   }
 
@@ -93,38 +113,44 @@ export function createInputLoop(
     const previous = stores.armState.getState();
     const facts = readFacts(context);
     const next = getNextState(previous, input, facts);
+    // The siren stops before any write.
+    effectRunner.stopUnneededEffects(next);
+    if (input.type === 'authenticated') {
+      resetAttempts(context);
+    }
+    runIsolated(errorLog, 'record heartbeat', () =>
+      heartbeatRecorder.recordState(next),
+    );
     if (next === previous) {
       return;
     }
-    effectRunner.stopUnneededEffects(next);
     const endedEvent = getEndedEvent(previous, next, input, facts);
     if (endedEvent) {
-      stores.events.saveWithRetry(endedEvent);
+      logEvent(stores, endedEvent);
     }
-    const hasStartFailed =
-      next.armingFailure !== null &&
-      (input.type === 'scheduleStarted' || input.type === 'serviceRefused');
-    if (input.type === 'authenticated' || hasStartFailed) {
+    updateArmingSummary(stores, previous, next);
+    if (
+      next.state === 'Disarmed' &&
+      SKIPPING_INPUT_TYPES.includes(input.type)
+    ) {
       scheduler.skipUntilNextStart();
-    }
-    // An interruption is dated from the heartbeat, which must not precede the stored state.
-    if (next.state !== previous.state && next.state !== 'Disarmed') {
-      recordHeartbeat(context);
     }
     // Written last: a process death before it repeats the alarm, but loses nothing.
     stores.armState.saveWithRetry(next);
+    refreshAttempts(context);
   }
 
   function restartDeadlineTimer(): void {
     cancelDeadlineTimer?.();
-    const deadlineMs = getNextDeadlineMs(
-      stores.armState.getState(),
-      stores.pinAttempts.getState(),
+    const { lockout, failCountExpiry } = stores.pinAttempts.getState();
+    const deadlineMs = Math.min(
+      getNextDeadlineMs(stores.armState.getState()),
+      (lockout ?? failCountExpiry)?.deadlineMs ?? Infinity,
     );
     if (deadlineMs !== Infinity) {
       cancelDeadlineTimer = clock.startTimer(
         Math.max(0, deadlineMs - clock.getMonotonicTimeMs()),
-        () => dispatch({ type: 'deadlineReached' }),
+        () => dispatch({ type: 'refreshRequested' }),
       );
     }
   }

@@ -1,44 +1,56 @@
 import { runIsolated } from '../../async/runIsolated';
+import { readDeviceState } from '../deviceState';
 import { restoreAlarmVolume } from '../outputs/volumeLock';
-import { restoreAttempts } from '../pin/lockout';
 import { hasCoverageGap } from '../schedule/occurrences';
-import { isSirenAudible } from '../stateMachine/statePredicates';
+import type { AlarmInput } from '../stateMachine/AlarmInput';
+import {
+  canStopOnUnlock,
+  isSirenAudible,
+} from '../stateMachine/statePredicates';
 import type { EngineContext } from './EngineContext';
-import { getInterruption, readHeartbeat } from './heartbeat';
+import { getElapsedMs, readHeartbeat } from './heartbeat';
 
-/** Restores the state that the previous process stored, and logs the interruption if it was armed. */
+/** Restores the state that the previous process stored. */
 export function restoreStoredState(context: EngineContext): void {
-  const {
-    platform: { clock, errorLog },
-    stores,
-    dispatch,
-  } = context;
-  const { state, isScheduled } = stores.armState.getState();
-  const current = readHeartbeat(clock);
+  const { platform, stores, dispatch } = context;
+  const stored = stores.armState.getState();
+  const current = readHeartbeat(platform);
   const last = stores.recovery.getState().heartbeat ?? current;
-
-  const attempts = restoreAttempts(stores.pinAttempts.getState(), clock);
-  if (attempts !== stores.pinAttempts.getState()) {
-    stores.pinAttempts.saveWithRetry(attempts);
+  const hasRebooted =
+    (stored.bootCount ?? last.bootCount) !== current.bootCount;
+  const downtimeMs =
+    last.bootCount === current.bootCount ? null : getElapsedMs(last, current);
+  const rebootShiftMs =
+    downtimeMs === null
+      ? null
+      : current.monotonicTimeMs - downtimeMs - last.monotonicTimeMs;
+  const inputs: AlarmInput[] = [
+    {
+      type: 'processStarted',
+      hasPin: stores.pin.getState().credential !== null,
+      hasRebooted,
+      monotonicShiftMs: hasRebooted ? rebootShiftMs : 0,
+      hasScheduleEnded:
+        stored.isScheduled &&
+        hasCoverageGap(
+          stores.schedule.getState().rules,
+          last.wallTimeMs,
+          current.wallTimeMs,
+          platform.clock,
+        ),
+    },
+  ];
+  // With a secure lock, this process starts only once the owner has unlocked the phone.
+  if (
+    hasRebooted &&
+    canStopOnUnlock(stored) &&
+    readDeviceState(platform).isDeviceSecure
+  ) {
+    inputs.push({ type: 'authenticated', method: 'deviceUnlock' });
   }
-  if (state !== 'Disarmed') {
-    stores.events.saveWithRetry(getInterruption(last, current));
-  }
-  dispatch({
-    type: 'processStarted',
-    hasPin: stores.pin.getState().credential !== null,
-    hasRebooted: last.bootCount !== current.bootCount,
-    hasScheduleEnded:
-      isScheduled &&
-      hasCoverageGap(
-        stores.schedule.getState().rules,
-        last.wallTimeMs,
-        current.wallTimeMs,
-        clock,
-      ),
-  });
+  dispatch(...inputs);
   if (!isSirenAudible(stores.armState.getState())) {
-    runIsolated(errorLog, 'restore alarm volume', () =>
+    runIsolated(platform.errorLog, 'restore alarm volume', () =>
       restoreAlarmVolume(context),
     );
   }

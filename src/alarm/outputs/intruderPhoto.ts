@@ -9,10 +9,15 @@ function attachToEvent(
   { stores, dispatch }: EngineContext,
   photo: IntruderPhoto,
 ): boolean {
-  if (stores.armState.getState().event?.id !== photo.eventId) {
+  const { event } = stores.armState.getState();
+  if (event?.id !== photo.eventId) {
     return stores.events.addPhoto(photo);
   }
-  dispatch({ type: 'photoSaved', photo });
+  dispatch({
+    type: 'openEventChanged',
+    eventId: event.id,
+    changes: { photos: [...event.photos, photo] },
+  });
   return true;
 }
 

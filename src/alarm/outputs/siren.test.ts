@@ -77,6 +77,17 @@ describe('spoken warning', () => {
     expect(app.phone.isSirenAudible).toBe(true);
   });
 
+  it('speaks no more in an alarm after one timeout', async () => {
+    const app = await reachFirstUtterance(
+      phone => (phone.speech.behavior = 'hang'),
+    );
+    await app.advanceTimeMs(SPEECH_TIMEOUT_MS);
+    app.phone.deviceMonitor.setCallState('active');
+    app.phone.deviceMonitor.setCallState('idle');
+    await app.advanceTimeMs(60_000);
+    expect(app.phone.speech.utterances).toHaveLength(1);
+  });
+
   it('never pauses the siren without an offline voice', async () => {
     const app = await reachFirstUtterance(
       phone => (phone.speech.languagesWithoutVoice = ['de']),

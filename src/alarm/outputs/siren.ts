@@ -71,17 +71,22 @@ export function startSirenPlayback(
 }
 
 export function createSirenOutput(context: EngineContext): Effect {
+  // A call pause restarts this effect within one alarm.
+  let speechTimeoutEventId: string | undefined;
   return {
     name: 'siren',
     isNeeded: isSirenAudible,
-    startEffect({ settings }) {
+    startEffect({ settings, event }) {
       const playback = startSirenPlayback(
         context.platform,
         getSoundSource(settings),
       );
-      const stopWarning = settings.spokenWarning
-        ? startSpokenWarning(context, playback)
-        : undefined;
+      const stopWarning =
+        settings.spokenWarning && event?.id !== speechTimeoutEventId
+          ? startSpokenWarning(context, playback, () => {
+              speechTimeoutEventId = event?.id;
+            })
+          : undefined;
       return () => {
         stopWarning?.();
         playback.stop();

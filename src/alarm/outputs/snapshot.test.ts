@@ -1,11 +1,11 @@
 import { startApp } from '../../../dev/testing/TestApp';
 
 describe('notification while Armed', () => {
-  it('shows the default finder message without a contact', async () => {
+  it('warns against moving the phone without a contact', async () => {
     const app = await startApp();
     await app.armPhone();
-    expect(app.phone.alarmService.notification.title).toBe(
-      'Found this phone? Please hand it in.',
+    expect(app.phone.alarmService.notification.body).toBe(
+      'Don’t move this phone. It will ring.',
     );
   });
 

@@ -8,7 +8,13 @@ import type {
 import type { ArmState } from '../../store/schemas/armState';
 import type { OwnerContact } from '../../store/schemas/ownerContact';
 import { readIsSetUp } from '../effectiveSettings';
-import type { Effect, EngineContext } from '../engine/EngineContext';
+import {
+  reportProblem,
+  reportReading,
+  type Effect,
+  type EngineContext,
+} from '../engine/EngineContext';
+import { getProtection } from '../engine/protectionStatus';
 import type { Scheduler, SchedulerStatus } from '../schedule/scheduler';
 import {
   isServiceNotRunning,
@@ -23,93 +29,157 @@ interface SnapshotSources extends SchedulerStatus {
   armState: ArmState;
   contact: OwnerContact;
   isSetUp: boolean;
+  hasPendingWrites: boolean;
+  hasPinDeadline: boolean;
+}
+
+interface StatusText {
+  label: string;
+  /** The reason or the next step. */
+  detail: string;
 }
 
 function joinLines(lines: string[]): string {
   return lines.filter(line => line !== '').join('\n');
 }
 
-function getStatusSentence(
-  { armState, isWaitingForCharger }: SnapshotSources,
+export function getLockedBootSirenDurationMs(armState: ArmState): number {
+  const minutes =
+    armState.settings.autoStopMinutes ||
+    LOCKED_BOOT_SIREN_MINUTES_WITHOUT_AUTO_STOP;
+  return isTriggered(armState) ? minutes * 60_000 : 0;
+}
+
+function getDisarmedDetail(
+  { hasPendingWrites, isWaitingForCharger }: SnapshotSources,
   t: TFunction,
 ): string {
-  switch (armState.state) {
-    case 'Disarmed':
-      return isWaitingForCharger
-        ? t('notification.waitingForCharger')
-        : t('notification.starting');
-    case 'Countdown':
-      return t('notification.countdown');
-    case 'Armed':
-      return armState.isStartDeferred
-        ? t('arming.deferredStart')
-        : t('notification.armed');
-    default:
-      return t('notification.triggered');
+  if (hasPendingWrites) {
+    return t('protection.reasons.storageFailing');
   }
+  return isWaitingForCharger
+    ? t('notification.waitingForCharger')
+    : t('notification.starting');
+}
+
+function getStatusText(sources: SnapshotSources, t: TFunction): StatusText {
+  const { armState } = sources;
+  const { state, problems } = armState;
+  const { status, reason } = getProtection(armState);
+  if (state === 'Disarmed') {
+    return {
+      label: t('states.Disarmed'),
+      detail: getDisarmedDetail(sources, t),
+    };
+  }
+  if (state === 'Armed' || status === 'unprotected') {
+    return {
+      label: t(`protection.labels.${status}`),
+      detail: reason
+        ? t(`protection.reasons.${reason}`)
+        : t('protection.warning'),
+    };
+  }
+  const countdownDetail = t(`protection.reasons.${problems[0] ?? 'countdown'}`);
+  return {
+    label: t(`states.${state}`),
+    detail:
+      state === 'Countdown' ? countdownDetail : t('notification.triggered'),
+  };
+}
+
+/** With a number, the title is the finder's request, which a collapsed notification still shows. */
+export function getArmedNotificationText(
+  contact: OwnerContact,
+  { label, detail }: StatusText,
+  t: TFunction,
+): { title: string; body: string } {
+  const finderLines = [contact.message, contact.name];
+  return contact.phone === ''
+    ? { title: label, body: joinLines([detail, ...finderLines]) }
+    : {
+        title: getFinderTitle(contact, t),
+        body: joinLines([
+          t('protection.labelWithDetail', { label, detail }),
+          ...finderLines,
+        ]),
+      };
 }
 
 function getSnapshotText(
   sources: SnapshotSources,
+  hasWarning: boolean,
   t: TFunction,
 ): AlarmSnapshotText {
   const { armState, contact, isSetUp } = sources;
-  const stateLabel = t(`states.${armState.state}`);
-  const finderTitle = getFinderTitle(contact, t);
-  const finderLines = [contact.message, contact.name];
-  const showsFinderText = requiresAuthentication(armState);
+  const statusText = getStatusText(sources, t);
+  const notification = requiresAuthentication(armState)
+    ? getArmedNotificationText(contact, statusText, t)
+    : { title: statusText.label, body: statusText.detail };
+  const tapHint = t(
+    armState.state === 'Disarmed' && isSetUp
+      ? 'widget.tapToArm'
+      : 'widget.tapToOpen',
+  );
   return {
     statusChannelName: t('notification.statusChannel'),
     alarmChannelName: t('notification.alarmChannel'),
-    notificationTitle: showsFinderText ? finderTitle : stateLabel,
-    notificationBody: joinLines([
-      ...armState.problems.map(problem => t(`problems.${problem}`)),
-      ...(showsFinderText ? finderLines : []),
-      getStatusSentence(sources, t),
-    ]),
-    lockedBootTitle: finderTitle,
+    notificationTitle: notification.title,
+    notificationBody: notification.body,
+    lockedBootTitle: getFinderTitle(contact, t),
     lockedBootBody: joinLines([
-      ...finderLines,
+      contact.message,
+      contact.name,
       t('notification.unlockToResume'),
     ]),
-    statusLabel: isServiceNotRunning(armState)
-      ? t('arming.notProtected')
-      : stateLabel,
-    widgetHint:
-      armState.state === 'Disarmed' && isSetUp
-        ? t('widget.tapToArm')
-        : t('widget.tapToOpen'),
+    statusLabel: statusText.label,
+    serviceStoppedLabel: t('protection.labels.unprotected'),
+    tileSubtitle: hasWarning
+      ? t('protection.labelWithDetail', { ...statusText })
+      : statusText.label,
+    widgetHint: hasWarning ? statusText.detail : tapHint,
     shortcutLabel: t('widget.armNow'),
   };
 }
 
-export function createAlarmSnapshot(
+function createAlarmSnapshot(
   sources: SnapshotSources,
   t: TFunction,
 ): AlarmSnapshot {
-  const { armState, isSetUp, hasSchedule, isWaitingForCharger } = sources;
-  const isDisarmed = armState.state === 'Disarmed';
-  const lockedBootSirenMinutes =
-    armState.settings.autoStopMinutes ||
-    LOCKED_BOOT_SIREN_MINUTES_WITHOUT_AUTO_STOP;
+  const {
+    armState,
+    isSetUp,
+    hasSchedule,
+    hasPinDeadline,
+    hasPendingWrites,
+    isWaitingForCharger,
+  } = sources;
+  const { state, problems, settings } = armState;
+  const isDisarmed = state === 'Disarmed';
+  const protectionStatus = isDisarmed ? null : getProtection(armState).status;
+  const hasWarning =
+    state === 'Armed' ? protectionStatus !== 'protected' : problems.length > 0;
   return {
-    state: armState.state,
-    isServiceNeeded: !isDisarmed || isWaitingForCharger,
+    state,
+    protectionStatus,
+    // A disarm that is only in memory would be lost with the process, and the siren would return.
+    isServiceNeeded: !isDisarmed || isWaitingForCharger || hasPendingWrites,
     holdsWakeLock: !isDisarmed,
     acceptsArmRequest: isDisarmed && isSetUp,
     hasSchedule,
-    showsOverLockScreen: requiresAuthentication(armState),
+    hasPinDeadline,
+    // An activity over the lock screen stops the unlock sensor on many phones.
+    showsOverLockScreen:
+      isTriggered(armState) || (state === 'Armed' && !settings.stopOnUnlock),
     keepsScreenOn: isTriggered(armState),
     consumesVolumeKeys: isSirenAudible(armState),
     isFullBrightness: armState.isStolenNoticeShown,
-    lockedBootSirenDurationMs: isTriggered(armState)
-      ? lockedBootSirenMinutes * 60_000
-      : 0,
-    text: getSnapshotText(sources, t),
+    lockedBootSirenDurationMs: getLockedBootSirenDurationMs(armState),
+    text: getSnapshotText(sources, hasWarning, t),
   };
 }
 
-/** Sends a snapshot to the service after every input, and reports a refused start. */
+/** Sends a snapshot to the service after every input, and reports whether Android accepted the service. */
 export function createSnapshotOutput(
   context: EngineContext,
   scheduler: Scheduler,
@@ -119,50 +189,50 @@ export function createSnapshotOutput(
   let isArming = stores.armState.getState().state === 'Disarmed';
   let publishCount = 0;
 
-  async function publishSnapshot(): Promise<void> {
+  async function publishSnapshot(armState: ArmState): Promise<void> {
     publishCount += 1;
     const publishIndex = publishCount;
-    const armState = stores.armState.getState();
+    const { lockout, failCountExpiry } = stores.pinAttempts.getState();
     const sources = {
       ...scheduler.getStatus(),
+      ...stores.writeQueue.getState(),
       armState,
       contact: stores.ownerContact.getState(),
       isSetUp: readIsSetUp(stores),
+      hasPinDeadline: lockout !== null || failCountExpiry !== null,
     };
-    const snapshot = createAlarmSnapshot(sources, i18n.t);
-    // Each input publishes again, so only a change in the service's status is dispatched.
-    const wasServiceNotRunning = isServiceNotRunning(armState);
-    isArming ||= armState.state === 'Disarmed';
+    const isDisarmed = armState.state === 'Disarmed';
+    isArming ||= isDisarmed;
     try {
-      await platform.alarmService.applySnapshot(snapshot);
+      await platform.alarmService.applySnapshot(
+        createAlarmSnapshot(sources, i18n.t),
+      );
     } catch (error) {
       platform.errorLog.logError('apply snapshot', error);
+      // Each input publishes again, so only a change in the service's status is dispatched.
       if (
         publishIndex === publishCount &&
-        snapshot.isServiceNeeded &&
-        !wasServiceNotRunning
+        (!isDisarmed || sources.isWaitingForCharger) &&
+        !isServiceNotRunning(armState)
       ) {
         dispatch({ type: 'serviceRefused', isArming });
       }
       return;
     }
-    if (publishIndex === publishCount && armState.state !== 'Disarmed') {
+    if (publishIndex === publishCount && !isDisarmed) {
       isArming = false;
-      if (wasServiceNotRunning) {
-        dispatch({
-          type: 'problemChanged',
-          problem: 'serviceNotRunning',
-          isPresent: false,
-        });
-      }
+      reportProblem(context, 'serviceNotRunning', false);
+      reportReading(context, 'isServiceConfirmed', true);
     }
   }
 
   return {
     name: 'snapshot',
     isNeeded: () => true,
-    updateEffect() {
-      runIsolatedAsync(platform.errorLog, 'publish snapshot', publishSnapshot);
+    updateEffect(armState) {
+      runIsolatedAsync(platform.errorLog, 'publish snapshot', () =>
+        publishSnapshot(armState),
+      );
     },
   };
 }

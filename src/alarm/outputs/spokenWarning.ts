@@ -6,10 +6,12 @@ import type { EngineContext, StopEffect } from '../engine/EngineContext';
 export const SIREN_BURST_MS = 8000;
 export const SPEECH_TIMEOUT_MS = 5000;
 
-/** Alternates siren bursts with the warning. Without an offline voice the siren never pauses. */
+/** Alternates siren bursts with the warning. Without an offline voice the siren never pauses,
+ * nor does it again after an utterance has timed out. */
 export function startSpokenWarning(
   { platform, i18n }: EngineContext,
   siren: Playback,
+  onTimeout: () => void,
 ): StopEffect {
   const { clock, speech, errorLog } = platform;
   const language = i18n.language as LanguageCode;
@@ -32,7 +34,11 @@ export function startSpokenWarning(
 
   async function startUtterance(): Promise<void> {
     const utteranceIndex = phaseIndex;
-    cancelTimer = clock.startTimer(SPEECH_TIMEOUT_MS, startBurst);
+    cancelTimer = clock.startTimer(SPEECH_TIMEOUT_MS, () => {
+      hasVoice = false;
+      onTimeout();
+      startBurst();
+    });
     if (hasVoice) {
       siren.pause();
       await runIsolatedAsync(errorLog, 'speak warning', () =>

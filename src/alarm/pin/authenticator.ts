@@ -1,29 +1,46 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { EngineContext } from '../engine/EngineContext';
-import type { AuthenticationMethod } from '../stateMachine/AlarmInput';
 import { canStopByFingerprint } from '../stateMachine/statePredicates';
-import { addFailedAttempt, getLockoutRemainingMs } from './lockout';
+import {
+  addFailedAttempt,
+  getLockoutRemainingMs,
+  updateAttempts,
+} from './lockout';
 import { matchesCredential } from './pinCredential';
 
 export type PinResult = 'accepted' | 'rejected' | 'lockedOut';
 
-/** Resets the shared fail count, and disarms the phone if it is armed. */
-export function acceptAuthentication(
-  { stores, dispatch }: EngineContext,
-  method: AuthenticationMethod,
-): void {
-  stores.pinAttempts.saveWithRetry({ failCount: 0, lockout: null });
-  dispatch({ type: 'authenticated', method });
+export function resetAttempts({ stores }: EngineContext): void {
+  stores.pinAttempts.saveWithRetry({
+    failCount: 0,
+    lockout: null,
+    failCountExpiry: null,
+  });
+}
+
+/** Applies the passage of time, a clock change or a reboot to the stored attempts. */
+export function refreshAttempts({ platform, stores }: EngineContext): void {
+  const attempts = stores.pinAttempts.getState();
+  const updated = updateAttempts(
+    attempts,
+    stores.armState.getState().state === 'Disarmed',
+    platform.clock,
+  );
+  if (!shallow(updated, attempts)) {
+    stores.pinAttempts.saveWithRetry(updated);
+  }
 }
 
 export function submitPin(context: EngineContext, pin: string): PinResult {
   const { platform, stores, dispatch } = context;
+  refreshAttempts(context);
   const attempts = stores.pinAttempts.getState();
   if (getLockoutRemainingMs(attempts, platform.clock) > 0) {
     return 'lockedOut';
   }
   const { credential } = stores.pin.getState();
   if (credential && matchesCredential(pin, credential)) {
-    acceptAuthentication(context, 'pin');
+    dispatch({ type: 'authenticated', method: 'pin' });
     return 'accepted';
   }
   stores.pinAttempts.saveWithRetry(addFailedAttempt(attempts, platform.clock));
@@ -43,6 +60,6 @@ export async function promptFingerprint(context: EngineContext): Promise<void> {
   });
   // The prompt cannot be canceled, so its result may arrive during a later arming.
   if (isOwner && stores.armState.getState().armedAt === armState.armedAt) {
-    acceptAuthentication(context, 'fingerprint');
+    context.dispatch({ type: 'authenticated', method: 'fingerprint' });
   }
 }

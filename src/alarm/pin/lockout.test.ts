@@ -83,12 +83,83 @@ it('continues from lockedUntil after a reboot', async () => {
   expect(readRemainingMs(app)).toBe(18_000);
 });
 
-it('is capped at its full duration after the clock is set back and the phone reboots', async () => {
+function shiftClock({ phone: { clock } }, offsetMs) {
+  clock.setWallTimeMs(clock.getWallTimeMs() + offsetMs);
+}
+
+function rebootAndLaunch({ phone }) {
+  phone.rebootPhone(12_000);
+  phone.deviceMonitor.unlockPhone();
+  phone.launchApp();
+}
+
+async function startDisarmedLockout() {
+  const app = await startApp();
+  Array(4).fill(WRONG_PIN).forEach(app.engine.submitPin);
+  return app;
+}
+
+it('is capped at its full duration when the clock goes back during a reboot', async () => {
   const app = await startLockout();
-  app.phone.clock.setWallTimeMs(
-    app.phone.clock.getWallTimeMs() - millisecondsInHour,
-  );
-  app.phone.rebootPhone();
+  app.phone.rebootPhone(-millisecondsInHour);
   app.phone.deviceMonitor.unlockPhone();
   expect(readRemainingMs(app)).toBe(30_000);
+});
+
+describe.each([
+  ['ringing', startLockout],
+  ['Disarmed', startDisarmedLockout],
+])('while %s', (_, start) => {
+  it('is not shortened by setting the clock forward and rebooting', async () => {
+    const app = await start();
+    shiftClock(app, millisecondsInHour);
+    rebootAndLaunch(app);
+    expect(readRemainingMs(app)).toBe(18_000);
+  });
+
+  it('is not revived by setting the clock back and rebooting', async () => {
+    const app = await start();
+    await app.advanceTimeMs(31_000);
+    shiftClock(app, -millisecondsInHour);
+    rebootAndLaunch(app);
+    expect(readRemainingMs(app)).toBe(0);
+  });
+});
+
+describe('failCount', () => {
+  async function failThreeTimes() {
+    const app = await startApp();
+    Array(3).fill(WRONG_PIN).forEach(app.engine.submitPin);
+    return app;
+  }
+
+  const readFailCount = app => app.stores.pinAttempts.getState().failCount;
+
+  it.each([
+    [3, millisecondsInHour - 1],
+    [0, millisecondsInHour],
+  ])('is %i after %i ms in Disarmed', async (expectedCount, durationMs) => {
+    const app = await failThreeTimes();
+    await app.advanceTimeMs(durationMs);
+    expect(readFailCount(app)).toBe(expectedCount);
+  });
+
+  it('is reset by an hour with the app closed', async () => {
+    const app = await failThreeTimes();
+    await app.restartApp(millisecondsInHour);
+    expect(readFailCount(app)).toBe(0);
+  });
+
+  it('is not reset by an hour in Armed', async () => {
+    const app = await failThreeTimes();
+    await app.armPhone();
+    await app.advanceTimeMs(millisecondsInHour);
+    expect(readFailCount(app)).toBe(3);
+  });
+
+  it('is reset by a new PIN', async () => {
+    const app = await failThreeTimes();
+    app.engine.savePin('1357');
+    expect(readFailCount(app)).toBe(0);
+  });
 });

@@ -1,9 +1,15 @@
 import type { Clock } from '../../platform/time';
-import type { PinAttempts } from '../../store/schemas/pinAttempts';
+import type {
+  PersistentDeadline,
+  PinAttempts,
+} from '../../store/schemas/pinAttempts';
 
 const FIRST_LOCKOUT_FAIL_COUNT = 4;
 const FIRST_LOCKOUT_DURATION_MS = 30_000;
 const MAX_LOCKOUT_DURATION_MS = 15 * 60_000;
+const FAIL_COUNT_LIFETIME_MS = 60 * 60_000;
+/** The two clocks are read separately, and the network corrects wall time slightly. */
+const CLOCK_TOLERANCE_MS = 500;
 
 export function getLockoutDurationMs(failCount: number): number {
   if (failCount < FIRST_LOCKOUT_FAIL_COUNT) {
@@ -24,10 +30,10 @@ export function getLockoutRemainingMs(
     : 0;
 }
 
-function createLockout(
+function createDeadline(
   durationMs: number,
   clock: Clock,
-): PinAttempts['lockout'] {
+): PersistentDeadline | null {
   if (durationMs <= 0) {
     return null;
   }
@@ -38,6 +44,31 @@ function createLockout(
   };
 }
 
+/** Returns `deadline` with both of its times true after a reboot or a clock change, or null once it has passed. */
+function updateDeadline(
+  deadline: PersistentDeadline | null,
+  maxDurationMs: number,
+  clock: Clock,
+): PersistentDeadline | null {
+  if (deadline === null) {
+    return null;
+  }
+  const monotonicRemainingMs = deadline.deadlineMs - clock.getMonotonicTimeMs();
+  const wallRemainingMs = deadline.lockedUntil - clock.getWallTimeMs();
+  // A longer remainder means a damaged record, or a phone that does not count its boots.
+  if (
+    deadline.bootCount !== clock.getBootCount() ||
+    monotonicRemainingMs > maxDurationMs
+  ) {
+    return createDeadline(Math.min(wallRemainingMs, maxDurationMs), clock);
+  }
+  const hasClockChanged =
+    Math.abs(wallRemainingMs - monotonicRemainingMs) > CLOCK_TOLERANCE_MS;
+  return monotonicRemainingMs > 0 && !hasClockChanged
+    ? deadline
+    : createDeadline(monotonicRemainingMs, clock);
+}
+
 export function addFailedAttempt(
   attempts: PinAttempts,
   clock: Clock,
@@ -45,26 +76,33 @@ export function addFailedAttempt(
   const failCount = attempts.failCount + 1;
   return {
     failCount,
-    lockout: createLockout(getLockoutDurationMs(failCount), clock),
+    lockout: createDeadline(getLockoutDurationMs(failCount), clock),
+    failCountExpiry: null,
   };
 }
 
-/** Converts a lockout from an earlier boot to this boot's monotonic time. */
-export function restoreAttempts(
-  attempts: PinAttempts,
+/** Ends an expired lockout, and resets `failCount` after an hour in Disarmed with no attempt. */
+export function updateAttempts(
+  { failCount, lockout, failCountExpiry }: PinAttempts,
+  isDisarmed: boolean,
   clock: Clock,
 ): PinAttempts {
-  const { failCount, lockout } = attempts;
-  // A longer remainder means a damaged record, or a phone that does not count its boots.
-  const isDeadlineValid =
-    lockout?.bootCount === clock.getBootCount() &&
-    getLockoutRemainingMs(attempts, clock) <= MAX_LOCKOUT_DURATION_MS;
-  if (lockout === null || isDeadlineValid) {
-    return attempts;
-  }
-  const remainingMs = Math.min(
-    lockout.lockedUntil - clock.getWallTimeMs(),
+  const currentLockout = updateDeadline(
+    lockout,
     getLockoutDurationMs(failCount),
+    clock,
   );
-  return { failCount, lockout: createLockout(remainingMs, clock) };
+  if (!isDisarmed || failCount === 0) {
+    return { failCount, lockout: currentLockout, failCountExpiry: null };
+  }
+  const expiry = updateDeadline(
+    failCountExpiry ?? createDeadline(FAIL_COUNT_LIFETIME_MS, clock),
+    FAIL_COUNT_LIFETIME_MS,
+    clock,
+  );
+  return {
+    failCount: expiry ? failCount : 0,
+    lockout: currentLockout,
+    failCountExpiry: expiry,
+  };
 }

@@ -2,7 +2,7 @@ import { compareSync, genSaltSync, hashSync } from 'bcryptjs';
 import { PIN_LENGTH_RANGE, type PinRecord } from '../../store/schemas/pin';
 
 // bcrypt blocks the JavaScript thread. The lockout, not the hash cost, protects a short PIN.
-const BCRYPT_COST = 5;
+const BCRYPT_COST = 4;
 
 type PinCredential = NonNullable<PinRecord['credential']>;
 

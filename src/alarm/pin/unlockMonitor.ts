@@ -1,23 +1,40 @@
-import { isSecureUnlock, subscribeToDeviceState } from '../deviceState';
+import { subscribeToDeviceState } from '../deviceState';
 import type { Effect, EngineContext } from '../engine/EngineContext';
-import { acceptAuthentication } from '../pin/authenticator';
-import { canStopOnUnlock } from '../stateMachine/statePredicates';
+import {
+  isTriggered,
+  requiresAuthentication,
+} from '../stateMachine/statePredicates';
 
-export function handleSecureUnlock(context: EngineContext): void {
-  if (canStopOnUnlock(context.stores.armState.getState())) {
-    acceptAuthentication(context, 'deviceUnlock');
-  }
-}
-
-export function createUnlockMonitor(context: EngineContext): Effect {
+/** Reports an unlock with the device credential. A swipe changes no `isDeviceLocked`, so it never counts. */
+export function createUnlockMonitor({
+  platform,
+  stores,
+  dispatch,
+}: EngineContext): Effect {
   return {
     name: 'unlock monitor',
-    isNeeded: canStopOnUnlock,
-    startEffect: () =>
-      subscribeToDeviceState(context.platform, (current, previous) => {
-        if (isSecureUnlock(previous, current)) {
-          handleSecureUnlock(context);
+    isNeeded: armState =>
+      requiresAuthentication(armState) && armState.settings.stopOnUnlock,
+    startEffect() {
+      // Face unlock accepts the owner with the lock screen still showing. That holds until the screen turns off.
+      let isOwnerAccepted = false;
+      return subscribeToDeviceState(platform, (current, previous) => {
+        const isUnlock =
+          previous.isDeviceLocked &&
+          !current.isDeviceLocked &&
+          current.isDeviceSecure;
+        isOwnerAccepted =
+          (isOwnerAccepted || isUnlock) &&
+          current.isScreenOn &&
+          !current.isDeviceLocked;
+        if (
+          (isOwnerAccepted && !current.isKeyguardLocked) ||
+          (isUnlock && isTriggered(stores.armState.getState()))
+        ) {
+          isOwnerAccepted = false;
+          dispatch({ type: 'authenticated', method: 'deviceUnlock' });
         }
-      }),
+      });
+    },
   };
 }

@@ -8,11 +8,11 @@ import {
   convertToWallTimeMs,
   type Clock,
 } from '../../platform/time';
-import type { ScheduleRule } from '../../store/schemas/schedule';
+import type { Schedule, ScheduleRule } from '../../store/schemas/schedule';
 import { hasWeekday } from './weekdays';
 
-/** From yesterday, whose overnight range may still run, to the same weekday next week. */
-const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
+/** From yesterday, whose overnight range may still run, to the week after a skipped start tomorrow. */
+const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7, 8];
 
 /** One run of a rule, from `startMs` up to but excluding `endMs`, in wall time. */
 export interface Occurrence {
@@ -80,13 +80,14 @@ export function findActiveOccurrences(
 }
 
 export function findNextStartMs(
-  rules: ScheduleRule[],
+  { rules, skippedOccurrenceIds }: Schedule,
   wallTimeMs: number,
   clock: Clock,
 ): number | null {
   return (
     listOccurrences(rules, wallTimeMs, clock).find(
-      ({ startMs }) => startMs > wallTimeMs,
+      ({ id, startMs }) =>
+        startMs > wallTimeMs && !skippedOccurrenceIds.includes(id),
     )?.startMs ?? null
   );
 }

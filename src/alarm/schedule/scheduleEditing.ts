@@ -2,6 +2,8 @@ import type { Clock } from '../../platform/time';
 import type { Schedule, ScheduleRule } from '../../store/schemas/schedule';
 import { findActiveOccurrences, listOccurrences } from './occurrences';
 
+export const MAX_RULE_COUNT = 20;
+
 /** Returns `schedule` with the running occurrences of `rules` skipped, and ended skips dropped. */
 export function skipActiveOccurrences(
   schedule: Schedule,
@@ -25,16 +27,26 @@ export function skipActiveOccurrences(
   return { ...schedule, skippedOccurrenceIds };
 }
 
-/** Adds or replaces `rule`. Saved inside its own range, it waits for its next start. */
+/** Adds or replaces `rule`. Inside its own range, a new, enabled or retimed rule waits for its next start. */
 export function upsertRule(
   schedule: Schedule,
   rule: ScheduleRule,
   clock: Clock,
 ): Schedule {
-  const rules = schedule.rules.some(({ id }) => id === rule.id)
-    ? schedule.rules.map(stored => (stored.id === rule.id ? rule : stored))
+  const previous = schedule.rules.find(({ id }) => id === rule.id);
+  const rules = previous
+    ? schedule.rules.map(stored => (stored === previous ? rule : stored))
     : [...schedule.rules, rule];
-  return skipActiveOccurrences({ ...schedule, rules }, [rule], clock);
+  const keepsTiming =
+    previous?.enabled &&
+    previous.days === rule.days &&
+    previous.start === rule.start &&
+    previous.end === rule.end;
+  return skipActiveOccurrences(
+    { ...schedule, rules },
+    keepsTiming ? [] : [rule],
+    clock,
+  );
 }
 
 export function removeRule(schedule: Schedule, ruleId: string): Schedule {

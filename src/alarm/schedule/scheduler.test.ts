@@ -1,10 +1,12 @@
-import { TEST_PIN } from '../../../dev/testPins';
 import {
   createRule,
   EVERY_DAY,
+  SATURDAY,
+  SUNDAY,
   TUESDAY,
 } from '../../../dev/testing/scheduleRules';
 import { startApp } from '../../../dev/testing/TestApp';
+import { TEST_PIN } from '../../../dev/testPins';
 import { upsertRule } from './scheduleEditing';
 
 /** Starts on Monday 2027-01-11 with the phone locked. The SIM trigger needs no sensor samples. */
@@ -44,13 +46,13 @@ describe('start', () => {
     expect(await advanceTo(app, '11T22:00')).toBe('Disarmed');
   });
 
-  it('is deferred while the owner uses the phone', async () => {
+  it('keeps every trigger pending while the owner uses the phone', async () => {
     const app = await startWithRules([createRule()]);
     app.phone.deviceMonitor.unlockPhone();
     await advanceTo(app, '11T22:10');
     expect(app.armState).toMatchObject({
       state: 'Armed',
-      isStartDeferred: true,
+      activeTriggers: [],
     });
   });
 
@@ -59,16 +61,16 @@ describe('start', () => {
       triggers: { pocket: true },
     });
     app.phone.proximitySensor.setCovered(true);
-    await advanceTo(app, '11T22:00');
+    await advanceTo(app, '11T22:01');
     expect(app.armState).toMatchObject({
       activeTriggers: ['pocket'],
       problems: [],
     });
   });
 
-  it('posts a notification when no trigger is usable', async () => {
+  it('posts a notification when no trigger can start', async () => {
     const app = await startWithRules([createRule()], {
-      triggers: { motion: false },
+      triggers: { motion: false, charger: false },
     });
     await advanceTo(app, '11T22:00');
     expect(app.phone.failureNotifier.notification.title).toBe('Not protected');
@@ -130,13 +132,33 @@ describe('chargingOnly', () => {
     });
   });
 
-  it('arms with a deferred start when the charger is attached', async () => {
+  it('arms when the charger is attached', async () => {
     const app = await waitForCharger();
     app.phone.deviceMonitor.setPluggedIn(true);
     expect(app.armState).toMatchObject({
       state: 'Armed',
-      isStartDeferred: true,
     });
+  });
+
+  it('arms after the process was terminated during the wait', async () => {
+    const app = await waitForCharger();
+    app.phone.terminateProcess();
+    app.phone.deviceMonitor.setPluggedIn(true);
+    expect(await advanceTo(app, '11T22:31')).toBe('Armed');
+  });
+
+  it('keeps waiting when the rule is saved unchanged', async () => {
+    const app = await waitForCharger();
+    const { schedule } = app.stores;
+    schedule.saveChanges(
+      upsertRule(
+        schedule.getState(),
+        createRule({ chargingOnly: true }),
+        app.phone.clock,
+      ),
+    );
+    app.phone.deviceMonitor.setPluggedIn(true);
+    expect(app.armState.state).toBe('Armed');
   });
 
   it('stays Armed when unplugged', async () => {
@@ -207,14 +229,39 @@ describe('end', () => {
     expect(await advanceTo(app, '12T08:00')).toBe('Disarmed');
   });
 
-  it('waits for auto-stop while the siren rings', async () => {
+  it('does not disarm once a trigger has fired', async () => {
     const app = await startWithRules([createRule()], {
-      settings: { autoStopMinutes: 3 },
+      settings: { autoStopMinutes: 1 },
     });
     await advanceTo(app, '12T05:59');
     app.phone.deviceMonitor.setSimSlot(0, 'absent');
-    expect(await advanceTo(app, '12T06:02')).toBe('Ringing');
-    expect(await advanceTo(app, '12T06:03')).toBe('Disarmed');
+    expect(await advanceTo(app, '12T06:05')).toBe('Armed');
+  });
+
+  it.each([
+    ['Armed', true],
+    ['Disarmed', false],
+  ])(
+    'leaves the phone %s at the handover to a chargingOnly rule when isPluggedIn is %s',
+    async (expectedState, isPluggedIn) => {
+      const app = await startWithRules([
+        createRule({ id: 'evening', start: '21:00', end: '22:00' }),
+        createRule({ chargingOnly: true }),
+      ]);
+      app.phone.deviceMonitor.setPluggedIn(isPluggedIn);
+      expect(await advanceTo(app, '11T22:01')).toBe(expectedState);
+    },
+  );
+
+  it('leaves no gap between rules that overlap in a skipped hour', async () => {
+    const app = await startWithRules([
+      createRule({ days: SATURDAY, end: '03:00' }),
+      createRule({ id: 'early', days: SUNDAY, start: '02:30' }),
+    ]);
+    app.phone.clock.setTimeZone('Europe/Berlin');
+    app.phone.clock.setWallTimeMs(Date.parse('2027-03-28T01:55+01:00'));
+    await app.advanceTimeMs(20 * 60_000);
+    expect(app.armState.state).toBe('Armed');
   });
 
   it('applies when it passed while the phone was off', async () => {

@@ -1,10 +1,12 @@
 import { runIsolated } from '../../async/runIsolated';
 import type { Unsubscribe } from '../../platform/system';
 import type { CancelTimer } from '../../platform/time';
+import type { ArmState } from '../../store/schemas/armState';
 import { readDeviceState, subscribeToDeviceState } from '../deviceState';
 import { readEffectiveSettings, readIsSetUp } from '../effectiveSettings';
 import type { EngineContext } from '../engine/EngineContext';
 import type { AlarmInput } from '../stateMachine/AlarmInput';
+import { canScheduleDisarm } from '../stateMachine/statePredicates';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { skipActiveOccurrences } from './scheduleEditing';
 
@@ -81,10 +83,39 @@ export function createScheduler(context: EngineContext): Scheduler {
     }
   }
 
+  function listStartableIds(activeOccurrences: Occurrence[]): string[] {
+    return activeOccurrences
+      .filter(
+        ({ rule }) =>
+          !rule.chargingOnly || readDeviceState(context.platform).isPluggedIn,
+      )
+      .map(({ id }) => id);
+  }
+
+  /** When the occurrences of an arming have ended, it continues with those that could start now. */
+  function evaluateHandover(
+    armState: ArmState,
+    activeOccurrences: Occurrence[],
+  ): AlarmInput | null {
+    const { scheduleOccurrenceIds } = armState;
+    if (
+      activeOccurrences.some(
+        ({ id }) => scheduleOccurrenceIds?.includes(id) ?? true,
+      )
+    ) {
+      return null;
+    }
+    const occurrenceIds = listStartableIds(activeOccurrences);
+    if (occurrenceIds.length > 0) {
+      return { type: 'scheduleExtended', occurrenceIds };
+    }
+    return canScheduleDisarm(armState) ? { type: 'scheduleEnded' } : null;
+  }
+
   function evaluateSchedule(): AlarmInput | null {
     const wallTimeMs = clock.getWallTimeMs();
     const { rules, skippedOccurrenceIds } = stores.schedule.getState();
-    const { state, isScheduled } = stores.armState.getState();
+    const armState = stores.armState.getState();
     const occurrences = listOccurrences(
       hasSchedule() ? rules : [],
       wallTimeMs,
@@ -93,27 +124,25 @@ export function createScheduler(context: EngineContext): Scheduler {
     const activeOccurrences = occurrences.filter(
       ({ startMs }) => startMs <= wallTimeMs,
     );
-    const isStartDue = state === 'Disarmed' && activeOccurrences.length > 0;
-    const isPluggedIn =
-      isStartDue && readDeviceState(context.platform).isPluggedIn;
-    const canStart =
-      isStartDue &&
-      activeOccurrences.some(({ rule }) => !rule.chargingOnly || isPluggedIn);
-    const wasJustPluggedIn = stopWaitingForCharger !== undefined && isPluggedIn;
-
-    setWaitingForCharger(isStartDue && !canStart);
     runIsolated(errorLog, 'set schedule alarm', () =>
       setBoundaryAlarm(occurrences, wallTimeMs),
     );
-    if (canStart) {
-      return {
-        type: 'scheduleStarted',
-        settings: readEffectiveSettings(stores),
-        wasJustPluggedIn,
-      };
+    if (armState.state !== 'Disarmed') {
+      setWaitingForCharger(false);
+      return armState.isScheduled
+        ? evaluateHandover(armState, activeOccurrences)
+        : null;
     }
-    return state === 'Armed' && isScheduled && activeOccurrences.length === 0
-      ? { type: 'scheduleEnded' }
+    const occurrenceIds = listStartableIds(activeOccurrences);
+    setWaitingForCharger(
+      activeOccurrences.length > 0 && occurrenceIds.length === 0,
+    );
+    return occurrenceIds.length > 0
+      ? {
+          type: 'scheduleStarted',
+          settings: readEffectiveSettings(stores),
+          occurrenceIds,
+        }
       : null;
   }
 

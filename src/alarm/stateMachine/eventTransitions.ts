@@ -1,9 +1,5 @@
 import type { ArmState } from '../../store/schemas/armState';
-import type {
-  AlarmEvent,
-  IntruderPhoto,
-  OpenEvent,
-} from '../../store/schemas/events';
+import type { AlarmEvent, OpenEvent } from '../../store/schemas/events';
 import type { Trigger } from '../../types/alarm';
 import { TRIGGER_DEFINITIONS } from '../triggers/triggerDefinitions';
 import type {
@@ -12,7 +8,7 @@ import type {
   TransitionFacts,
 } from './AlarmInput';
 import { startRinging } from './ringingTransitions';
-import { isMonitoring, isRinging } from './statePredicates';
+import { isRinging } from './statePredicates';
 
 type EventTrigger = OpenEvent['trigger'];
 
@@ -23,15 +19,24 @@ const OUTCOME_BY_METHOD: Record<AuthenticationMethod, AlarmEvent['outcome']> = {
 };
 
 export function openEvent(
+  armState: ArmState,
   trigger: EventTrigger,
-  { newEventId, wallTimeMs }: TransitionFacts,
-): OpenEvent {
+  facts: TransitionFacts,
+): ArmState {
   return {
-    id: newEventId,
-    trigger,
-    startedAt: wallTimeMs,
-    wrongPins: 0,
-    photos: [],
+    ...armState,
+    hasTriggerFired: true,
+    earlierCallState: facts.device.callState,
+    event: {
+      id: facts.newEventId,
+      trigger,
+      startedAt: facts.wallTimeMs,
+      utcOffsetMs: facts.utcOffsetMs,
+      startMs: facts.monotonicTimeMs,
+      wrongPins: 0,
+      photos: [],
+      sirenStartMs: null,
+    },
   };
 }
 
@@ -40,7 +45,7 @@ export function getEndedEvent(
   previous: ArmState,
   next: ArmState,
   input: AlarmInput,
-  { wallTimeMs }: TransitionFacts,
+  { wallTimeMs, monotonicTimeMs }: TransitionFacts,
 ): AlarmEvent | null {
   if (previous.event === null || next.event !== null) {
     return null;
@@ -52,57 +57,82 @@ export function getEndedEvent(
         ? 'OwnerGrace'
         : OUTCOME_BY_METHOD[input.method];
   }
-  return { ...previous.event, kind: 'alarm', endedAt: wallTimeMs, outcome };
+  const { startMs, sirenStartMs, ...event } = previous.event;
+  const getDurationMs = (fromMs: number | null): number | null =>
+    fromMs === null ? null : Math.max(0, monotonicTimeMs - fromMs);
+  return {
+    ...event,
+    kind: 'alarm',
+    endedAt: wallTimeMs,
+    durationMs: getDurationMs(startMs),
+    sirenDurationMs: getDurationMs(sirenStartMs),
+    outcome,
+  };
+}
+
+/** A second trigger renames the event if its change began within Grace or within its own debounce of the first. */
+function shouldRenameEvent(
+  { event, settings }: ArmState,
+  trigger: Trigger,
+  debounceMs: number,
+  { monotonicTimeMs }: TransitionFacts,
+): boolean {
+  if (
+    event === null ||
+    event.startMs === null ||
+    event.trigger === 'wrongPin'
+  ) {
+    return false;
+  }
+  const changeDelayMs = monotonicTimeMs - debounceMs - event.startMs;
+  return (
+    changeDelayMs <= Math.max(settings.graceSeconds * 1000, debounceMs) &&
+    TRIGGER_DEFINITIONS[trigger].loggingPriority >
+      TRIGGER_DEFINITIONS[event.trigger].loggingPriority
+  );
 }
 
 export function fireTrigger(
   armState: ArmState,
   trigger: Trigger,
+  debounceMs: number,
   facts: TransitionFacts,
 ): ArmState {
-  const { state, event, settings } = armState;
-  if (isMonitoring(armState)) {
-    const grace: ArmState = {
-      ...armState,
+  if (!armState.activeTriggers.includes(trigger)) {
+    return armState;
+  }
+  if (armState.state === 'Armed') {
+    return {
+      ...openEvent(armState, trigger, facts),
       state: 'Grace',
-      event: openEvent(trigger, facts),
-      graceDeadlineMs: facts.monotonicTimeMs + settings.graceSeconds * 1000,
+      graceDeadlineMs:
+        facts.monotonicTimeMs + armState.settings.graceSeconds * 1000,
     };
-    return settings.graceSeconds === 0 ? startRinging(grace, facts) : grace;
   }
-  if (
-    state === 'Grace' &&
-    event &&
-    event.trigger !== 'wrongPin' &&
-    TRIGGER_DEFINITIONS[trigger].loggingPriority >
-      TRIGGER_DEFINITIONS[event.trigger].loggingPriority
-  ) {
-    return { ...armState, event: { ...event, trigger } };
-  }
-  return armState;
+  return shouldRenameEvent(armState, trigger, debounceMs, facts)
+    ? changeOpenEvent(armState, { trigger })
+    : armState;
 }
 
 export function rejectPin(
   armState: ArmState,
   facts: TransitionFacts,
 ): ArmState {
-  const event = armState.event ?? openEvent('wrongPin', facts);
-  const counted = {
-    ...armState,
-    event: { ...event, wrongPins: event.wrongPins + 1 },
-  };
-  if (!isRinging(armState)) {
-    return startRinging(counted, facts);
-  }
-  return facts.isLockedOut ? { ...counted, state: 'Lockout' } : counted;
+  const opened = armState.event
+    ? armState
+    : openEvent(armState, 'wrongPin', facts);
+  const counted = changeOpenEvent(opened, {
+    wrongPins: (armState.event?.wrongPins ?? 0) + 1,
+  });
+  return isRinging(armState) ? counted : startRinging(counted, facts);
 }
 
-export function attachPhoto(
+export function changeOpenEvent(
   armState: ArmState,
-  photo: IntruderPhoto,
+  changes: Partial<OpenEvent>,
 ): ArmState {
-  const { event } = armState;
-  return event?.id === photo.eventId
-    ? { ...armState, event: { ...event, photos: [...event.photos, photo] } }
-    : armState;
+  return {
+    ...armState,
+    event: armState.event && { ...armState.event, ...changes },
+  };
 }

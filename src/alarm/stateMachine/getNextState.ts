@@ -1,41 +1,24 @@
 import { DISARMED_STATE, type ArmState } from '../../store/schemas/armState';
-import type { PinAttempts } from '../../store/schemas/pinAttempts';
 import type { AlarmInput, TransitionFacts } from './AlarmInput';
 import {
-  enterArmed,
-  enterPocket,
+  applyAuthentication,
   failArming,
-  finishCountdown,
-  setProblemPresence,
   startCountdown,
   startScheduledArming,
+  updateArmed,
+  updateCountdown,
 } from './armingTransitions';
-import { attachPhoto, fireTrigger, rejectPin } from './eventTransitions';
+import { changeOpenEvent, fireTrigger, rejectPin } from './eventTransitions';
 import { restoreState } from './restoreTransition';
+import { getRingingDeadlineMs, updateTriggered } from './ringingTransitions';
 import {
-  getRingingDeadlineMs,
-  startRinging,
-  updateRinging,
-} from './ringingTransitions';
-import {
-  isRinging,
+  canScheduleDisarm,
   isTriggered,
   requiresAuthentication,
 } from './statePredicates';
+import { getPocketDeadlineMs, setProblemPresence } from './triggerTransitions';
 
-function applyDeadline(armState: ArmState, facts: TransitionFacts): ArmState {
-  const { state, countdownDeadlineMs, graceDeadlineMs } = armState;
-  if (state === 'Countdown' && facts.monotonicTimeMs >= countdownDeadlineMs) {
-    return finishCountdown(armState, facts);
-  }
-  if (state === 'Grace' && facts.monotonicTimeMs >= graceDeadlineMs) {
-    return startRinging(armState, facts);
-  }
-  return isRinging(armState) ? updateRinging(armState, facts) : armState;
-}
-
-/** The state machine. It is pure, and returns `armState` itself for an input that does not apply. */
-export function getNextState(
+function applyInput(
   armState: ArmState,
   input: AlarmInput,
   facts: TransitionFacts,
@@ -43,46 +26,44 @@ export function getNextState(
   const { state } = armState;
   const isDisarmed = state === 'Disarmed';
   switch (input.type) {
+    case 'refreshRequested':
+      return armState;
     case 'processStarted':
       return restoreState(armState, input, facts);
     case 'armRequested':
       return isDisarmed ? startCountdown(input.settings, facts) : armState;
     case 'scheduleStarted':
       return isDisarmed
-        ? startScheduledArming(input.settings, input.wasJustPluggedIn, facts)
+        ? startScheduledArming(input.settings, input.occurrenceIds, facts)
         : armState;
-    case 'refreshRequested':
-      return armState;
+    case 'scheduleExtended':
+      return armState.isScheduled
+        ? { ...armState, scheduleOccurrenceIds: input.occurrenceIds }
+        : armState;
     case 'scheduleEnded':
-      return state === 'Armed' && armState.isScheduled
-        ? DISARMED_STATE
-        : armState;
+      return canScheduleDisarm(armState) ? DISARMED_STATE : armState;
     case 'countdownCanceled':
       return state === 'Countdown' ? DISARMED_STATE : armState;
     case 'armingFailureDismissed':
       return isDisarmed ? DISARMED_STATE : armState;
     case 'serviceRefused':
       return input.isArming && !isTriggered(armState)
-        ? failArming('serviceRefused')
+        ? failArming('serviceRefused', facts)
         : setProblemPresence(armState, 'serviceNotRunning', true);
-    case 'deadlineReached':
-      return applyDeadline(armState, facts);
-    case 'pocketEntered':
-      return enterPocket(armState, input.isFirstReading, facts);
-    case 'phoneSettled':
-      return armState.isStartDeferred ? enterArmed(armState, facts) : armState;
     case 'triggerFired':
-      return fireTrigger(armState, input.trigger, facts);
-    case 'callStateChanged':
-      return isRinging(armState) ? updateRinging(armState, facts) : armState;
+      return fireTrigger(armState, input.trigger, input.debounceMs ?? 0, facts);
     case 'pinRejected':
       return requiresAuthentication(armState)
         ? rejectPin(armState, facts)
         : armState;
     case 'authenticated':
-      return isDisarmed ? armState : DISARMED_STATE;
-    case 'photoSaved':
-      return attachPhoto(armState, input.photo);
+      return isDisarmed
+        ? armState
+        : applyAuthentication(armState, input.method);
+    case 'openEventChanged':
+      return armState.event?.id === input.eventId
+        ? changeOpenEvent(armState, input.changes)
+        : armState;
     case 'problemChanged':
       return isDisarmed
         ? armState
@@ -90,22 +71,47 @@ export function getNextState(
   }
 }
 
-/** Returns the monotonic time at which `deadlineReached` is due, or Infinity for never. */
-export function getNextDeadlineMs(
+/** Applies what follows from the time and the device, whichever input arrived. */
+function applyFacts(previous: ArmState, facts: TransitionFacts): ArmState {
+  if (previous.state === 'Disarmed') {
+    return previous;
+  }
+  const armState = setProblemPresence(
+    setProblemPresence(previous, 'sirenMuted', facts.device.isAlarmMuted),
+    'storageFailing',
+    facts.hasPendingWrites,
+  );
+  if (isTriggered(armState)) {
+    return updateTriggered(armState, facts);
+  }
+  return armState.state === 'Countdown'
+    ? updateCountdown(armState, facts)
+    : updateArmed(armState, facts);
+}
+
+/** The state machine. It is pure, and returns `armState` itself when nothing changes. */
+export function getNextState(
   armState: ArmState,
-  { lockout }: PinAttempts,
-): number {
+  input: AlarmInput,
+  facts: TransitionFacts,
+): ArmState {
+  const next = applyFacts(applyInput(armState, input, facts), facts);
+  return JSON.stringify(next) === JSON.stringify(armState) ? armState : next;
+}
+
+/** Returns the monotonic time at which the state next changes by itself, or Infinity for never. */
+export function getNextDeadlineMs(armState: ArmState): number {
   switch (armState.state) {
     case 'Disarmed':
-    case 'Armed':
       return Infinity;
     case 'Countdown':
       return armState.countdownDeadlineMs;
+    case 'Armed':
+      return armState.firstUnlockDeadlineMs ?? getPocketDeadlineMs(armState);
     case 'Grace':
       return armState.graceDeadlineMs;
     case 'Ringing':
-      return getRingingDeadlineMs(armState);
     case 'Lockout':
-      return Math.min(getRingingDeadlineMs(armState), lockout?.deadlineMs ?? 0);
+      return getRingingDeadlineMs(armState);
   }
 }

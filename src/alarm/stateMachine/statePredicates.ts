@@ -1,4 +1,5 @@
 import type { ArmState } from '../../store/schemas/armState';
+import type { PendingReason } from '../../types/alarm';
 
 /** Ringing, or Lockout, which is Ringing with the keypad disabled. */
 export function isRinging({ state }: ArmState): boolean {
@@ -15,9 +16,36 @@ export function requiresAuthentication(armState: ArmState): boolean {
   return armState.state === 'Armed' || isTriggered(armState);
 }
 
-/** A trigger that fires now opens an event. */
-export function isMonitoring({ state, isStartDeferred }: ArmState): boolean {
-  return state === 'Armed' && !isStartDeferred;
+/** Once a trigger has fired, the phone may be in a thief's hands, and a rule's end leaves it armed. */
+export function canScheduleDisarm({
+  isScheduled,
+  hasTriggerFired,
+}: ArmState): boolean {
+  return isScheduled && !hasTriggerFired;
+}
+
+/** Motion is active, or a pending trigger depends on whether the phone is stationary. */
+export function needsAccelerometer({
+  activeTriggers,
+  pendingTriggers,
+}: ArmState): boolean {
+  return (
+    activeTriggers.includes('motion') ||
+    pendingTriggers.motion === 'countdown' ||
+    Object.values(pendingTriggers).some(
+      reason => reason === 'phoneMoving' || reason === 'notInPocket',
+    )
+  );
+}
+
+/** Returns what the first trigger that can still start waits for. */
+export function findPendingReason({
+  pendingTriggers,
+}: ArmState): Exclude<PendingReason, 'noEarphones'> | null {
+  return (
+    Object.values(pendingTriggers).find(reason => reason !== 'noEarphones') ??
+    null
+  );
 }
 
 export function isSirenAudible(armState: ArmState): boolean {

@@ -74,6 +74,26 @@ it('stops reporting a stall once pocket mode replaces motion', async () => {
   app.phone.rebootPhone();
   app.phone.deviceMonitor.unlockPhone();
   app.phone.proximitySensor.setCovered(true);
-  await app.settlePhone();
+  await app.lockAndWaitForTriggers();
   expect(app.armState.problems).toEqual([]);
+});
+
+it.each([
+  ['carry', true],
+  [undefined, false],
+])(
+  'fires %s for a level carry when the carry switch is %s',
+  async (expectedTrigger, carry) => {
+    const app = await startApp({ triggers: { carry } });
+    await app.armPhone();
+    app.phone.accelerometer.carryLevel();
+    await app.advanceTimeMs(5000);
+    expect(app.armState.event?.trigger).toBe(expectedTrigger);
+  },
+);
+
+it('does not run carry without Motion', async () => {
+  const app = await startApp({ triggers: { motion: false, sim: true } });
+  await app.armPhone();
+  expect(app.armState.activeTriggers).toEqual(['sim']);
 });

@@ -14,17 +14,17 @@ async function armWithAllPeripherals() {
 }
 
 describe('charger', () => {
-  it('fires 500 ms after unplugging', async () => {
+  it('fires 1500 ms after unplugging', async () => {
     const { app, device } = await armWithAllPeripherals();
     device.setPluggedIn(false);
-    await app.advanceTimeMs(500);
+    await app.advanceTimeMs(1500);
     expect(app.armState.event.trigger).toBe('charger');
   });
 
-  it('ignores a disconnection of 499 ms', async () => {
+  it('ignores a disconnection of 1499 ms', async () => {
     const { app, device } = await armWithAllPeripherals();
     device.setPluggedIn(false);
-    await app.advanceTimeMs(499);
+    await app.advanceTimeMs(1499);
     device.setPluggedIn(true);
     await app.advanceTimeMs(5000);
     expect(app.armState.state).toBe('Armed');
@@ -41,7 +41,7 @@ describe('charger', () => {
   it('stays fired when the charger is attached again', async () => {
     const { app, device } = await armWithAllPeripherals();
     device.setPluggedIn(false);
-    await app.advanceTimeMs(500);
+    await app.advanceTimeMs(1500);
     device.setPluggedIn(true);
     await app.advanceTimeMs(5000);
     expect(app.armState.state).toBe('Ringing');
@@ -87,6 +87,17 @@ describe('earphones', () => {
     expect(app.armState.event.trigger).toBe('earphones');
   });
 
+  it('ignores a watch that leaves range', async () => {
+    const app = await startApp({ triggers: { earphones: true } });
+    const device = app.phone.deviceMonitor;
+    device.setWatchConnected(true);
+    device.setEarphonesConnected('wired', true);
+    await app.armPhone();
+    device.setWatchConnected(false);
+    await app.advanceTimeMs(5000);
+    expect(app.armState.state).toBe('Armed');
+  });
+
   it('ignores a device that connected after arming', async () => {
     const { app, device } = await armWithAllPeripherals();
     device.setEarphonesConnected('bluetooth', true, 'car');
@@ -108,7 +119,7 @@ describe('second trigger during Grace', () => {
     await app.liftPhone();
     const before = app.armState;
     device.setPluggedIn(false);
-    await app.advanceTimeMs(500);
+    await app.advanceTimeMs(1500);
     return { before, after: app.armState };
   }
 
@@ -122,3 +133,22 @@ describe('second trigger during Grace', () => {
     expect(after.graceDeadlineMs).toBe(before.graceDeadlineMs);
   });
 });
+
+it.each([
+  ['charger', 300],
+  ['motion', 2000],
+])(
+  'logs %s with graceSeconds 0 when the unplug follows the lift by %i ms',
+  async (expectedTrigger, delayMs) => {
+    const app = await startApp({
+      settings: { graceSeconds: 0 },
+      setUp: phone => phone.deviceMonitor.setPluggedIn(true),
+    });
+    await app.armPhone();
+    await app.liftPhone();
+    await app.advanceTimeMs(delayMs);
+    app.phone.deviceMonitor.setPluggedIn(false);
+    await app.advanceTimeMs(2000);
+    expect(app.armState.event.trigger).toBe(expectedTrigger);
+  },
+);

@@ -1,45 +1,48 @@
 import { createDebouncer } from '../../async/timers';
-import type { DeviceState } from '../../platform/device';
+import { TRIGGERS } from '../../types/alarm';
 import { subscribeToDeviceState } from '../deviceState';
 import type { Effect, EngineContext } from '../engine/EngineContext';
-import { isMonitoring } from '../stateMachine/statePredicates';
 import { TRIGGER_DEFINITIONS } from './triggerDefinitions';
 
-/** The charger, SIM, earphones and Airplane triggers. In Grace they can still relabel the event. */
+/**
+ * Refreshes the engine at each change of the device state, and fires the charger, SIM,
+ * earphones and Airplane triggers. After another trigger they can still rename the event.
+ */
 export function createDeviceStateMonitor({
   platform,
   dispatch,
 }: EngineContext): Effect {
-  const { clock, deviceMonitor } = platform;
+  const checks = TRIGGERS.flatMap(trigger =>
+    TRIGGER_DEFINITIONS[trigger].deviceChanges.map(
+      ({ debounceMs, hasChanged }) => ({
+        trigger,
+        hasChanged,
+        debouncer: createDebouncer(platform.clock, debounceMs, () =>
+          dispatch({ type: 'triggerFired', trigger, debounceMs }),
+        ),
+      }),
+    ),
+  );
   return {
     name: 'device state monitor',
-    isNeeded: armState => isMonitoring(armState) || armState.state === 'Grace',
-    startEffect({ activeTriggers, baseline }) {
-      const checks = activeTriggers.flatMap(trigger =>
-        TRIGGER_DEFINITIONS[trigger].deviceChanges.map(
-          ({ debounceMs, hasChanged }) => ({
-            hasChanged,
-            debouncer: createDebouncer(clock, debounceMs, () =>
-              dispatch({ type: 'triggerFired', trigger }),
-            ),
-          }),
-        ),
+    isNeeded: ({ state }) => state !== 'Disarmed',
+    startEffect() {
+      const unsubscribe = subscribeToDeviceState(platform, () =>
+        dispatch({ type: 'refreshRequested' }),
       );
-      function compareWithBaseline(device: DeviceState): void {
-        checks.forEach(({ hasChanged, debouncer }) =>
-          debouncer.setCondition(hasChanged(device, baseline)),
-        );
-      }
-      // The device may have changed while the process was not running.
-      compareWithBaseline(deviceMonitor.getState());
-      const unsubscribe = subscribeToDeviceState(platform, compareWithBaseline);
       return () => {
         unsubscribe();
-        // Emptying `checks` also ends a comparison whose own trigger stopped this effect.
-        checks
-          .splice(0)
-          .forEach(({ debouncer }) => debouncer.setCondition(false));
+        checks.forEach(({ debouncer }) => debouncer.setCondition(false));
       };
+    },
+    updateEffect({ activeTriggers, baseline }) {
+      // The state in an event can be older than the baseline.
+      const device = platform.deviceMonitor.getState();
+      for (const { trigger, hasChanged, debouncer } of checks) {
+        debouncer.setCondition(
+          activeTriggers.includes(trigger) && hasChanged(device, baseline),
+        );
+      }
     },
   };
 }

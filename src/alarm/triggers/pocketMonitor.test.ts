@@ -38,12 +38,12 @@ it('does not fire while walking', async () => {
   expect(app.armState.state).toBe('Armed');
 });
 
-it('extends the countdown until the sensor reads near', async () => {
+it('stays pending until the sensor reads near', async () => {
   const app = await armPocketMode({ isCovered: false });
   await app.advanceTimeMs(14_000);
-  expect(app.armState.state).toBe('Countdown');
+  expect(app.armState.activeTriggers).toEqual([]);
   app.phone.proximitySensor.setCovered(true);
-  expect(app.armState.state).toBe('Armed');
+  expect(app.armState.activeTriggers).toEqual(['pocket']);
 });
 
 it('arms without pocket mode after 15000 ms with no near reading', async () => {
@@ -62,7 +62,7 @@ it('arms pocket mode when a slow process start delays the first reading', async 
   app.engine.requestArming();
   app.phone.updateApp();
   // The synchronous variant holds back the reading, as a busy JavaScript thread does.
-  app.phone.clock.advanceTimeMs(1500);
+  app.phone.clock.advanceTimeMs(6500);
   await app.advanceTimeMs(0);
   expect(app.armState.activeTriggers).toEqual(['pocket']);
 });

@@ -1,52 +1,75 @@
 import { subscribeIsolated } from '../../async/runIsolated';
 import { createDebouncer } from '../../async/timers';
-import type { Effect, EngineContext } from '../engine/EngineContext';
+import { DISARMED_STATE, type ArmState } from '../../store/schemas/armState';
+import {
+  reportReading,
+  type Effect,
+  type EngineContext,
+} from '../engine/EngineContext';
 
-const FAR_DURATION_MS = 1000;
+const FIRING_FAR_DURATION_MS = 1000;
+const STABLE_NEAR_DURATION_MS = 2000;
+const STABLE_FAR_DURATION_MS = 5000;
 
-/** Runs from Countdown onward, because each entry into Armed needs the current reading. */
-export function createPocketMonitor({
-  platform,
-  stores,
-  readings,
-  dispatch,
-}: EngineContext): Effect {
-  let latestReading: boolean | null = null;
-  const farDebouncer = createDebouncer(platform.clock, FAR_DURATION_MS, () => {
-    if (stores.armState.getState().activeTriggers.includes('pocket')) {
-      dispatch({ type: 'triggerFired', trigger: 'pocket' });
+/** Keeps running during an alarm, because auto-stop needs the current reading. */
+export function createPocketMonitor(context: EngineContext): Effect {
+  const { platform, readings, dispatch } = context;
+  const { clock } = platform;
+  /** Null until the sensor's first event. */
+  let isNear: boolean | null = null;
+  const firingDebouncer = createDebouncer(clock, FIRING_FAR_DURATION_MS, () =>
+    dispatch({ type: 'triggerFired', trigger: 'pocket' }),
+  );
+  const nearDebouncer = createDebouncer(clock, STABLE_NEAR_DURATION_MS, () =>
+    reportReading(context, 'stableProximity', 'near'),
+  );
+  const farDebouncer = createDebouncer(clock, STABLE_FAR_DURATION_MS, () =>
+    reportReading(context, 'stableProximity', 'far'),
+  );
+
+  function updateEffect({
+    state,
+    activeTriggers,
+    pendingTriggers,
+  }: ArmState): void {
+    const isWaiting = pendingTriggers.pocket === 'notInPocket';
+    firingDebouncer.setCondition(
+      state === 'Armed' &&
+        activeTriggers.includes('pocket') &&
+        isNear === false,
+    );
+    nearDebouncer.setCondition(isWaiting && isNear === true);
+    farDebouncer.setCondition(isWaiting && isNear !== true);
+    if (!isWaiting) {
+      readings.stableProximity = null;
     }
-  });
+  }
 
-  function handleReading(isNear: boolean): void {
-    const isFirstReading = latestReading === null;
-    latestReading = isNear;
-    readings.isProximityNear = isNear;
-    farDebouncer.setCondition(!isNear);
-    if (isNear) {
-      dispatch({ type: 'pocketEntered', isFirstReading });
-    }
+  function setReading(reading: boolean | null): void {
+    isNear = reading;
+    readings.isProximityNear = reading === true;
+    readings.stableProximity = null;
   }
 
   return {
     name: 'pocket monitor',
-
-    isNeeded: ({ state, settings }) =>
-      state !== 'Disarmed' &&
-      settings.triggers.pocket &&
-      platform.proximitySensor.isAvailable(),
+    isNeeded: ({ activeTriggers, pendingTriggers }) =>
+      activeTriggers.includes('pocket') || 'pocket' in pendingTriggers,
     startEffect() {
-      const unsubscribe = subscribeIsolated(
+      const unsubscribe = subscribeIsolated<boolean>(
         platform.errorLog,
         platform.proximitySensor,
-        handleReading,
+        reading => {
+          setReading(reading);
+          dispatch({ type: 'refreshRequested' });
+        },
       );
       return () => {
         unsubscribe();
-        farDebouncer.setCondition(false);
-        latestReading = null;
-        readings.isProximityNear = false;
+        setReading(null);
+        updateEffect(DISARMED_STATE);
       };
     },
+    updateEffect,
   };
 }

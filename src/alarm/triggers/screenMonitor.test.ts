@@ -53,3 +53,40 @@ it('applies stop on unlock when one touch wakes and unlocks the phone', async ()
   await app.advanceTimeMs(10_000);
   expect(app.armState.state).toBe('Disarmed');
 });
+
+it('does not fire for a call that rings for 800 ms', async () => {
+  const { app, device } = await armAndLock();
+  device.setCallState('ringing');
+  await app.advanceTimeMs(800);
+  device.setCallState('idle');
+  await app.advanceTimeMs(10_000);
+  expect(app.armState.state).toBe('Armed');
+});
+
+it('does not fire when a charger dropout lights the screen', async () => {
+  const { app, device } = await armAndLock();
+  device.setPluggedIn(true);
+  await app.advanceTimeMs(10_000);
+  device.setPluggedIn(false);
+  device.setScreenOn(true);
+  await app.advanceTimeMs(1000);
+  device.setPluggedIn(true);
+  await app.advanceTimeMs(10_000);
+  expect(app.armState.state).toBe('Armed');
+});
+
+it('fires for a silenced call, which the app cannot see', async () => {
+  const { app, device } = await armAndLock();
+  device.receiveSilencedCall();
+  await app.advanceTimeMs(1000);
+  expect(app.armState.state).toBe('Grace');
+});
+
+it('fires while an app holds communication mode', async () => {
+  const { app, device } = await armAndLock();
+  device.setCallState('communication');
+  await app.advanceTimeMs(10_000);
+  device.setScreenOn(true);
+  await app.advanceTimeMs(1000);
+  expect(app.armState.state).toBe('Grace');
+});

@@ -1,84 +1,85 @@
+import { runIsolated } from '../../async/runIsolated';
 import type { DeviceState } from '../../platform/device';
 import type { CancelTimer } from '../../platform/time';
-import {
-  isSecureUnlock,
-  readDeviceState,
-  subscribeToDeviceState,
-} from '../deviceState';
+import { subscribeToDeviceState } from '../deviceState';
 import type {
   Effect,
   EngineContext,
   StopEffect,
 } from '../engine/EngineContext';
-import { handleSecureUnlock } from '../pin/unlockMonitor';
-import { isMonitoring } from '../stateMachine/statePredicates';
 
-/** Android can report a call or a clock alarm after the screen has turned on for it. */
-const WAKE_REASON_DELAY_MS = 1000;
+/** Android reports the cause of a wake up to this long before or after the screen turns on. */
+const WAKE_CAUSE_WINDOW_MS = 1000;
 const CLOCK_ALARM_TOLERANCE_MS = 10_000;
 
-function startScreenMonitor(context: EngineContext): StopEffect {
-  const { platform } = context;
-  const { clock } = platform;
-  let cancelPendingCheck: CancelTimer | undefined;
-  // A clock alarm that goes off is at once replaced by the following one in `nextClockAlarmMs`.
-  let replacedClockAlarmMs: number | null = null;
+/** A call, a clock alarm or a change of power turns the screen on without a touch. */
+function hasWakeCause(
+  current: DeviceState,
+  previous: DeviceState,
+  wallTimeMs: number,
+): boolean {
+  return (
+    [current, previous].some(
+      ({ callState, isAlarmAudioPlaying, nextClockAlarmMs }) =>
+        callState === 'ringing' ||
+        callState === 'active' ||
+        isAlarmAudioPlaying ||
+        (nextClockAlarmMs !== null &&
+          Math.abs(wallTimeMs - nextClockAlarmMs) <= CLOCK_ALARM_TOLERANCE_MS),
+    ) ||
+    current.callState !== previous.callState ||
+    current.isPluggedIn !== previous.isPluggedIn
+  );
+}
 
-  function hasWakeReason(device: DeviceState): boolean {
-    const isClockAlarmDue = [
-      replacedClockAlarmMs,
-      device.nextClockAlarmMs,
-    ].some(
-      alarmMs =>
-        alarmMs !== null &&
-        Math.abs(clock.getWallTimeMs() - alarmMs) <= CLOCK_ALARM_TOLERANCE_MS,
-    );
-    return (
-      device.callState !== 'idle' ||
-      device.isAlarmAudioPlaying ||
-      isClockAlarmDue
-    );
+function startScreenMonitor({ platform, dispatch }: EngineContext): StopEffect {
+  const { clock } = platform;
+  let lastCauseMs = -Infinity;
+  let cancelFiring: CancelTimer | undefined;
+
+  function cancelPendingFiring(): void {
+    cancelFiring?.();
+    cancelFiring = undefined;
   }
 
-  function checkWakeReason(): void {
-    cancelPendingCheck = undefined;
-    if (!hasWakeReason(readDeviceState(platform))) {
-      context.dispatch({ type: 'triggerFired', trigger: 'screen' });
+  function fireUnlessExplained(previous: DeviceState): void {
+    cancelFiring = undefined;
+    // Before Android 12 the audio mode is polled, so its event can be late.
+    const current = platform.deviceMonitor.getState();
+    if (!hasWakeCause(current, previous, clock.getWallTimeMs())) {
+      dispatch({ type: 'triggerFired', trigger: 'screen' });
     }
   }
 
   const unsubscribe = subscribeToDeviceState(platform, (current, previous) => {
-    if (
-      previous.nextClockAlarmMs !== null &&
-      previous.nextClockAlarmMs !== current.nextClockAlarmMs
+    const timeMs = clock.getMonotonicTimeMs();
+    if (hasWakeCause(current, previous, clock.getWallTimeMs())) {
+      lastCauseMs = timeMs;
+      cancelPendingFiring();
+    } else if (
+      current.isScreenOn &&
+      !previous.isScreenOn &&
+      timeMs - lastCauseMs > WAKE_CAUSE_WINDOW_MS
     ) {
-      replacedClockAlarmMs = previous.nextClockAlarmMs;
-    }
-    if (!previous.isScreenOn && current.isScreenOn && !hasWakeReason(current)) {
-      cancelPendingCheck ??= clock.startTimer(
-        WAKE_REASON_DELAY_MS,
-        checkWakeReason,
+      cancelFiring ??= clock.startTimer(WAKE_CAUSE_WINDOW_MS, () =>
+        runIsolated(platform.errorLog, 'check wake cause', () =>
+          fireUnlessExplained(current),
+        ),
       );
-    }
-    // A fingerprint wakes and unlocks the phone within the delay; that unlock must still count.
-    if (cancelPendingCheck && isSecureUnlock(previous, current)) {
-      cancelPendingCheck();
-      checkWakeReason();
-      handleSecureUnlock(context);
     }
   });
   return () => {
     unsubscribe();
-    cancelPendingCheck?.();
+    cancelPendingFiring();
   };
 }
 
-/** Fires when the screen turns on, unless a call or a clock alarm turned it on. */
+/** Fires when the screen turns on with no cause that the app can see. */
 export function createScreenMonitor(context: EngineContext): Effect {
   return {
     name: 'screen monitor',
-    isNeeded: armState =>
-      isMonitoring(armState) && armState.activeTriggers.includes('screen'),
+    isNeeded: ({ state, activeTriggers }) =>
+      state === 'Armed' && activeTriggers.includes('screen'),
     startEffect: () => startScreenMonitor(context),
   };
 }

@@ -14,7 +14,7 @@ interface SupervisionOptions {
   onStallCheck(isStalled: boolean): void;
 }
 
-/** Delivers samples, subscribes again whenever they stop, and reports a stall. */
+/** Delivers the samples that are finite and have a new timestamp, subscribes again whenever they stop, and reports a stall. */
 export function subscribeWithSupervision(
   {
     accelerometer,
@@ -24,13 +24,21 @@ export function subscribeWithSupervision(
   { stallTimeoutMs, onSample, onStallCheck }: SupervisionOptions,
 ): Unsubscribe {
   let hasNewSample = false;
+  let lastTimestampMs: number | undefined;
   let sampleGapMs = 0;
   let unsubscribe: Unsubscribe | undefined;
   let cancelCheck = clock.startTimer(CHECK_INTERVAL_MS, checkSamples);
 
   function handleSample(sample: AccelerometerSample): void {
-    hasNewSample = true;
-    onSample(sample);
+    const { timestampMs, x, y, z } = sample;
+    if (
+      timestampMs !== lastTimestampMs &&
+      Number.isFinite(timestampMs + x + y + z)
+    ) {
+      lastTimestampMs = timestampMs;
+      hasNewSample = true;
+      onSample(sample);
+    }
   }
 
   function renewSubscription(): void {

@@ -33,8 +33,12 @@ interface TriggerDefinition {
   isReplacedByPocket: boolean;
   /** People lift a phone to unplug it, so a second trigger with a higher priority renames the event. */
   loggingPriority: 0 | 1;
+  /** What an available trigger waits for before it becomes active. */
+  startCondition: 'none' | 'stationary' | 'stationaryIfAutomatic' | 'covered';
   /** Empty for a trigger that has a monitor of its own. */
   deviceChanges: DeviceChange[];
+  /** Called when the trigger becomes active. */
+  captureBaseline?(device: DeviceState): Partial<Baseline>;
   getUnavailableReason(
     conditions: TriggerConditions,
     toggles: TriggerToggles,
@@ -50,7 +54,12 @@ function createEarphonesChange(
     hasChanged: (device, baseline) =>
       baseline.earphones
         .filter(earphones => earphones.connection === connection)
-        .some(({ id }) => !device.earphones.some(current => current.id === id)),
+        // Earbuds that keep only their call profile are still in range.
+        .some(
+          ({ id }) =>
+            !device.earphones.some(current => current.id === id) &&
+            !device.callDeviceIds.includes(id),
+        ),
   };
 }
 
@@ -59,6 +68,7 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     isOnByDefault: true,
     isReplacedByPocket: true,
     loggingPriority: 0,
+    startCondition: 'stationary',
     deviceChanges: [],
     getUnavailableReason: ({ hasAccelerometer }) =>
       hasAccelerometer ? null : 'noSensor',
@@ -67,6 +77,7 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     isOnByDefault: true,
     isReplacedByPocket: true,
     loggingPriority: 0,
+    startCondition: 'stationary',
     deviceChanges: [],
     getUnavailableReason({ hasAccelerometer }, toggles) {
       if (!hasAccelerometer) {
@@ -79,9 +90,10 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     isOnByDefault: true,
     isReplacedByPocket: false,
     loggingPriority: 1,
-    // A loose socket drops the connection for a moment.
+    startCondition: 'none',
+    // Some phones drop the connection for a second at full charge.
     deviceChanges: [
-      { debounceMs: 500, hasChanged: device => !device.isPluggedIn },
+      { debounceMs: 1500, hasChanged: device => !device.isPluggedIn },
     ],
     getUnavailableReason: ({ device }) =>
       device.isPluggedIn ? null : 'notPluggedIn',
@@ -90,6 +102,7 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     isOnByDefault: false,
     isReplacedByPocket: true,
     loggingPriority: 0,
+    startCondition: 'stationaryIfAutomatic',
     deviceChanges: [],
     getUnavailableReason: () => null,
   },
@@ -97,6 +110,7 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     isOnByDefault: false,
     isReplacedByPocket: false,
     loggingPriority: 1,
+    startCondition: 'none',
     deviceChanges: [
       {
         // A modem reset can pass through `absent`.
@@ -107,6 +121,11 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
           ),
       },
     ],
+    captureBaseline: ({ simSlots }) => ({
+      presentSimSlotIndexes: simSlots.flatMap((slot, slotIndex) =>
+        slot === 'present' ? [slotIndex] : [],
+      ),
+    }),
     getUnavailableReason: ({ device }) =>
       device.simSlots.includes('present') ? null : 'noSim',
   },
@@ -114,10 +133,12 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     isOnByDefault: false,
     isReplacedByPocket: false,
     loggingPriority: 1,
+    startCondition: 'none',
     deviceChanges: [
       createEarphonesChange('wired', 0),
       createEarphonesChange('bluetooth', 2000),
     ],
+    captureBaseline: ({ earphones }) => ({ earphones }),
     getUnavailableReason: ({ device }) =>
       device.earphones.length > 0 ? null : 'noEarphones',
   },
@@ -125,6 +146,7 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     isOnByDefault: false,
     isReplacedByPocket: false,
     loggingPriority: 1,
+    startCondition: 'none',
     deviceChanges: [
       { debounceMs: 0, hasChanged: device => device.isAirplaneModeOn },
     ],
@@ -135,6 +157,7 @@ export const TRIGGER_DEFINITIONS: Record<Trigger, TriggerDefinition> = {
     isOnByDefault: false,
     isReplacedByPocket: false,
     loggingPriority: 1,
+    startCondition: 'covered',
     deviceChanges: [],
     getUnavailableReason: ({ hasProximitySensor }) =>
       hasProximitySensor ? null : 'noSensor',

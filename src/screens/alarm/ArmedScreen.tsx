@@ -1,20 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isServiceNotRunning } from '../../alarm/stateMachine/statePredicates';
+import { StyleSheet, View } from 'react-native';
+import {
+  getProtection,
+  isProtecting,
+} from '../../alarm/engine/protectionStatus';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
-import { Icon } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { ProgressRing } from '../../components/ProgressRing';
+import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useRecord } from '../../hooks/useRecord';
 import { preventWrapping } from '../../i18n/preventWrapping';
-import { useWindowClass } from '../../theme/useWindowClass';
-import { ActiveTriggersCard } from './ActiveTriggersCard';
+import { spacing } from '../../theme/metrics';
+import type { ProtectionStatus } from '../../types/alarm';
 import { OwnerContactCard } from './OwnerContactCard';
+import { TriggerStatusCard } from './TriggerStatusCard';
+
+const STATUS_ICONS: Record<ProtectionStatus, IconName> = {
+  protected: 'shield-halved',
+  degraded: 'shield-halved',
+  pending: 'hourglass-half',
+  unprotected: 'triangle-exclamation',
+};
 
 interface ArmedScreenProps {
   onDisarmPress(): void;
@@ -23,27 +36,16 @@ interface ArmedScreenProps {
 export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
-  const { isShort } = useWindowClass();
   const armState = useRecord('armState');
-  const { armedAt, isScheduled, isStartDeferred, problems } = armState;
-  const tone = problems.length > 0 ? 'warning' : 'accent';
-  const title = t(
-    isServiceNotRunning(armState) ? 'arming.notProtected' : 'states.Armed',
-  );
-  const problemMessages = problems.map(problem => t(`problems.${problem}`));
-  useAnnouncement([title, ...problemMessages].join('\n'));
-
-  function getSubtitle(): string | undefined {
-    if (isStartDeferred) {
-      return t('arming.deferredStart');
-    }
-    // Below "Not protected", the arming time would read as the start of the gap.
-    return armedAt === null || isServiceNotRunning(armState)
-      ? undefined
-      : t(isScheduled ? 'alarm.armed.scheduledSince' : 'alarm.armed.since', {
-          time: preventWrapping(formatTime(armedAt)),
-        });
-  }
+  const { armedAt, isScheduled, problems } = armState;
+  const { status, reason } = getProtection(armState);
+  const wouldRing = isProtecting(armState);
+  const title = t('states.Armed');
+  const label = t(`protection.labels.${status}`);
+  const reasonText = reason && t(`protection.reasons.${reason}`);
+  const warning = wouldRing ? reasonText : label;
+  const message = wouldRing ? t('protection.warning') : reasonText;
+  useAnnouncement([title, warning, message].filter(Boolean).join('\n'));
 
   return (
     <Screen
@@ -56,24 +58,55 @@ export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
       }
     >
       <Hero>
-        <ProgressRing
-          size={isShort ? 96 : 190}
-          tone={tone}
-          progress={isStartDeferred ? 0 : 1}
-        >
-          <Icon
-            name="shield-halved"
-            size={isShort ? 36 : 64}
-            color={`${tone}Text`}
-          />
-        </ProgressRing>
-        <Headline title={title} subtitle={getSubtitle()} />
+        <PhoneIllustration
+          tone={status === 'protected' ? 'accent' : 'warning'}
+          icon={STATUS_ICONS[status]}
+          isProtecting={wouldRing}
+        />
+        <View style={styles.status}>
+          <Headline title={title} />
+          {warning !== null && (
+            <AppText
+              role="alert"
+              variant={wouldRing ? 'label' : 'heading'}
+              color="warningText"
+              isCentered
+            >
+              {warning}
+            </AppText>
+          )}
+          <AppText
+            color={wouldRing ? 'textPrimary' : 'textSecondary'}
+            isCentered
+          >
+            {message}
+          </AppText>
+          {wouldRing && armedAt !== null && (
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {t(
+                isScheduled
+                  ? 'alarm.armed.scheduledSince'
+                  : 'alarm.armed.since',
+                { time: preventWrapping(formatTime(armedAt)) },
+              )}
+            </AppText>
+          )}
+        </View>
       </Hero>
-      {problemMessages.map(message => (
-        <NoticeBanner key={message} message={message} />
-      ))}
+      {problems
+        .filter(problem => problem !== reason)
+        .map(problem => (
+          <NoticeBanner
+            key={problem}
+            message={t(`protection.reasons.${problem}`)}
+          />
+        ))}
       <OwnerContactCard variant="compact" />
-      <ActiveTriggersCard />
+      <TriggerStatusCard />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { alignSelf: 'stretch', gap: spacing.xs },
+});

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { POCKET_WAIT_MS } from '../../alarm/stateMachine/armingTransitions';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
+import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { Screen } from '../../components/Screen';
 import { useRecord } from '../../hooks/useRecord';
 import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { CountdownRing } from './CountdownRing';
 
@@ -16,13 +18,12 @@ export function CountdownScreen(): ReactElement {
   const { t } = useTranslation();
   const { engine } = useServices();
   const { isShort } = useWindowClass();
-  const { countdownDeadlineMs, isWaitingForPocket, activeTriggers, settings } =
+  const { countdownDeadlineMs, pendingTriggers, settings } =
     useRecord('armState');
   const remainingSeconds = useRemainingSeconds(countdownDeadlineMs);
-  const tone = isWaitingForPocket ? 'warning' : 'accent';
-  const status = isWaitingForPocket
-    ? t('alarm.countdown.waitingForPocket')
-    : t('alarm.countdown.status', { seconds: remainingSeconds });
+  const durationMs = settings.countdownSeconds * 1000;
+  const isPocketMode = 'pocket' in pendingTriggers;
+  const status = t('alarm.countdown.status', { seconds: remainingSeconds });
   return (
     <Screen
       footer={
@@ -34,38 +35,40 @@ export function CountdownScreen(): ReactElement {
       }
     >
       <Hero>
-        <AppText aria-hidden variant="heading" color={`${tone}Text`} isCentered>
-          {status}
-        </AppText>
-        <CountdownRing
-          key={countdownDeadlineMs}
-          label={status}
-          remainingSeconds={remainingSeconds}
-          deadlineMs={countdownDeadlineMs}
-          durationMs={
-            isWaitingForPocket
-              ? POCKET_WAIT_MS
-              : settings.countdownSeconds * 1000
-          }
-          size={isShort ? 184 : 232}
-          tone={tone}
+        <PhoneIllustration
+          pose={isPocketMode ? 'pocket' : 'lifted'}
+          settleDurationMs={durationMs}
         />
-        {activeTriggers.includes('pocket') ? (
-          <Headline
-            title={t('alarm.countdown.pocketTitle')}
-            subtitle={t(
-              isWaitingForPocket
-                ? 'alarm.countdown.pocketTimeoutHint'
-                : 'alarm.countdown.pocketHint',
-            )}
+        <Headline
+          title={t(
+            isPocketMode
+              ? 'alarm.countdown.pocketTitle'
+              : 'notification.countdown',
+          )}
+          subtitle={t(
+            isPocketMode
+              ? 'alarm.countdown.pocketHint'
+              : 'alarm.countdown.hint',
+          )}
+        />
+        <View style={styles.timer}>
+          <CountdownRing
+            label={status}
+            remainingSeconds={remainingSeconds}
+            deadlineMs={countdownDeadlineMs}
+            durationMs={durationMs}
+            size={isShort ? 96 : 124}
+            tone="accent"
           />
-        ) : (
-          <Headline
-            title={t('notification.countdown')}
-            subtitle={t('alarm.countdown.hint')}
-          />
-        )}
+          <AppText aria-hidden variant="label" color="accentText" isCentered>
+            {status}
+          </AppText>
+        </View>
       </Hero>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  timer: { alignItems: 'center', gap: spacing.sm },
+});

@@ -3,7 +3,7 @@ import { addSampleContact } from '../../../dev/sampleData';
 import { revokeRequirements } from '../../../dev/testing/checklistSetUp';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import type { TestAppOptions } from '../../../dev/testing/TestApp';
-import { STATUS_TIMEOUT_MS } from '../../hooks/useSystemStatus';
+import { STATUS_TIMEOUT_MS } from '../../alarm/engine/systemStatusMonitor';
 import type { SystemRequirement } from '../../platform/system';
 
 async function openChecklist(options?: TestAppOptions) {

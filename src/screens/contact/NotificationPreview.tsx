@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { createAlarmSnapshot } from '../../alarm/outputs/snapshot';
+import { getArmedNotificationText } from '../../alarm/outputs/snapshot';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { formatPhoneNumber } from '../../contact/finderContact';
-import { useRecord } from '../../hooks/useRecord';
 import { preventWrapping } from '../../i18n/preventWrapping';
 import type { OwnerContact } from '../../store/schemas/ownerContact';
 import { radii, spacing } from '../../theme/metrics';
@@ -22,18 +21,15 @@ export function NotificationPreview({
 }: NotificationPreviewProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = usePalette().rowBackground;
-  const armState = useRecord('armState');
-  const { text } = createAlarmSnapshot(
+  const notification = getArmedNotificationText(
+    contact,
     {
-      armState: { ...armState, state: 'Armed' },
-      contact,
-      isSetUp: true,
-      hasSchedule: false,
-      isWaitingForCharger: false,
+      label: t('protection.labels.protected'),
+      detail: t('protection.warning'),
     },
     t,
   );
-  const title = text.notificationTitle.replace(
+  const title = notification.title.replace(
     formatPhoneNumber(contact.phone),
     preventWrapping,
   );
@@ -49,7 +45,7 @@ export function NotificationPreview({
         </View>
         <AppText variant="label">{title}</AppText>
         {/* The owner's lines and the app's can differ in writing direction. */}
-        {text.notificationBody.split('\n').map((line, index) => (
+        {notification.body.split('\n').map((line, index) => (
           <AppText key={index} color="textSecondary" style={styles.line}>
             {line}
           </AppText>

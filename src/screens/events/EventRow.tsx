@@ -17,7 +17,7 @@ interface EventRowProps {
 
 function getSubtitle({ event, time }: EventRowProps, t: TFunction): string {
   if (event.kind === 'interruption') {
-    const duration = formatDuration(event.durationMs, t);
+    const duration = formatDuration(event.durationMs ?? 0, t);
     return `${time} · ${t('events.unprotectedFor', { duration })}`;
   }
   const summary = `${time} · ${t(`events.outcomes.${event.outcome}`)}`;

@@ -16,6 +16,8 @@ const CAUSE_ICONS: Record<EventCause, IconName> = {
   ...TRIGGER_ICONS,
   wrongPin: 'key',
   phoneRestarted: 'power-off',
+  appUpdated: 'arrows-rotate',
+  serviceRefused: 'circle-pause',
   appStopped: 'circle-pause',
   sensorStalled: 'wave-square',
 };
@@ -53,7 +55,9 @@ export function listEventDetails(
   { formatTime }: DateFormatter,
 ): EventDetail[] {
   const durationMs =
-    event.kind === 'alarm' ? event.endedAt - event.startedAt : event.durationMs;
+    event.kind === 'alarm'
+      ? event.endedAt - event.startedAt
+      : (event.durationMs ?? 0);
   const timingDetails: EventDetail[] = [
     {
       icon: 'clock',

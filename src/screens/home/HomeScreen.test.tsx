@@ -7,6 +7,7 @@ import {
 import { revokeRequirements } from '../../../dev/testing/checklistSetUp';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import type { TestApp } from '../../../dev/testing/TestApp';
+import { WRONG_PIN } from '../../../dev/testPins';
 import type { SystemRequirement } from '../../platform/system';
 
 const MUTED_WARNING = 'Do Not Disturb would mute the siren.';
@@ -44,7 +45,9 @@ describe('warnings', () => {
 describe('Arm', () => {
   it('asks for confirmation when Do Not Disturb was switched on with Home open', async () => {
     const app = await renderApp();
-    app.phone.systemSettings.setRequirement('audibleAlarms', false);
+    await app.runAction(() =>
+      app.phone.systemSettings.setRequirement('audibleAlarms', false),
+    );
 
     await pressButton('Arm');
 
@@ -93,6 +96,48 @@ describe('Arm', () => {
     await pressButton('Arm');
 
     expect(screen.getByText(/None of the alarms/)).toBeVisible();
+  });
+
+  it('names why each trigger is unusable', async () => {
+    await renderApp({ triggers: { motion: false } });
+    await pressButton('Arm');
+    expect(screen.getByText(/Charger: Not plugged in/)).toBeVisible();
+  });
+
+  it('offers to turn on Motion when no trigger is usable', async () => {
+    const app = await renderApp({ triggers: { motion: false } });
+    await pressButton('Arm');
+    await pressButton('Turn on Motion');
+    expect(app.stores.triggers.getState().motion).toBe(true);
+  });
+
+  it('dates a failure that happened hours earlier', async () => {
+    const app = await renderApp({ triggers: { motion: false } });
+    await app.runAction(() => {
+      app.phone.leaveApp();
+      app.phone.tapWidget();
+    });
+    await app.advanceTimeMs(3 * 3_600_000);
+    await app.runAction(() => app.phone.launchApp());
+    expect(
+      screen.getByText(/January.* at 12:00.*could work at that time/s),
+    ).toBeVisible();
+  });
+
+  it('asks for confirmation when storage is full', async () => {
+    const app = await renderApp();
+    app.phone.storage.failsWrites = true;
+    await pressButton('Arm');
+    expect(screen.getByText(/Storage is full/)).toBeVisible();
+  });
+
+  it('asks for confirmation while the keypad is locked', async () => {
+    const app = await renderApp();
+    await app.runAction(() =>
+      Array(4).fill(WRONG_PIN).forEach(app.engine.submitPin),
+    );
+    await pressButton('Arm');
+    expect(screen.getByText(/The keypad is locked/)).toBeVisible();
   });
 
   it('explains that Android refused the service', async () => {

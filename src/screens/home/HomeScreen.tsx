@@ -22,7 +22,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const { triggers } = useEffectiveSettings();
   const checklist = useChecklist();
-  const armPhone = useArmAction(checklist);
+  const armPhone = useArmAction();
   const status = t('states.Disarmed');
   useArmingFailureDialog();
   useAnnouncement(status);

@@ -38,7 +38,7 @@ it('removes the reason when the charger is plugged in', async () => {
 });
 
 it.each([
-  ['Screen on', /notification that lights the screen/],
+  ['Screen on', /silenced call that lights the screen/],
   ['SIM card', /not an eSIM/],
   ['Airplane', /by themselves at night/],
 ])('states the caveat of %s once it is on', async (name, expectedCaveat) => {

@@ -14,7 +14,7 @@ import { WeekChart } from './WeekChart';
 
 export function NextStartCard(): ReactElement {
   const { t } = useTranslation();
-  const { formatWeekdayAndTime } = useDateFormatter();
+  const { formatUpcomingTime } = useDateFormatter();
   const { isNarrow, isShort } = useWindowClass();
   const { rules } = useRecord('schedule');
   const status = useScheduleStatus();
@@ -26,7 +26,7 @@ export function NextStartCard(): ReactElement {
       case 'waitingForCharger':
         return { icon: 'plug', text: t('schedule.waitingForCharger') };
       case 'upcoming':
-        return { icon: 'clock', text: formatWeekdayAndTime(status.startMs) };
+        return { icon: 'clock', text: formatUpcomingTime(status.startMs) };
     }
   }
   const { icon, text } = describeStatus();

@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { endsNextDay } from '../../alarm/schedule/occurrences';
-import { hasWeekday, toggleWeekday } from '../../alarm/schedule/weekdays';
 import { Card } from '../../components/Card';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { Pill } from '../../components/Pill';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ScheduleRule } from '../../store/schemas/schedule';
 import { spacing } from '../../theme/metrics';
+import { DayToggles } from './DayToggles';
 import { TimeField } from './TimeField';
 import { useNextStartNote } from './useNextStartNote';
-import { useWeekdays } from './useWeekdays';
 import { WeekChart } from './WeekChart';
 
 interface RuleFormProps {
@@ -29,12 +27,20 @@ export function RuleForm({
   onChange,
 }: RuleFormProps): ReactElement {
   const { t } = useTranslation();
-  const weekdays = useWeekdays();
+
   const nextStartNote = useNextStartNote(rule);
   useAnnouncement(timesError);
   useAnnouncement(daysError);
   return (
     <>
+      {!rule.enabled && (
+        <NoticeBanner
+          icon="pause"
+          title={t('schedule.ruleOffTitle')}
+          message={t('schedule.ruleOffMessage')}
+          onPress={() => onChange({ enabled: true })}
+        />
+      )}
       <Card
         footnote={endsNextDay(rule) ? t('schedule.endsNextDay') : undefined}
       >
@@ -60,21 +66,7 @@ export function RuleForm({
         )}
       </Card>
       <Card title={t('schedule.days')}>
-        <View style={styles.fields}>
-          {weekdays.map(({ weekday, shortName, longName }) => (
-            <View key={weekday} style={styles.day}>
-              <Pill
-                role="checkbox"
-                label={shortName}
-                aria-label={longName}
-                isChecked={hasWeekday(rule.days, weekday)}
-                onPress={() =>
-                  onChange({ days: toggleWeekday(rule.days, weekday) })
-                }
-              />
-            </View>
-          ))}
-        </View>
+        <DayToggles days={rule.days} onChange={days => onChange({ days })} />
         {daysError !== undefined && (
           <NoticeBanner tone="danger" message={daysError} />
         )}
@@ -95,5 +87,4 @@ export function RuleForm({
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  day: { flexGrow: 1, minWidth: '22%' },
 });

@@ -92,7 +92,9 @@ it('refuses a rule without days', async () => {
 it('says that a rule inside its own range waits for its next start', async () => {
   await openRule();
   await pickHour(/Arm at/, '09');
-  expect(screen.getByText(/This rule waits until Mon,? 9:00/)).toBeVisible();
+  expect(
+    screen.getByText(/This rule waits until Mon, 18 Jan, 9:00/),
+  ).toBeVisible();
 });
 
 it('keeps the edits on the screen when the write fails', async () => {
@@ -124,4 +126,24 @@ it('deletes the rule only after confirmation', async () => {
   expect(getRules(app)).toHaveLength(1);
   await pressButton('Delete');
   expect(screen.getByText('Never forget to arm')).toBeVisible();
+});
+
+it('does not say that an unchanged rule waits while it can still arm', async () => {
+  await renderApp({
+    isPro: true,
+    rules: [{ ...MONDAY_NIGHT_RULE, start: '09:00' }],
+  });
+  await pressButton(/Schedule/);
+  await pressButton(/Only while charging/);
+  expect(screen.queryByText(/This rule waits until/)).toBeNull();
+});
+
+it('says that a rule is switched off', async () => {
+  await renderApp({
+    isPro: true,
+    rules: [{ ...MONDAY_NIGHT_RULE, enabled: false }],
+  });
+  await pressButton(/Schedule/);
+  await pressButton(/Only while charging/);
+  expect(screen.getByText('This rule is switched off')).toBeVisible();
 });

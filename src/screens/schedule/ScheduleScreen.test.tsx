@@ -87,3 +87,13 @@ it('locks the stored rules without Pro', async () => {
   expect(screen.getByText(/only run with Pro/)).toBeVisible();
   expect(screen.queryByRole('switch')).toBeNull();
 });
+
+it('disables Add rule at 20 rules', async () => {
+  await openSchedule({
+    rules: Array.from({ length: 20 }, (_, index) => ({
+      ...NIGHT_RULE,
+      id: String(index),
+    })),
+  });
+  expect(screen.getByRole('button', { name: 'Add rule' })).toBeDisabled();
+});

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_RULE_COUNT } from '../../alarm/schedule/scheduleEditing';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,10 +26,12 @@ export function ScheduleScreen({
   const { fixRequirement } = useSystemActions();
   const lacksExactAlarms = useSystemStatus().value?.exactAlarms === false;
 
+  const isFull = rules.length >= MAX_RULE_COUNT;
   const mainButton = pro ? (
     <Button
       label={t('schedule.addRule')}
       icon="plus"
+      isDisabled={isFull}
       onPress={() => navigation.navigate('ScheduleRule', {})}
     />
   ) : (
@@ -37,7 +41,16 @@ export function ScheduleScreen({
   return (
     <Screen
       header={<ScreenHeader title={t('schedule.title')} />}
-      footer={mainButton}
+      footer={
+        <>
+          {pro && isFull && (
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {t('schedule.ruleLimit', { limit: MAX_RULE_COUNT })}
+            </AppText>
+          )}
+          {mainButton}
+        </>
+      }
     >
       {pro && lacksExactAlarms && (
         <NoticeBanner

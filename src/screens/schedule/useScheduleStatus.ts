@@ -15,10 +15,11 @@ type ScheduleStatus =
 export function useScheduleStatus(): ScheduleStatus {
   const { clock } = useServices().platform;
   const { pro } = useRecord('entitlement');
-  const { rules, skippedOccurrenceIds } = useRecord('schedule');
+  const schedule = useRecord('schedule');
+  const { rules, skippedOccurrenceIds } = schedule;
   const wallTimeMs = useWallTimeMs();
 
-  const startMs = pro ? findNextStartMs(rules, wallTimeMs, clock) : null;
+  const startMs = pro ? findNextStartMs(schedule, wallTimeMs, clock) : null;
   if (startMs === null) {
     return { kind: 'off' };
   }

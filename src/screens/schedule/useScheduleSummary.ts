@@ -5,7 +5,7 @@ import { useScheduleStatus } from './useScheduleStatus';
 /** The schedule's state in one line, such as "Next: Mon 10:00 PM". */
 export function useScheduleSummary(): string {
   const { t } = useTranslation();
-  const { formatWeekdayAndTime } = useDateFormatter();
+  const { formatUpcomingTime } = useDateFormatter();
   const status = useScheduleStatus();
   switch (status.kind) {
     case 'off':
@@ -13,6 +13,6 @@ export function useScheduleSummary(): string {
     case 'waitingForCharger':
       return t('schedule.waitingForCharger');
     case 'upcoming':
-      return t('schedule.next', { time: formatWeekdayAndTime(status.startMs) });
+      return t('schedule.next', { time: formatUpcomingTime(status.startMs) });
   }
 }

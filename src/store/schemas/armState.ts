@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { ALARM_STATES, TRIGGERS } from '../../types/alarm';
+import {
+  ALARM_STATES,
+  PENDING_REASONS,
+  PROBLEMS,
+  TRIGGERS,
+} from '../../types/alarm';
+import type { StoredFields } from '../storedRecord';
 import { openEventSchema, wallTimeSchema } from './events';
 import { alarmSettingsSchema } from './settings';
 import { triggerTogglesSchema } from './triggers';
@@ -18,7 +24,7 @@ const baselineSchema = z.object({
     .default([]),
 });
 
-/** Fields that end in `Ms` hold monotonic time or a duration; `armedAt` is wall time. */
+/** Fields that end in `Ms` hold monotonic time or a duration; those in `At` hold wall time. */
 export const armStateSchema = z.object({
   state: z.enum(ALARM_STATES).default('Disarmed'),
   /** Why the last arming ended in Disarmed, until the owner dismisses it. */
@@ -27,30 +33,31 @@ export const armStateSchema = z.object({
     .nullable()
     .default(null),
 
+  armingFailedAt: wallTimeSchema.nullable().default(null),
+
   // From Countdown onward.
   armedAt: wallTimeSchema.nullable().default(null),
+  /** The boot to which the monotonic times belong. */
+  bootCount: z.int().nullable().default(null),
   isScheduled: z.boolean().default(false),
+  /** The occurrences that keep a scheduled arming on. Null stands for all that are running. */
+  scheduleOccurrenceIds: z.array(z.string()).nullable().default(null),
   /** The settings in force at arming. */
   settings: effectiveSettingsSchema.prefault({}),
+  /** `automatic` follows a rule's start or a reboot, when the owner may be using the phone. */
+  startMode: z.enum(['manual', 'automatic']).default('manual'),
   activeTriggers: z.array(z.enum(TRIGGERS)).default([]),
+  pendingTriggers: z
+    .partialRecord(z.enum(TRIGGERS), z.enum(PENDING_REASONS))
+    .default({}),
   baseline: baselineSchema.prefault({}),
-  /** When the capture of the motion baseline starts. */
-  motionStartMs: z.number().default(0),
-  isStartDeferred: z.boolean().default(false),
-  problems: z
-    .array(
-      z.enum([
-        'motionNotWorking',
-        'pocketNotDetected',
-        'serviceNotRunning',
-        'sirenMuted',
-      ]),
-    )
-    .default([]),
-
-  // Countdown.
+  hasTriggerFired: z.boolean().default(false),
+  problems: z.array(z.enum(PROBLEMS)).default([]),
   countdownDeadlineMs: z.number().default(0),
-  isWaitingForPocket: z.boolean().default(false),
+  /** The accelerometer stays off until this time. */
+  motionStartMs: z.number().default(0),
+  /** Not null while the first unlock after a reboot may still be in progress. */
+  firstUnlockDeadlineMs: z.number().nullable().default(null),
 
   // Grace, Ringing and Lockout.
   event: openEventSchema.nullable().default(null),
@@ -58,6 +65,10 @@ export const armStateSchema = z.object({
   stolenNoticeDeadlineMs: z.number().default(0),
   isStolenNoticeShown: z.boolean().default(false),
   autoStopDeadlineMs: z.number().nullable().default(null),
+  /** The audio mode at the trigger, until it changes. That call does not pause the siren. */
+  earlierCallState: z
+    .enum(['idle', 'ringing', 'active', 'communication'])
+    .default('idle'),
   /** Not null while a call pauses the siren. */
   callPauseStartMs: z.number().nullable().default(null),
   /** The total of the event's completed call pauses. */
@@ -67,7 +78,22 @@ export const armStateSchema = z.object({
 export type ArmState = z.infer<typeof armStateSchema>;
 export type EffectiveSettings = z.infer<typeof effectiveSettingsSchema>;
 export type Baseline = z.infer<typeof baselineSchema>;
-export type Problem = ArmState['problems'][number];
+
 export type ArmingFailure = NonNullable<ArmState['armingFailure']>;
 
 export const DISARMED_STATE: ArmState = armStateSchema.parse({});
+
+/** Version 1 listed the triggers of a countdown or a deferred start as active. */
+export function migrateArmStateToVersion2(fields: StoredFields): StoredFields {
+  const isStartDeferred = fields.isStartDeferred === true;
+  return {
+    ...fields,
+    startMode: isStartDeferred ? 'automatic' : 'manual',
+    ...(isStartDeferred || fields.state === 'Countdown'
+      ? { activeTriggers: [] }
+      : {}),
+    // The wait for the pocket was part of Countdown, and now follows it.
+    ...(fields.isWaitingForPocket === true ? { countdownDeadlineMs: 0 } : {}),
+    hasTriggerFired: Boolean(fields.event),
+  };
+}

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { TRIGGERS } from '../../types/alarm';
 
@@ -14,18 +15,41 @@ const intruderPhotoSchema = z.object({
   filePath: z.string(),
 });
 
-/** An alarm that has not ended. It is part of the arm state. */
-export const openEventSchema = z.object({
+/** Null when it is unknown: the clock went backward across a reboot, or the record predates the field. */
+const durationSchema = z.number().nonnegative().nullable().default(null);
+
+const eventSchema = z.object({
   id: z.string(),
-  trigger: z.enum([...TRIGGERS, 'wrongPin']),
   startedAt: wallTimeSchema,
+  /** Local time minus UTC at `startedAt`. Null in a record that predates the field. */
+  utcOffsetMs: z
+    .number()
+    .min(-millisecondsInDay)
+    .max(millisecondsInDay)
+    .nullable()
+    .default(null),
+});
+
+const alarmSchema = eventSchema.extend({
+  trigger: z.enum([...TRIGGERS, 'wrongPin']),
   wrongPins: z.int().nonnegative(),
   photos: z.array(intruderPhotoSchema),
 });
 
-const alarmEventSchema = openEventSchema.extend({
+/** An alarm that has not ended. It is part of the arm state. */
+export const openEventSchema = alarmSchema.extend({
+  /** Monotonic time, or null when it is unknown. */
+  startMs: z.number().nullable().default(null),
+  /** As `startMs`. Also null before the siren starts. */
+  sirenStartMs: z.number().nullable().default(null),
+});
+
+const alarmEventSchema = alarmSchema.extend({
   kind: z.literal('alarm'),
   endedAt: wallTimeSchema,
+  durationMs: durationSchema,
+  /** From the start of the siren to the end. Also null when it never started. */
+  sirenDurationMs: durationSchema,
   outcome: z.enum([
     'OwnerGrace',
     'PinStop',
@@ -35,12 +59,18 @@ const alarmEventSchema = openEventSchema.extend({
   ]),
 });
 
-const interruptionSchema = z.object({
+export const interruptionSchema = eventSchema.extend({
   kind: z.literal('interruption'),
-  id: z.string(),
-  cause: z.enum(['phoneRestarted', 'appStopped', 'sensorStalled']),
-  startedAt: wallTimeSchema,
-  durationMs: z.number().nonnegative(),
+  cause: z.enum([
+    'phoneRestarted',
+    'appUpdated',
+    'appStopped',
+    'serviceRefused',
+    'sensorStalled',
+  ]),
+  durationMs: durationSchema,
+  /** The alarm that was open at the start, and is therefore logged later. */
+  alarmId: z.string().nullable().default(null),
 });
 
 export const loggedEventSchema = z.discriminatedUnion('kind', [
@@ -56,4 +86,8 @@ export type LoggedEvent = z.infer<typeof loggedEventSchema>;
 
 export function getEventPhotos(event: LoggedEvent): IntruderPhoto[] {
   return event.kind === 'alarm' ? event.photos : [];
+}
+
+export function hasSirenPlayed(event: LoggedEvent): boolean {
+  return event.kind === 'alarm' && event.outcome !== 'OwnerGrace';
 }

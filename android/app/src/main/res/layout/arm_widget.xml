@@ -30,7 +30,7 @@
             android:layout_height="wrap_content"
             android:ellipsize="end"
             android:fontFamily="sans-serif-medium"
-            android:maxLines="1"
+            android:maxLines="2"
             android:text="@string/app_name"
             android:textAlignment="viewStart"
             android:textColor="@color/text_primary"

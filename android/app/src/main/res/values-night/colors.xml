@@ -6,5 +6,7 @@
     <color name="text_primary">#FFFFFF</color>
     <color name="text_secondary">#A3A3A3</color>
     <color name="accent_text">#3AD04B</color>
+    <color name="warning_text">#FFB020</color>
+    <color name="warning_tint">#261A05</color>
     <color name="row_background">#1B1A1B</color>
 </resources>

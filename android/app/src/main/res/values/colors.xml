@@ -7,6 +7,8 @@
     <color name="text_primary">#000000</color>
     <color name="text_secondary">#5F5F5F</color>
     <color name="accent_text">#07750D</color>
+    <color name="warning_text">#935400</color>
+    <color name="warning_tint">#FDF1DC</color>
     <color name="row_background">#F3F3F4</color>
 
     <!-- The same in both themes. -->

@@ -1,0 +1,205 @@
+import type { ArmState } from '../../store/schemas/armState';
+import type { TriggerToggles } from '../../store/schemas/triggers';
+import {
+  PROBLEMS,
+  TRIGGERS,
+  type PendingReason,
+  type Problem,
+  type Trigger,
+} from '../../types/alarm';
+import { isPhoneInUse } from '../deviceState';
+import {
+  getUnavailableReason,
+  TRIGGER_DEFINITIONS,
+} from '../triggers/triggerDefinitions';
+import type { TransitionFacts } from './AlarmInput';
+import { needsAccelerometer } from './statePredicates';
+
+export const POCKET_WAIT_MS = 15_000;
+
+export function setProblemPresence(
+  armState: ArmState,
+  problem: Problem,
+  isPresent: boolean,
+): ArmState {
+  const problems = PROBLEMS.filter(other =>
+    other === problem ? isPresent : armState.problems.includes(other),
+  );
+  return { ...armState, problems };
+}
+
+/** Returns Infinity unless a manual arming waits for the pocket. */
+export function getPocketDeadlineMs({
+  startMode,
+  pendingTriggers,
+  countdownDeadlineMs,
+}: ArmState): number {
+  return startMode === 'manual' && pendingTriggers.pocket === 'notInPocket'
+    ? countdownDeadlineMs + POCKET_WAIT_MS
+    : Infinity;
+}
+
+/** A trigger that needs no accelerometer does not wait for one that is absent or has failed. */
+function isStationaryOrUnknown(
+  { problems }: ArmState,
+  facts: TransitionFacts,
+): boolean {
+  return (
+    facts.isStationary ||
+    !facts.hasAccelerometer ||
+    problems.includes('motionNotWorking')
+  );
+}
+
+function hasPocketWaitEnded(
+  armState: ArmState,
+  facts: TransitionFacts,
+): boolean {
+  if (armState.startMode === 'manual') {
+    return (
+      !facts.isProximityNear &&
+      facts.monotonicTimeMs >= getPocketDeadlineMs(armState)
+    );
+  }
+  return (
+    armState.pendingTriggers.pocket === 'notInPocket' &&
+    facts.stableProximity === 'far' &&
+    isStationaryOrUnknown(armState, facts)
+  );
+}
+
+/** The owner's switches, with Motion on wherever it replaces another trigger. */
+function getTogglesInForce({
+  settings: { triggers },
+  activeTriggers,
+  problems,
+}: ArmState): TriggerToggles {
+  const isPocketReplaced = problems.includes('pocketNotDetected');
+  return {
+    ...triggers,
+    pocket: triggers.pocket && !isPocketReplaced,
+    motion:
+      triggers.motion || isPocketReplaced || activeTriggers.includes('motion'),
+  };
+}
+
+function checkStartCondition(
+  trigger: Trigger,
+  armState: ArmState,
+  facts: TransitionFacts,
+): PendingReason | null {
+  const isManual = armState.startMode === 'manual';
+  switch (TRIGGER_DEFINITIONS[trigger].startCondition) {
+    case 'none':
+      return null;
+    case 'stationary':
+      return facts.isStationary || armState.activeTriggers.includes('motion')
+        ? null
+        : 'phoneMoving';
+    case 'stationaryIfAutomatic':
+      return isManual || isStationaryOrUnknown(armState, facts)
+        ? null
+        : 'phoneMoving';
+    case 'covered':
+      return (
+        isManual ? facts.isProximityNear : facts.stableProximity === 'near'
+      )
+        ? null
+        : 'notInPocket';
+  }
+}
+
+/** Returns what keeps every trigger from starting, if anything does. */
+function getCommonPendingReason(
+  { state, startMode, firstUnlockDeadlineMs }: ArmState,
+  { device }: TransitionFacts,
+): PendingReason | null {
+  if (state === 'Countdown') {
+    return 'countdown';
+  }
+  return startMode === 'automatic' &&
+    (isPhoneInUse(device) || firstUnlockDeadlineMs !== null)
+    ? 'phoneInUse'
+    : null;
+}
+
+function getTriggerState(
+  trigger: Trigger,
+  armState: ArmState,
+  facts: TransitionFacts,
+): 'active' | 'off' | PendingReason {
+  if (armState.activeTriggers.includes(trigger)) {
+    return 'active';
+  }
+  // Earbuds connect as their owner walks past, so earphones never start later.
+  if (armState.pendingTriggers[trigger] === 'noEarphones') {
+    return 'noEarphones';
+  }
+  const toggles = getTogglesInForce(armState);
+  const reason = getUnavailableReason(trigger, toggles, facts);
+  if (
+    !toggles[trigger] ||
+    reason === 'noSensor' ||
+    reason === 'motionOff' ||
+    reason === 'replacedByPocket'
+  ) {
+    return 'off';
+  }
+  return (
+    getCommonPendingReason(armState, facts) ??
+    reason ??
+    checkStartCondition(trigger, armState, facts) ??
+    'active'
+  );
+}
+
+/** Activates each pending trigger whose condition holds, with its baseline, and records why the others wait. */
+export function startPendingTriggers(
+  previous: ArmState,
+  facts: TransitionFacts,
+): ArmState {
+  const armState = hasPocketWaitEnded(previous, facts)
+    ? setProblemPresence(previous, 'pocketNotDetected', true)
+    : previous;
+  const next: ArmState = {
+    ...armState,
+    activeTriggers: [],
+    pendingTriggers: {},
+  };
+  for (const trigger of TRIGGERS) {
+    const triggerState = getTriggerState(trigger, armState, facts);
+    if (triggerState === 'active') {
+      next.activeTriggers.push(trigger);
+    } else if (triggerState !== 'off') {
+      next.pendingTriggers[trigger] = triggerState;
+    }
+    if (
+      triggerState === 'active' &&
+      !armState.activeTriggers.includes(trigger)
+    ) {
+      next.baseline = {
+        ...next.baseline,
+        ...TRIGGER_DEFINITIONS[trigger].captureBaseline?.(facts.device),
+      };
+    }
+  }
+  return needsAccelerometer(next)
+    ? next
+    : setProblemPresence(next, 'motionNotWorking', false);
+}
+
+/** Makes every trigger pending again, for an owner who has just unlocked the phone. */
+export function resetTriggers(armState: ArmState): ArmState {
+  return setProblemPresence(
+    {
+      ...armState,
+      state: 'Armed',
+      startMode: 'automatic',
+      activeTriggers: [],
+      pendingTriggers: {},
+      hasTriggerFired: false,
+    },
+    'pocketNotDetected',
+    false,
+  );
+}
