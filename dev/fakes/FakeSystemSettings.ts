@@ -11,7 +11,7 @@ import type { FakeDeviceMonitor } from './FakeDeviceMonitor';
 import { applyBehavior, type CallBehavior } from './promises';
 
 export class FakeSystemSettings implements SystemSettings {
-  /** Applies to `getStatus` and `openPage`. */
+  /** Applies to `getStatus`, `openPage` and `confirmScreenLock`. */
   behavior: CallBehavior = 'succeed';
   /** The Do Not Disturb policy, which Android 11 and later reveal while the mode is off. */
   doesPolicyExcludeAlarms = false;
@@ -33,6 +33,8 @@ export class FakeSystemSettings implements SystemSettings {
     camera: 'granted',
     phoneCalls: 'granted',
   };
+  /** How the owner answers `confirmScreenLock`. */
+  screenLockResult: 'confirmed' | 'canceled' = 'confirmed';
   readonly requestedPermissions: RuntimePermission[] = [];
   readonly openedPages: (SystemRequirement | SystemPage)[] = [];
 
@@ -73,6 +75,16 @@ export class FakeSystemSettings implements SystemSettings {
     await applyBehavior(this.behavior, 'openPage');
     this.openedPages.push(target);
     this.appVisibility.setTopActivity('systemSettings');
+  }
+
+  async confirmScreenLock(): Promise<boolean> {
+    await applyBehavior(this.behavior, 'confirmScreenLock');
+    if (!this.deviceMonitor.state.isDeviceSecure) {
+      throw new Error('confirmScreenLock requires a secure screen lock');
+    }
+    // Not awaited: Android delivers the result before it resumes the activity.
+    this.appVisibility.showSystemActivity();
+    return this.screenLockResult === 'confirmed';
   }
 
   /** Android sends an event only for Do Not Disturb. Otherwise the app finds out from its next `getStatus`. */

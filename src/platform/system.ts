@@ -52,4 +52,9 @@ export interface SystemSettings {
   requestPermission(permission: RuntimePermission): Promise<PromptResult>;
   /** Opens the system page on which the owner changes `target`. */
   openPage(target: SystemRequirement | SystemPage): Promise<void>;
+  /**
+   * Asks for the phone's screen lock, and resolves false when the owner cancels. The
+   * activity is paused until just after the result. Rejects without a secure lock.
+   */
+  confirmScreenLock(title: string, message: string): Promise<boolean>;
 }

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { RUNTIME_PERMISSIONS } from '../../../src/platform/system';
 import type { FakePhone } from '../../fakes/FakePhone';
-import { bindField, formatIdentifier, SelectInput } from '../Inputs';
+import {
+  bindField,
+  formatIdentifier,
+  SelectInput,
+  SwitchInput,
+} from '../Inputs';
 import { isRequirement, RequirementSwitch } from '../RequirementSwitch';
 import { ControlCard } from './ControlCard';
 
@@ -10,7 +15,8 @@ export function PermissionControls({
 }: {
   phone: FakePhone;
 }): ReactElement {
-  const { status, promptResults } = phone.systemSettings;
+  const { systemSettings } = phone;
+  const { status, promptResults } = systemSettings;
   return (
     <ControlCard title="Permissions">
       {Object.keys(status)
@@ -22,6 +28,10 @@ export function PermissionControls({
             requirement={requirement}
           />
         ))}
+      <SwitchInput
+        label="Do Not Disturb would mute alarms"
+        {...bindField(systemSettings, 'doesPolicyExcludeAlarms')}
+      />
       {RUNTIME_PERMISSIONS.map(permission => (
         <SelectInput
           key={permission}
@@ -30,6 +40,11 @@ export function PermissionControls({
           {...bindField(promptResults, permission)}
         />
       ))}
+      <SelectInput
+        label="Screen lock prompt"
+        options={['confirmed', 'canceled']}
+        {...bindField(systemSettings, 'screenLockResult')}
+      />
     </ControlCard>
   );
 }

@@ -39,6 +39,7 @@ function createFixture({
   const nativeSettings = {
     getStatus: jest.fn().mockResolvedValue({ overlay }),
     openPage: jest.fn(),
+    confirmScreenLock: jest.fn(),
   };
   const settings = createAndroidSystemSettings(
     nativeSettings,
@@ -125,3 +126,14 @@ describe('openPage', () => {
     expect(nativeSettings.openPage).toHaveBeenCalledWith(page);
   });
 });
+
+it.each([true, false])(
+  'resolves confirmScreenLock with the native result %s',
+  async isConfirmed => {
+    const { settings, nativeSettings } = createFixture();
+    nativeSettings.confirmScreenLock.mockResolvedValue(isConfirmed);
+    expect(await settings.confirmScreenLock('Title', 'Message')).toBe(
+      isConfirmed,
+    );
+  },
+);

@@ -108,5 +108,8 @@ export function createAndroidSystemSettings(
           return nativeSettings.openPage(target);
       }
     },
+
+    confirmScreenLock: (title, message) =>
+      nativeSettings.confirmScreenLock(title, message),
   };
 }

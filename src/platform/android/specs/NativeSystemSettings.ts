@@ -28,6 +28,8 @@ export interface Spec extends TurboModule {
   getStatus(): Promise<NativeSystemStatus>;
   /** Opens App info when the phone lacks `page`. */
   openPage(page: NativeSystemPage): Promise<void>;
+  /** Resolves false when canceled, and rejects without a secure lock. */
+  confirmScreenLock(title: string, message: string): Promise<boolean>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('StayPutSystemSettings');
