@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { BackButtonContext } from './components/useBackButton';
 import { useRecord } from './hooks/useRecord';
 import { LanguageContext } from './i18n/LanguageContext';
@@ -46,9 +47,11 @@ export function App({ services }: { services: AppServices }): ReactElement {
       <I18nextProvider i18n={services.i18n}>
         <BackButtonContext value={services.platform.backButton}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <AppearanceProvider>
-              <RootSwitch />
-            </AppearanceProvider>
+            <DoubleTapGuard clock={services.platform.clock}>
+              <AppearanceProvider>
+                <RootSwitch />
+              </AppearanceProvider>
+            </DoubleTapGuard>
           </SafeAreaProvider>
         </BackButtonContext>
       </I18nextProvider>

@@ -59,6 +59,15 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+/** Presses `element` as a finger at `point` does. The other helpers press as TalkBack does, without a position. */
+export async function pressAtPoint(
+  element: ReturnType<typeof screen.getByRole>,
+  { x, y }: { x: number; y: number },
+): Promise<void> {
+  fireEvent.press(element, { nativeEvent: { pageX: x, pageY: y } });
+  await act(flushMicrotasks);
+}
+
 export async function enterPin(pin: string): Promise<void> {
   for (const digit of pin) {
     await pressButton(digit);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
@@ -8,6 +8,7 @@ import type { Tone } from '../theme/palettes';
 import { useWindowClass } from '../theme/useWindowClass';
 import { Button, type ButtonVariant } from './Button';
 import { Card } from './Card';
+import { GuardedPressable } from './DoubleTapGuard';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { TitledMessage, type TitledMessageProps } from './TitledMessage';
@@ -57,8 +58,9 @@ export function Dialog({
       aria-label={title}
       style={[StyleSheet.absoluteFill, styles.overlay, { paddingVertical }]}
     >
-      <Pressable
+      <GuardedPressable
         aria-hidden
+        testID="dialog-scrim"
         tabIndex={-1}
         onPress={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}

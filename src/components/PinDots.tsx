@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,6 +10,8 @@ import Animated, {
 import { leftToRightStyle, radii, spacing } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 
+const DOT_SIZE = 14;
+const MAX_DOT_SIZE = 20;
 const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
 const SHAKE_STEP = { duration: 60 };
 
@@ -27,6 +29,8 @@ export function PinDots({
 }: PinDotsProps): ReactElement {
   const { t } = useTranslation();
   const { textPrimary, textSecondary } = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const size = Math.min(DOT_SIZE * fontScale, MAX_DOT_SIZE);
   const shakeOffset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: shakeOffset.value }],
@@ -52,6 +56,7 @@ export function PinDots({
           key={index}
           style={[
             styles.dot,
+            { width: size, height: size },
             index < filledCount
               ? { backgroundColor: textPrimary, borderColor: textPrimary }
               : { borderColor: textSecondary },
@@ -69,5 +74,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  dot: { width: 14, height: 14, borderRadius: radii.pill, borderWidth: 2 },
+  dot: { borderRadius: radii.pill, borderWidth: 2 },
 });

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { leftToRightStyle, MIN_TOUCH_TARGET, spacing } from '../theme/metrics';
 import { useWindowClass } from '../theme/useWindowClass';
+import { useTapGroupId } from './DoubleTapGuard';
 import { PinKey, type PinKeyProps } from './PinKey';
 
+/** The height of a key as a fraction of the window's. */
 const KEY_HEIGHT_RATIO = 0.085;
+/** The largest key and keypad at the default font scale. */
 const MAX_KEY_HEIGHT = 64;
+const MAX_KEYPAD_WIDTH = 304;
+const MAX_CONTENT_SCALE = 1.5;
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -23,6 +28,7 @@ interface PinKeypadProps {
   extraKey?: PinKeyProps;
 }
 
+/** Its size depends only on the window and the font scale, so it is the same on every screen. */
 export function PinKeypad({
   onDigitPress,
   onDeletePress,
@@ -31,45 +37,53 @@ export function PinKeypad({
 }: PinKeypadProps): ReactElement {
   const { t } = useTranslation();
   const { usableHeight } = useWindowClass();
+  const textScale = clamp(
+    useWindowDimensions().fontScale,
+    1,
+    MAX_CONTENT_SCALE,
+  );
   const keyHeight = clamp(
     Math.round(usableHeight * KEY_HEIGHT_RATIO),
     MIN_TOUCH_TARGET,
-    MAX_KEY_HEIGHT,
+    MAX_KEY_HEIGHT * textScale,
   );
-  const isMinimumSize = keyHeight === MIN_TOUCH_TARGET;
+  const contentScale = Math.min(textScale, keyHeight / MIN_TOUCH_TARGET);
+  const keyProps = { isDisabled, contentScale, tapGroupId: useTapGroupId() };
   const rowStyle = [styles.row, { height: keyHeight }];
+  const sizeStyle = {
+    maxWidth: MAX_KEYPAD_WIDTH * textScale,
+    gap: keyHeight === MIN_TOUCH_TARGET ? spacing.xs : spacing.sm,
+  };
 
   function renderDigitKey(digit: string): ReactElement {
     return (
       <PinKey
         key={digit}
+        {...keyProps}
         label={digit}
-        isDisabled={isDisabled}
         onPress={() => onDigitPress(digit)}
       />
     );
   }
 
   return (
-    <View
-      style={[
-        styles.keypad,
-        isMinimumSize && styles.minimumKeypad,
-        leftToRightStyle,
-      ]}
-    >
+    <View style={[styles.keypad, sizeStyle, leftToRightStyle]}>
       {DIGIT_ROWS.map(digits => (
         <View key={digits[0]} style={rowStyle}>
           {digits.map(renderDigitKey)}
         </View>
       ))}
       <View style={rowStyle}>
-        {extraKey ? <PinKey {...extraKey} /> : <View style={styles.spacer} />}
+        {extraKey ? (
+          <PinKey {...extraKey} contentScale={contentScale} />
+        ) : (
+          <View style={styles.spacer} />
+        )}
         {renderDigitKey('0')}
         <PinKey
+          {...keyProps}
           icon="delete-left"
           label={t('pin.deleteDigit')}
-          isDisabled={isDisabled}
           onPress={onDeletePress}
         />
       </View>
@@ -78,13 +92,7 @@ export function PinKeypad({
 }
 
 const styles = StyleSheet.create({
-  keypad: {
-    width: '100%',
-    maxWidth: 304,
-    alignSelf: 'center',
-    gap: spacing.sm,
-  },
-  minimumKeypad: { maxWidth: 272, gap: spacing.xs },
+  keypad: { width: '100%', alignSelf: 'center' },
   row: { flexDirection: 'row', gap: spacing.sm },
   spacer: { flex: 1 },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import {
-  Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { GuardedPressable } from './DoubleTapGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -18,7 +18,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
-    <Pressable
+    <GuardedPressable
       {...pressableProps}
       role={role}
       style={({ pressed }) => [
