@@ -28,7 +28,7 @@ it('acceptance 1: after onboarding, Home shows Disarmed with no events', async (
   await enterPin(TEST_PIN);
   await pressButton('Continue');
   await enterPin(TEST_PIN);
-  await pressButton('Not now');
+  await pressButton('Continue');
   await pressButton('Finish');
 
   expect(screen.getByText('Disarmed')).toBeVisible();
@@ -43,7 +43,9 @@ it('acceptance 2: a lift shows the silent PIN screen, and the siren starts after
 
   await app.liftPhone();
   await app.advanceTimeMs(4900);
-  expect(screen.getByRole('heading', { name: 'Enter your PIN' })).toBeVisible();
+  expect(
+    screen.getByRole('heading', { name: 'Enter your StayPut PIN' }),
+  ).toBeVisible();
   expect(app.phone.isSirenAudible).toBe(false);
 
   await app.advanceTimeMs(100);

@@ -50,7 +50,7 @@ describe('TalkBack', () => {
     await app.advanceTimeMs(30_000);
 
     expect(announceForAccessibility).toHaveBeenLastCalledWith(
-      'Armed\nThe motion sensor is not responding.',
+      'Armed\nNot protected\nThe motion sensor is not responding.',
     );
   });
 

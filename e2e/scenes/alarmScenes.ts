@@ -118,4 +118,18 @@ export const alarmScenes: Scene[] = [
     setUp: injectRenderError,
     runSteps: app => app.armPhone(),
   },
+  {
+    name: 'error-grace',
+    settings: MAX_CONTENT.settings,
+    setUp: injectRenderError,
+    runSteps: startGrace,
+  },
+  {
+    name: 'error-stolen',
+    setUp(phone, stores) {
+      addSampleContact(phone, stores);
+      injectRenderError(phone);
+    },
+    runSteps: showStolenNotice,
+  },
 ];

@@ -7,7 +7,7 @@ import type { SystemRequirement } from '../../src/platform/system';
 import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
-const FRESH_INSTALL_FIXES: SystemRequirement[] = [
+export const FRESH_INSTALL_FIXES: SystemRequirement[] = [
   'notifications',
   'fullScreenIntent',
   'overlay',
@@ -54,8 +54,10 @@ export const checklistScenes: Scene[] = [
     async runSteps(app) {
       addSampleContact(app.phone, app.stores);
       await openChecklist(app);
+      await app.pressControl('checklist.ready');
     },
   },
+  { name: 'all-set', runSteps: openChecklist },
   {
     name: 'exact-alarms-first',
     setUp: revokeRequirements(['exactAlarms', 'batteryExemption']),

@@ -1,6 +1,10 @@
-import { revokeRequirements } from '../../dev/testing/checklistSetUp';
+import {
+  revokeRequirements,
+  setVendor,
+} from '../../dev/testing/checklistSetUp';
 import { TEST_PIN, WRONG_PIN } from '../../dev/testPins';
 import type { SceneApp } from '../scenePage/SceneApp';
+import { FRESH_INSTALL_FIXES } from './checklistScenes';
 import type { Scene } from './Scene';
 
 async function openPinConfirmation(app: SceneApp): Promise<void> {
@@ -12,6 +16,11 @@ async function openPinConfirmation(app: SceneApp): Promise<void> {
 async function createPin(app: SceneApp): Promise<void> {
   await openPinConfirmation(app);
   await app.enterPin(TEST_PIN);
+}
+
+async function openChecklist(app: SceneApp): Promise<void> {
+  await createPin(app);
+  await app.pressControl('common.continue');
 }
 
 export const onboardingScenes: Scene[] = [
@@ -45,16 +54,26 @@ export const onboardingScenes: Scene[] = [
       await app.enterPin(WRONG_PIN);
     },
   },
-  { name: 'fingerprint', isOnboarded: false, runSteps: createPin },
+  { name: 'stop-methods', isOnboarded: false, runSteps: createPin },
+  {
+    name: 'stop-methods-no-lock',
+    isOnboarded: false,
+    setUp(phone) {
+      phone.biometrics.isEnrolled = false;
+      phone.deviceMonitor.setSecureLock(false);
+    },
+    runSteps: createPin,
+  },
   {
     name: 'checklist',
     isOnboarded: false,
-    setUp: revokeRequirements(['notifications', 'batteryExemption']),
-    async runSteps(app) {
-      await createPin(app);
-      await app.pressControl('common.notNow');
+    setUp(phone, stores) {
+      setVendor('Xiaomi')?.(phone, stores);
+      revokeRequirements(FRESH_INSTALL_FIXES)?.(phone, stores);
     },
+    runSteps: openChecklist,
   },
+  { name: 'checklist-complete', isOnboarded: false, runSteps: openChecklist },
   {
     name: 'pin-unreadable',
     setUp: (_phone, stores) => stores.pin.saveChanges({ credential: null }),

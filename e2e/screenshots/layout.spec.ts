@@ -24,4 +24,13 @@ if (listAreas().includes('alarm')) {
     );
     expect(displacedKeypads).toEqual([]);
   });
+
+  test("the owner's number is in view on every alarm screen", () => {
+    const { keypads } = readLayoutReport('alarm');
+    expect(
+      keypads
+        .filter(keypad => keypad.isPhoneNumberHidden)
+        .map(({ label }) => label),
+    ).toEqual([]);
+  });
 }

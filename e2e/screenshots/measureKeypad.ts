@@ -6,15 +6,17 @@ export interface KeypadMeasurement {
   bounds: string;
   /** The names of the keys that are too small, covered or outside the window. */
   unusableKeys: string[];
+  /** True when the screen has the owner's number, but only after scrolling. */
+  isPhoneNumberHidden: boolean;
 }
 
-/** Returns null on a screen without a keypad. */
+/** Returns null on a screen without a keypad, and while a dialog covers it. */
 export function measureKeypad(page: Page): Promise<KeypadMeasurement | null> {
   return page.evaluate(minKeySize => {
     const keypad = document.querySelector(
       'div:has(> div > button[aria-label="0"])',
     );
-    if (!keypad) {
+    if (!keypad || document.querySelector('[aria-modal]')) {
       return null;
     }
 
@@ -28,12 +30,24 @@ export function measureKeypad(page: Page): Promise<KeypadMeasurement | null> {
       );
     };
 
+    const isScrolledOut = (element: Element): boolean => {
+      const { left, width, bottom } = element.getBoundingClientRect();
+      return (
+        document.elementFromPoint(left + width / 2, bottom - 4) !== element
+      );
+    };
+
     const bounds = keypad.getBoundingClientRect();
     return {
       bounds: `${bounds.width}x${bounds.height}+${bounds.x}+${bounds.y}`,
       unusableKeys: Array.from(keypad.querySelectorAll('button'))
         .filter(key => !isUsable(key))
         .map(key => String(key.ariaLabel)),
+      isPhoneNumberHidden: Array.from(
+        document.querySelectorAll('.app-window [dir="auto"]'),
+      )
+        .filter(text => /^\+[\d ]+$/.test(text.textContent))
+        .some(isScrolledOut),
     };
   }, MIN_TOUCH_TARGET);
 }

@@ -6,6 +6,8 @@ import {
 } from '@playwright/test';
 import { TEST_PIN } from '../../dev/testPins';
 
+const PRESS_INTERVAL_MS = 400;
+
 /** Drives the page of `npm run dev`. Its clock is paused, so a slow machine misses no deadline. */
 class PreviewDriver {
   readonly screen: Locator;
@@ -35,8 +37,14 @@ class PreviewDriver {
     return this.page.clock.runFor(durationMs);
   }
 
-  pressButton(name: string): Promise<void> {
-    return this.screen.getByRole('button', { name, exact: true }).click();
+  getButton(name: string): Locator {
+    return this.screen.getByRole('button', { name, exact: true });
+  }
+
+  /** Lets time pass afterward, so that the next press is not the second of a double tap. */
+  async pressButton(name: string): Promise<void> {
+    await this.getButton(name).click();
+    await this.advanceTimeMs(PRESS_INTERVAL_MS);
   }
 
   async enterPin(): Promise<void> {
@@ -50,7 +58,7 @@ class PreviewDriver {
     await this.enterPin();
     await this.pressButton('Continue');
     await this.enterPin();
-    await this.pressButton('Not now');
+    await this.pressButton('Continue');
     await this.pressButton('Finish');
   }
 

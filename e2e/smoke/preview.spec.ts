@@ -36,6 +36,17 @@ test.describe('after a lift', () => {
   });
 });
 
+test('a double click on Continue does not press Start over', async ({
+  preview,
+}) => {
+  await preview.pressButton('Continue');
+  await preview.enterPin();
+
+  await preview.getButton('Continue').dblclick();
+
+  await expect(preview.screen).toContainText('Enter it again');
+});
+
 test.describe('in a phone-sized window', () => {
   const viewport = { width: 360, height: 740 };
   test.use({ viewport });

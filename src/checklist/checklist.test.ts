@@ -35,6 +35,17 @@ describe('buildChecklist', () => {
     ).toBe(2);
   });
 
+  it('lists the essential rows first', () => {
+    const { rows } = buildTestChecklist(
+      {},
+      { hasOwnerNumber: true, vendorSteps: getVendorSteps('xiaomi', []) },
+    );
+
+    expect(rows.findLastIndex(row => row.isEssential)).toBeLessThan(
+      rows.findIndex(row => !row.isEssential),
+    );
+  });
+
   it('lists exact alarms before the battery exemption', () => {
     const rowIds = buildTestChecklist({}).rows.map(row => row.id);
 

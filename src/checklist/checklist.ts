@@ -1,26 +1,36 @@
 import type { SystemRequirement, SystemStatus } from '../platform/system';
 import type { VendorStep } from './vendorSteps';
 
-/** The requirements of every owner, in display order. */
-const BASE_REQUIREMENTS: SystemRequirement[] = [
+/** `vendorSteps` stands for all the steps of the phone's vendor. */
+type RowId = SystemRequirement | 'vendorSteps';
+
+/** While one is unmet, the siren can be muted, the keypad hidden or the app stopped. */
+const ESSENTIAL_ROW_IDS: RowId[] = [
+  'audibleAlarms',
   'notifications',
   'fullScreenIntent',
-  'overlay',
+  'backgroundUsage',
   'exactAlarms',
   'batteryExemption',
-  'backgroundUsage',
-  'hibernationExemption',
-  'audibleAlarms',
+  'vendorSteps',
+];
+
+const RECOMMENDED_ROW_IDS: RowId[] = [
   'screenLock',
+  'overlay',
+  'hibernationExemption',
+  'camera',
+  'phoneCalls',
 ];
 
 export interface ChecklistRow {
-  /** `vendorSteps` stands for all the steps of the phone's vendor. */
-  id: SystemRequirement | 'vendorSteps';
+  id: RowId;
   isMet: boolean;
+  isEssential: boolean;
 }
 
 export interface Checklist {
+  /** In the order in which the owner should fix them. */
   rows: ChecklistRow[];
   fixCount: number;
   isSirenMuted: boolean;
@@ -38,20 +48,22 @@ export function buildChecklist(
   status: SystemStatus,
   { usesIntruderPhoto, hasOwnerNumber, vendorSteps }: ChecklistConditions,
 ): Checklist {
-  const rows: ChecklistRow[] = BASE_REQUIREMENTS.map(id => ({
-    id,
-    isMet: status[id],
-  }));
-  if (usesIntruderPhoto) {
-    rows.push({ id: 'camera', isMet: status.camera });
-  }
-  if (hasOwnerNumber) {
-    rows.push({ id: 'phoneCalls', isMet: status.phoneCalls });
-  }
-  if (vendorSteps.length > 0) {
-    const isMet = vendorSteps.every(step => step.isConfirmed);
-    rows.push({ id: 'vendorSteps', isMet });
-  }
+  const isNeededById: Partial<Record<RowId, boolean>> = {
+    camera: usesIntruderPhoto,
+    phoneCalls: hasOwnerNumber,
+    vendorSteps: vendorSteps.length > 0,
+  };
+  const isMetById = {
+    ...status,
+    vendorSteps: vendorSteps.every(step => step.isConfirmed),
+  };
+  const rows = [...ESSENTIAL_ROW_IDS, ...RECOMMENDED_ROW_IDS]
+    .filter(id => isNeededById[id] ?? true)
+    .map(id => ({
+      id,
+      isMet: isMetById[id],
+      isEssential: ESSENTIAL_ROW_IDS.includes(id),
+    }));
   // A full-screen intent is part of a notification, so it needs both permissions.
   const canUseFullScreenIntent =
     status.notifications && status.fullScreenIntent;

@@ -14,8 +14,6 @@ export function Hero({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
-    // Yoga measures a growing child at its largest, which would push siblings out.
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -10,6 +10,7 @@ import Animated, {
 import Svg from 'react-native-svg';
 import type { Tone } from '../theme/palettes';
 import { useWindowClass } from '../theme/useWindowClass';
+import { FreeSpace } from './FreeSpace';
 import { Icon, type IconName } from './Icon';
 import {
   Badge,
@@ -135,35 +136,23 @@ export function PhoneIllustration({
   ...drawingProps
 }: PhoneIllustrationProps): ReactElement {
   const { isShort } = useWindowClass();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const scale = Math.min(width / VIEW_BOX.width, height / VIEW_BOX.height);
   return (
-    <View
-      aria-hidden
-      testID="phone-illustration"
-      onLayout={event => setSize(event.nativeEvent.layout)}
-      style={[
-        styles.container,
-        { minHeight: minHeight ?? (isShort ? 0 : TALL_WINDOW_MIN_HEIGHT) },
-      ]}
+    <FreeSpace
+      minHeight={minHeight ?? (isShort ? 0 : TALL_WINDOW_MIN_HEIGHT)}
+      maxHeight={MAX_HEIGHT}
+      minContentHeight={MIN_VISIBLE_HEIGHT}
     >
-      {height >= MIN_VISIBLE_HEIGHT && (
-        // Positioned absolutely, so that the drawing never enlarges its container.
-        <View style={[styles.layer, styles.centered]}>
-          <Drawing {...drawingProps} scale={scale} />
-        </View>
+      {({ width, height }) => (
+        <Drawing
+          {...drawingProps}
+          scale={Math.min(width / VIEW_BOX.width, height / VIEW_BOX.height)}
+        />
       )}
-    </View>
+    </FreeSpace>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignSelf: 'stretch',
-    maxHeight: MAX_HEIGHT,
-    pointerEvents: 'none',
-  },
   layer: { position: 'absolute', inset: 0 },
   ground: { transformOrigin: '50% 66%' },
   centered: { alignItems: 'center', justifyContent: 'center' },

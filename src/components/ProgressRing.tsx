@@ -23,6 +23,8 @@ interface ProgressRingProps {
   /** When set, the ring drains from `progress` to 0 over this duration. */
   drainDurationMs?: number;
   tone?: Tone;
+  /** Tints the inside of the ring. */
+  hasDisc?: boolean;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function ProgressRing({
   progress,
   drainDurationMs,
   tone = 'accent',
+  hasDisc = true,
   children,
 }: ProgressRingProps): ReactElement {
   const palette = usePalette();
@@ -64,11 +67,13 @@ export function ProgressRing({
     <View style={[styles.container, { width: size, height: size }]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.startAtTop]}>
         <Svg width={size} height={size}>
-          <Circle
-            {...center}
-            r={radius - DISC_INSET}
-            fill={palette[`${tone}Tint`]}
-          />
+          {hasDisc && (
+            <Circle
+              {...center}
+              r={radius - DISC_INSET}
+              fill={palette[`${tone}Tint`]}
+            />
+          )}
           {hasTrack && <Circle {...ring} stroke={palette.border} />}
           {progress > 0 && (
             <AnimatedCircle

@@ -20,9 +20,12 @@ interface WindowClass {
   wordWidthScale: number;
 }
 
-/** Classifies the window by how much text fits in it. */
-export function useWindowClass(): WindowClass {
-  const { width, height, fontScale } = useWindowDimensions();
+/** Classifies the window by how much text fits in it, at the system's font scale or the given one. */
+export function useWindowClass(override?: { fontScale: number }): WindowClass {
+  const { width, height, fontScale } = {
+    ...useWindowDimensions(),
+    ...override,
+  };
   const insets = useSafeAreaInsets();
   const usableHeight = height - insets.top - insets.bottom;
   const wordWidthScale = fontScale * TYPEFACES[useLanguage()].wordWidthRatio;

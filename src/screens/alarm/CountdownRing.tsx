@@ -41,6 +41,7 @@ export function CountdownRing({
       <ProgressRing
         size={size}
         tone={tone}
+        hasDisc={false}
         progress={remainingMs / durationMs}
         drainDurationMs={remainingMs}
       >
@@ -48,7 +49,7 @@ export function CountdownRing({
           variant="display"
           fontLanguage="en"
           allowFontScaling={false}
-          style={{ fontSize: size * 0.38, lineHeight: size / 2 }}
+          style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
         >
           {remainingSeconds}
         </AppText>

@@ -9,6 +9,9 @@ import type { OwnerContact } from '../../store/schemas/ownerContact';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 
+/** In a short window, a longer name moves below the button to keep the number in view. */
+const MAX_LEADING_NAME_LENGTH = 20;
+
 export interface FinderCardProps extends OwnerContact {
   /** `compact` is for a phone that is only armed and has no call button; `flat` has no outline. */
   variant?: 'outlined' | 'compact' | 'flat';
@@ -33,23 +36,18 @@ export function FinderCard({
   const hasSmallText = isShort || isCompact;
   const textVariant = hasSmallText ? 'caption' : 'body';
   const hasPhone = phone !== '';
+  const isNameLeading =
+    hasPhone &&
+    name !== '' &&
+    (!isShort || name.length <= MAX_LEADING_NAME_LENGTH);
+  const request = isNameLeading
+    ? t('finder.pleaseCallName', { name })
+    : t('finder.pleaseCall');
 
-  function getRequest(): string | undefined {
-    if (hasPhone) {
-      return name === ''
-        ? t('finder.pleaseCall')
-        : t('finder.pleaseCallName', { name });
-    }
-    return name === '' ? undefined : t('finder.belongsTo', { name });
-  }
+  const isEmpty = !hasPhone && name === '' && message === '';
 
-  const request = getRequest();
-  if (request === undefined && message === '') {
-    return isCompact ? null : (
-      <AppText color="textSecondary" isCentered>
-        {t('finder.handIn')}
-      </AppText>
-    );
+  if (isEmpty && isCompact) {
+    return null;
   }
   return (
     <Card
@@ -58,7 +56,8 @@ export function FinderCard({
         variant === 'flat' && styles.flat,
       ]}
     >
-      {request !== undefined && (
+      {isEmpty && <AppText isCentered>{t('finder.handIn')}</AppText>}
+      {hasPhone && (
         <View accessible>
           <AppText
             role={error ? 'alert' : undefined}
@@ -68,16 +67,14 @@ export function FinderCard({
           >
             {error ?? request}
           </AppText>
-          {hasPhone && (
-            <AppText
-              variant={hasSmallText || isNarrow ? 'title' : 'headline'}
-              fontLanguage="en"
-              isLeftToRight
-              isCentered
-            >
-              {formatPhoneNumber(phone)}
-            </AppText>
-          )}
+          <AppText
+            variant={hasSmallText || isNarrow ? 'title' : 'headline'}
+            fontLanguage="en"
+            isLeftToRight
+            isCentered
+          >
+            {formatPhoneNumber(phone)}
+          </AppText>
         </View>
       )}
       {hasPhone && !isCompact && (
@@ -89,6 +86,11 @@ export function FinderCard({
             onPress={() => onCallPress?.()}
           />
         </View>
+      )}
+      {name !== '' && !isNameLeading && (
+        <AppText variant={textVariant} color="textSecondary" isCentered>
+          {t('finder.belongsTo', { name })}
+        </AppText>
       )}
       {/* Last, so that a long message never pushes the button out of view. */}
       {message !== '' && (

@@ -24,14 +24,24 @@ async function renderRinging(options?: TestAppOptions): Promise<TestApp> {
 }
 
 describe('keypad', () => {
-  it('keeps typed digits from Grace through Ringing to the stolen notice', async () => {
+  it('keeps typed digits from Grace to Ringing', async () => {
     const app = await renderGrace();
+    await app.advanceTimeMs(4000);
 
     await enterPin(TEST_PIN.slice(0, 2));
-    await app.advanceTimeMs(5000);
-    await enterPin(TEST_PIN[2]);
-    await app.advanceTimeMs(60_000);
-    await enterPin(TEST_PIN[3]);
+    await app.advanceTimeMs(2000);
+    await enterPin(TEST_PIN.slice(2));
+
+    expect(app.armState.state).toBe('Disarmed');
+  });
+
+  it('keeps typed digits from Ringing to the stolen notice', async () => {
+    const app = await renderRinging();
+    await app.advanceTimeMs(59_000);
+
+    await enterPin(TEST_PIN.slice(0, 2));
+    await app.advanceTimeMs(2000);
+    await enterPin(TEST_PIN.slice(2));
 
     expect(app.armState.state).toBe('Disarmed');
   });
@@ -71,8 +81,46 @@ it('names the cause and the time until the siren in Grace', async () => {
   ).toBeVisible();
 });
 
+it('asks for the StayPut PIN in Grace', async () => {
+  await renderGrace();
+
+  expect(
+    screen.getByRole('heading', { name: 'Enter your StayPut PIN' }),
+  ).toBeVisible();
+});
+
+describe('Ringing', () => {
+  it('asks for the StayPut PIN', async () => {
+    await renderRinging();
+
+    expect(screen.getByText('Yours? Enter your StayPut PIN')).toBeVisible();
+  });
+
+  it('names the cause', async () => {
+    await renderRinging();
+
+    expect(screen.getByText('The phone was moved.')).toBeVisible();
+  });
+
+  it('names a wrong PIN as the cause', async () => {
+    const app = await renderApp();
+    await app.armPhone();
+    await pressButton('Disarm');
+
+    await enterPin(WRONG_PIN);
+
+    expect(screen.getByText('A wrong PIN was entered.')).toBeVisible();
+  });
+});
+
 describe('fingerprint key', () => {
   const settings = { biometricEnabled: true };
+
+  it('has a visible label', async () => {
+    await renderRinging({ settings });
+
+    expect(screen.getByText('Fingerprint')).toBeVisible();
+  });
 
   it('disarms during a lockout', async () => {
     const app = await renderRinging({ settings });

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canStopOnUnlock } from '../../alarm/stateMachine/statePredicates';
+import { isRinging } from '../../alarm/stateMachine/statePredicates';
 import { HeaderBackButton } from '../../components/HeaderBackButton';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
-import { IconBadge } from '../../components/IconBadge';
+import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { Screen } from '../../components/Screen';
 import { useRecord } from '../../hooks/useRecord';
-import { useWindowClass } from '../../theme/useWindowClass';
-import { PinPrompt } from '../pin/PinPrompt';
+import { AlarmBand } from './AlarmBand';
 import { GracePanel } from './GracePanel';
+import { OwnerContactCard } from './OwnerContactCard';
 import { RingingPanel } from './RingingPanel';
-import { StolenPanel } from './StolenPanel';
-import { UnlockPhoneButton } from './UnlockPhoneButton';
+import { SirenPauseNotice } from './SirenPauseNotice';
+import { StopControls } from './StopControls';
 
 interface KeypadScreenProps {
   /** Returns to the Armed overview. Offered only before a trigger fires. */
@@ -25,7 +25,6 @@ interface KeypadScreenProps {
  */
 export function KeypadScreen({ onCancel }: KeypadScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useWindowClass();
   const armState = useRecord('armState');
   const { state, isStolenNoticeShown } = armState;
 
@@ -33,9 +32,9 @@ export function KeypadScreen({ onCancel }: KeypadScreenProps): ReactElement {
     if (state === 'Armed') {
       return (
         <Hero>
-          <IconBadge icon="lock" size={isShort ? 56 : 88} />
+          <PhoneIllustration icon="key" isProtecting minHeight={0} />
           <Headline
-            title={t('states.Grace')}
+            title={t('pin.enterTitle')}
             subtitle={t('alarm.armed.pinHint')}
           />
         </Hero>
@@ -44,17 +43,28 @@ export function KeypadScreen({ onCancel }: KeypadScreenProps): ReactElement {
     if (state === 'Grace') {
       return <GracePanel />;
     }
-    return isStolenNoticeShown ? <StolenPanel /> : <RingingPanel />;
+    return isStolenNoticeShown ? (
+      <>
+        <AlarmBand title={t('alarm.stolenTitle')} />
+        <OwnerContactCard variant="flat" />
+        <SirenPauseNotice />
+      </>
+    ) : (
+      <RingingPanel />
+    );
   }
 
   return (
     <Screen
       statusBarFill={isStolenNoticeShown ? 'dangerFill' : undefined}
       header={state === 'Armed' && <HeaderBackButton onPress={onCancel} />}
-      footer={<PinPrompt />}
+      footer={
+        <StopControls
+          pinLabel={isRinging(armState) ? t('pin.ownerPrompt') : undefined}
+        />
+      }
     >
       {renderPanel()}
-      {canStopOnUnlock(armState) && <UnlockPhoneButton />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FreeSpace } from '../../components/FreeSpace';
 import { Headline } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -13,27 +14,29 @@ import { SirenPauseNotice } from './SirenPauseNotice';
 export function RingingPanel(): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
-  const { message } = useRecord('ownerContact');
-  const { callPauseStartMs } = useRecord('armState');
+  const { event } = useRecord('armState');
   const title = t('alarm.ringingTitle');
-  const showsIcon = !isShort || (message === '' && callPauseStartMs === null);
   useAnnouncement(title);
   return (
     <View style={[styles.panel, isShort && styles.shortPanel]}>
-      {showsIcon && (
-        <View style={styles.icon}>
-          <Icon name="bell" size={isShort ? 28 : 48} />
-        </View>
-      )}
-      <Headline title={title} />
-      <SirenPauseNotice />
+      <FreeSpace minContentHeight={28} maxHeight={isShort ? 44 : 72}>
+        {({ height }) => <Icon name="bell" size={height} />}
+      </FreeSpace>
+      <Headline
+        title={title}
+        subtitle={event ? t(`alarm.grace.causes.${event.trigger}`) : undefined}
+      />
       <OwnerContactCard />
+      <SirenPauseNotice />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  shortPanel: { gap: spacing.sm },
-  icon: { alignItems: 'center' },
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  shortPanel: { gap: spacing.xs },
 });

@@ -12,18 +12,26 @@ import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
 import { LoadingState } from '../../components/LoadingState';
 import { useSystemActions } from '../../hooks/useSystemActions';
-import { ProgressSummary } from './ProgressSummary';
-import { StatusRow } from './StatusRow';
-import { useChecklist } from './useChecklist';
+import { MetRowGroup, NextFixCard, UnmetRow } from './ChecklistRows';
+import { SetupSummary } from './SetupSummary';
+import type { ChecklistState } from './useChecklist';
+
+interface ChecklistContentProps {
+  checklist: ChecklistState;
+  /** The headline while a fix is left. By default it is their number. */
+  incompleteTitle?: string;
+}
 
 /** The checklist as children of a `Screen`; onboarding shows it too. */
-export function ChecklistContent(): ReactElement {
+export function ChecklistContent({
+  checklist,
+  incompleteTitle,
+}: ChecklistContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showDialog = useShowDialog();
   const { fixRequirement } = useSystemActions();
-  const { isLoaded, hasFailed, rows, fixCount, refreshChecklist } =
-    useChecklist();
+  const { isLoaded, hasFailed, rows, fixCount, refreshChecklist } = checklist;
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function retryLoading(): Promise<void> {
@@ -57,12 +65,8 @@ export function ChecklistContent(): ReactElement {
     return (
       groupRows.length > 0 && (
         <Card title={title}>
-          {groupRows.map(row => (
-            <StatusRow
-              key={row.id}
-              {...row}
-              onFixPress={() => fixRow(row.id)}
-            />
+          {groupRows.map(({ id }) => (
+            <UnmetRow key={id} id={id} onFixPress={() => fixRow(id)} />
           ))}
         </Card>
       )
@@ -89,30 +93,30 @@ export function ChecklistContent(): ReactElement {
   if (!isLoaded) {
     return <LoadingState label={t('checklist.loading')} />;
   }
-  const isComplete = fixCount === 0;
+  const [nextRow, ...laterRows] = rows.filter(row => !row.isMet);
+  const countText = t('checklist.fixCount', { count: fixCount });
+  const summary = nextRow
+    ? {
+        title: incompleteTitle ?? countText,
+        message: incompleteTitle ? countText : t('checklist.fixMessage'),
+      }
+    : { title: t('checklist.allSet'), message: t('checklist.allSetMessage') };
   return (
     <>
-      <ProgressSummary
-        doneCount={rows.length - fixCount}
-        totalCount={rows.length}
-        title={
-          isComplete
-            ? t('checklist.allSet')
-            : t('checklist.fixCount', { count: fixCount })
-        }
-        message={
-          isComplete ? t('checklist.allSetMessage') : t('checklist.fixMessage')
-        }
-      />
-      {renderGroup(
-        t('checklist.unmetTitle'),
-        rows.filter(row => !row.isMet),
+      <SetupSummary {...summary} icon="list-check" isComplete={!nextRow} />
+      {nextRow && (
+        <NextFixCard id={nextRow.id} onFixPress={() => fixRow(nextRow.id)} />
       )}
       {renderGroup(
-        t('checklist.ready'),
-        rows.filter(row => row.isMet),
+        t('checklist.essentialTitle'),
+        laterRows.filter(row => row.isEssential),
+      )}
+      {renderGroup(
+        t('checklist.recommendedTitle'),
+        laterRows.filter(row => !row.isEssential),
       )}
       <Card>
+        {fixCount < rows.length && <MetRowGroup rows={rows} />}
         <LinkRow
           icon="power-off"
           title={t('powerOffGuide.link')}

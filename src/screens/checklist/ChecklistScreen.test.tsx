@@ -31,20 +31,62 @@ describe('checklist rows', () => {
     ).toBeVisible();
   });
 
+  it('leads with an essential fix', async () => {
+    await openChecklistWithout('overlay', 'batteryExemption');
+
+    const [firstFix] = screen.getAllByRole('button', { name: /^Fix/ });
+
+    expect(firstFix).toHaveAccessibleName('Fix: Battery');
+  });
+
+  it('folds the rows that are met', async () => {
+    await openChecklistWithout('overlay');
+
+    expect(screen.getByText('8 of 9 are OK')).toBeVisible();
+    expect(screen.queryByText('Battery')).toBeNull();
+  });
+
+  it('follows Do Not Disturb while the app stays open', async () => {
+    const app = await openChecklist();
+
+    await app.runAction(() =>
+      app.phone.systemSettings.setRequirement('audibleAlarms', false),
+    );
+
+    expect(
+      screen.getByRole('button', { name: 'Fix: Do Not Disturb' }),
+    ).toBeVisible();
+  });
+
+  it('asks to fix a Do Not Disturb policy that would mute alarms', async () => {
+    await openChecklist({
+      setUp(phone) {
+        phone.systemSettings.doesPolicyExcludeAlarms = true;
+      },
+    });
+
+    expect(
+      screen.getByRole('button', { name: 'Fix: Do Not Disturb' }),
+    ).toBeVisible();
+  });
+
   it('shows the camera row while intruder photo is in effect', async () => {
     await openChecklist({ isPro: true, settings: { intruderPhoto: true } });
+    await pressButton(/^Ready/);
 
     expect(screen.getByText('Camera')).toBeVisible();
   });
 
   it('omits the camera row when intruder photo is stored without Pro', async () => {
     await openChecklist({ settings: { intruderPhoto: true } });
+    await pressButton(/^Ready/);
 
     expect(screen.queryByText('Camera')).toBeNull();
   });
 
   it('shows the call row once an owner number is saved', async () => {
     await openChecklist({ setUp: addSampleContact });
+    await pressButton(/^Ready/);
 
     expect(screen.getByText('Phone calls')).toBeVisible();
   });
@@ -154,7 +196,7 @@ describe('reading the system status', () => {
   it('reads again when the screen regains focus', async () => {
     const { phone } = await openChecklist();
     await pressButton(/Lock before power-off/);
-    phone.systemSettings.setRequirement('audibleAlarms', false);
+    phone.systemSettings.setRequirement('overlay', false);
 
     await pressButton('Back');
 

@@ -4,13 +4,13 @@ import { POWER_OFF_LOCKS } from '../../checklist/powerOffLock';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow } from '../../components/ListRow';
-import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useSystemActions } from '../../hooks/useSystemActions';
+import { MetRow, UnmetRow } from './ChecklistRows';
 import { PowerOffSteps } from './PowerOffSteps';
-import { StatusRow } from './StatusRow';
+import { SetupSummary } from './SetupSummary';
 import { useBrand } from './useBrand';
 
 export function PowerOffGuideScreen(): ReactElement {
@@ -21,7 +21,8 @@ export function PowerOffGuideScreen(): ReactElement {
   const powerOffLock = POWER_OFF_LOCKS[vendor];
   return (
     <Screen header={<ScreenHeader title={t('powerOffGuide.title')} />}>
-      <NoticeBanner
+      <SetupSummary
+        isComplete={false}
         icon="power-off"
         title={t('powerOffGuide.limitTitle')}
         message={t('powerOffGuide.limitMessage')}
@@ -44,11 +45,14 @@ export function PowerOffGuideScreen(): ReactElement {
         title={t('powerOffGuide.keepOn')}
         footnote={t('powerOffGuide.keepOnReason')}
       >
-        <StatusRow
-          id="screenLock"
-          isMet={isDeviceSecure}
-          onFixPress={() => fixRequirement('screenLock')}
-        />
+        {isDeviceSecure ? (
+          <MetRow id="screenLock" />
+        ) : (
+          <UnmetRow
+            id="screenLock"
+            onFixPress={() => fixRequirement('screenLock')}
+          />
+        )}
         <LinkRow
           icon="location-crosshairs"
           title={t('powerOffGuide.findHub')}

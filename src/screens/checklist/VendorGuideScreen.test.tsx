@@ -54,6 +54,7 @@ it('completes the checklist once every step is confirmed', async () => {
 
 it('lets the owner undo a confirmation', async () => {
   await openChecklistOn('samsung', SAMSUNG_STEP_IDS);
+  await pressButton(/^Ready/);
   await pressButton(/Samsung settings/);
 
   await pressControl('checkbox', 'Done: Keep StayPut awake');

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
-import { ProgressSummary } from './ProgressSummary';
+import { SetupSummary } from './SetupSummary';
 import { useBrand } from './useBrand';
 import { VendorStepCard } from './VendorStepCard';
 
@@ -29,9 +29,9 @@ export function VendorGuideScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <ProgressSummary
-        doneCount={steps.length - remainingCount}
-        totalCount={steps.length}
+      <SetupSummary
+        icon="gear"
+        isComplete={isComplete}
         title={
           isComplete
             ? t('checklist.allSet')

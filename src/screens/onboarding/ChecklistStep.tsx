@@ -1,23 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { ChecklistContent } from '../checklist/ChecklistContent';
+import { useChecklist } from '../checklist/useChecklist';
 import type { StepProps } from './StepProps';
 
 export function ChecklistStep({ header, onComplete }: StepProps): ReactElement {
   const { t } = useTranslation();
+  const checklist = useChecklist();
   const title = t('onboarding.checklistTitle');
   useAnnouncement(title);
   return (
     <Screen
       header={header}
-      footer={<Button label={t('onboarding.finish')} onPress={onComplete} />}
+      footer={
+        <Button
+          variant={
+            checklist.isLoaded && checklist.fixCount === 0
+              ? 'primary'
+              : 'secondary'
+          }
+          label={t('onboarding.finish')}
+          onPress={onComplete}
+        />
+      }
     >
-      <Headline title={title} isCentered={false} />
-      <ChecklistContent />
+      <ChecklistContent checklist={checklist} incompleteTitle={title} />
     </Screen>
   );
 }

@@ -1,43 +1,54 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useBackButton } from '../../components/useBackButton';
-import { useIsFingerprintAvailable } from '../../hooks/useIsFingerprintAvailable';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
+import {
+  ONBOARDING_STEPS,
+  type OnboardingStep,
+} from '../../store/schemas/checklist';
 import { PinCreation } from '../pin/PinCreation';
 import { ChecklistStep } from './ChecklistStep';
-import { FingerprintStep } from './FingerprintStep';
 import { LanguageStep } from './LanguageStep';
 import { StepHeader } from './StepHeader';
+import { StopMethodsStep } from './StopMethodsStep';
 
-const STEPS = ['language', 'pin', 'fingerprint', 'checklist'] as const;
-type Step = (typeof STEPS)[number];
+/** The stored step, unless it needs a PIN that is missing. */
+function getCurrentStep(
+  storedStep: OnboardingStep | null,
+  hasPin: boolean,
+): OnboardingStep {
+  if (hasPin) {
+    return storedStep ?? 'stopMethods';
+  }
+  return storedStep === null || storedStep === 'language' ? 'language' : 'pin';
+}
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { engine } = useServices();
+  const { engine, stores } = useServices();
   const trySave = useTrySave();
   const saveSettings = useSaveRecord('settings');
   const { isOnboarded } = useRecord('settings');
   const { credential } = useRecord('pin');
-  const isFingerprintAvailable = useIsFingerprintAvailable();
-  // Android can end the process while the checklist has a system page open.
-  const [step, setStep] = useState<Step>(credential ? 'checklist' : 'language');
+  // Stored, because Android can end the process while a system page is open.
+  const { onboardingStep } = useRecord('checklist');
 
-  const steps = STEPS.filter(
-    name => name !== 'fingerprint' || isFingerprintAvailable || name === step,
+  const step = getCurrentStep(onboardingStep, credential !== null);
+  const stepIndex = ONBOARDING_STEPS.indexOf(step);
+  const moveBySteps = useCallback(
+    (offset: number) =>
+      stores.checklist.saveWithRetry({
+        onboardingStep: ONBOARDING_STEPS[stepIndex + offset],
+      }),
+    [stepIndex, stores],
   );
-  const stepIndex = steps.indexOf(step);
-  const previousStep = steps[stepIndex - 1];
-  const showPreviousStep = useCallback(
-    () => setStep(previousStep),
-    [previousStep],
-  );
-  const showNextStep = (): void => setStep(steps[stepIndex + 1]);
+  const showPreviousStep = useCallback(() => moveBySteps(-1), [moveBySteps]);
+  const showNextStep = (): void => moveBySteps(1);
   const savePin = (pin: string): boolean => trySave(() => engine.savePin(pin));
   useBackButton(useIsFocused() && stepIndex > 0 ? showPreviousStep : undefined);
 
@@ -53,7 +64,7 @@ export function OnboardingScreen(): ReactElement {
   const header = (
     <StepHeader
       stepIndex={stepIndex}
-      stepCount={steps.length}
+      stepCount={ONBOARDING_STEPS.length}
       onBackPress={showPreviousStep}
     />
   );
@@ -67,8 +78,8 @@ export function OnboardingScreen(): ReactElement {
           onCreate={pin => savePin(pin) && showNextStep()}
         />
       );
-    case 'fingerprint':
-      return <FingerprintStep header={header} onComplete={showNextStep} />;
+    case 'stopMethods':
+      return <StopMethodsStep header={header} onComplete={showNextStep} />;
     case 'checklist':
       return (
         <ChecklistStep

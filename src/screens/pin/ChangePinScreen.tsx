@@ -3,33 +3,35 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
-import { IconBadge } from '../../components/IconBadge';
+import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
-import { useIsForeground } from '../../hooks/useIsForeground';
 import { useTrySave } from '../../hooks/useTrySave';
 import { useServices } from '../../services/ServicesContext';
-import { useWindowClass } from '../../theme/useWindowClass';
+import { ForgotPinButton } from './ForgotPinButton';
 import { PinCreation } from './PinCreation';
 import { PinPrompt } from './PinPrompt';
 
 export function ChangePinScreen(): ReactElement {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
-  const { engine } = useServices();
-  const { isShort } = useWindowClass();
-  const isForeground = useIsForeground();
+  const { engine, platform } = useServices();
   const trySave = useTrySave();
   const [isVerified, setIsVerified] = useState(false);
   const header = <ScreenHeader title={t('changePin.title')} />;
 
-  useEffect(() => {
-    // Whoever opens the app next may not be the owner.
-    if (!isForeground) {
-      setIsVerified(false);
-    }
-  }, [isForeground]);
+  // Whoever opens the app next may not be the owner. Only the change to the background
+  // counts, because the screen lock's result arrives before the activity resumes.
+  useEffect(
+    () =>
+      platform.appVisibility.subscribe(isForeground => {
+        if (!isForeground) {
+          setIsVerified(false);
+        }
+      }),
+    [platform],
+  );
 
   function savePin(pin: string): void {
     if (trySave(() => engine.savePin(pin))) {
@@ -47,11 +49,12 @@ export function ChangePinScreen(): ReactElement {
       footer={<PinPrompt onAccept={() => setIsVerified(true)} />}
     >
       <Hero>
-        {!isShort && <IconBadge icon="lock" size={72} />}
+        <PhoneIllustration icon="key" isProtecting minHeight={0} />
         <Headline
           title={t('changePin.currentTitle')}
           subtitle={t('changePin.currentHint')}
         />
+        <ForgotPinButton onConfirm={() => setIsVerified(true)} />
       </Hero>
     </Screen>
   );

@@ -4,14 +4,16 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
-import { IconBadge } from '../../components/IconBadge';
+import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { PinDots } from '../../components/PinDots';
 import { PinKeypad } from '../../components/PinKeypad';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useDeviceState } from '../../hooks/useDeviceState';
 import { PIN_LENGTH_RANGE } from '../../store/schemas/pin';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
+import { usePinEntry } from './usePinEntry';
 
 interface PinCreationProps {
   header: ReactNode;
@@ -26,65 +28,66 @@ export function PinCreation({
 }: PinCreationProps): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
-  const [digits, setDigits] = useState('');
-  const [firstEntry, setFirstEntry] = useState<string | null>(null);
-  const [mismatchCount, setMismatchCount] = useState(0);
+  const { isDeviceSecure } = useDeviceState();
+  const [newPin, setNewPin] = useState('');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmation = usePinEntry(newPin.length, pin => {
+    if (pin === newPin) {
+      onCreate(pin);
+    }
+    return pin === newPin;
+  });
 
-  const isConfirming = firstEntry !== null;
   const title = t(isConfirming ? 'pin.confirmTitle' : 'pin.createTitle');
-  const hint = t(isConfirming ? 'pin.confirmHint' : 'pin.createHint');
+  const creationHint = t(
+    isDeviceSecure ? 'pin.createHint' : 'pin.createHintWithoutLock',
+  );
+  const hint = isConfirming ? t('pin.confirmHint') : creationHint;
   const error =
-    mismatchCount > 0 && digits === '' ? t('pin.mismatch') : undefined;
+    confirmation.rejectionCount > 0 && confirmation.digitCount === 0
+      ? t('pin.mismatch')
+      : undefined;
   useAnnouncement(title);
   useAnnouncement(error);
 
   function appendDigit(digit: string): void {
-    const pin = (digits + digit).slice(0, PIN_LENGTH_RANGE.maximum);
-    if (pin.length !== firstEntry?.length) {
-      setDigits(pin);
-      return;
-    }
-    setDigits('');
-    if (pin === firstEntry) {
-      onCreate(pin);
-    } else {
-      setMismatchCount(mismatchCount + 1);
-    }
+    setNewPin((newPin + digit).slice(0, PIN_LENGTH_RANGE.maximum));
   }
 
-  function startEntry(pinToConfirm: string | null): void {
-    setFirstEntry(pinToConfirm);
-    setDigits('');
-    setMismatchCount(0);
+  function deleteDigit(): void {
+    setNewPin(newPin.slice(0, -1));
+  }
+
+  function restartCreation(): void {
+    setNewPin('');
+    setIsConfirming(false);
+    confirmation.resetEntry();
   }
 
   const footer = (
-    <View style={{ gap: isShort ? spacing.md : spacing.xl }}>
+    <View style={{ gap: isShort ? spacing.sm : spacing.lg }}>
       <PinDots
-        dotCount={
-          firstEntry?.length ??
-          Math.max(digits.length, PIN_LENGTH_RANGE.minimum)
-        }
-        filledCount={digits.length}
-        rejectionCount={mismatchCount}
+        dotCount={Math.max(newPin.length, PIN_LENGTH_RANGE.minimum)}
+        filledCount={isConfirming ? confirmation.digitCount : newPin.length}
+        rejectionCount={confirmation.rejectionCount}
       />
       <PinKeypad
-        onDigitPress={appendDigit}
-        onDeletePress={() => setDigits(digits.slice(0, -1))}
+        onDigitPress={isConfirming ? confirmation.appendDigit : appendDigit}
+        onDeletePress={isConfirming ? confirmation.deleteDigit : deleteDigit}
       />
       {isConfirming ? (
         <Button
           variant="secondary"
           isCompact={isShort}
           label={t('pin.startOver')}
-          onPress={() => startEntry(null)}
+          onPress={restartCreation}
         />
       ) : (
         <Button
           isCompact={isShort}
           label={t('common.continue')}
-          isDisabled={digits.length < PIN_LENGTH_RANGE.minimum}
-          onPress={() => startEntry(digits)}
+          isDisabled={newPin.length < PIN_LENGTH_RANGE.minimum}
+          onPress={() => setIsConfirming(true)}
         />
       )}
     </View>
@@ -93,7 +96,7 @@ export function PinCreation({
   return (
     <Screen header={header} footer={footer}>
       <Hero>
-        {!isShort && <IconBadge icon="key" size={72} />}
+        <PhoneIllustration icon="key" minHeight={0} />
         <Headline
           title={title}
           subtitle={error ?? hint}

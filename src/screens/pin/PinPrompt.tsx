@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canStopByFingerprint } from '../../alarm/stateMachine/statePredicates';
@@ -14,14 +14,17 @@ import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { LockoutTimer } from './LockoutTimer';
+import { usePinEntry } from './usePinEntry';
 
 interface PinPromptProps {
+  /** Asks for the PIN, on a screen whose headline does not. */
+  label?: string;
   /** Called after the correct PIN. The engine disarms by itself. */
   onAccept?(): void;
 }
 
 /** Asks for the stored PIN, and submits it at the last digit. */
-export function PinPrompt({ onAccept }: PinPromptProps): ReactElement {
+export function PinPrompt({ label, onAccept }: PinPromptProps): ReactElement {
   const { t } = useTranslation();
   const { engine } = useServices();
   const { isShort } = useWindowClass();
@@ -30,8 +33,13 @@ export function PinPrompt({ onAccept }: PinPromptProps): ReactElement {
   const pinLength = useRecord('pin').credential?.pinLength ?? 0;
   const lockoutSeconds = useRemainingSeconds(lockout?.deadlineMs ?? 0);
   const isFingerprintAvailable = useIsFingerprintAvailable();
-  const [digits, setDigits] = useState('');
-  const [rejectionCount, setRejectionCount] = useState(0);
+  const entry = usePinEntry(pinLength, pin => {
+    const isAccepted = engine.submitPin(pin) === 'accepted';
+    if (isAccepted) {
+      onAccept?.();
+    }
+    return isAccepted;
+  });
 
   const isLockedOut = lockoutSeconds > 0;
   const failureText = t('pin.wrongCount', { count: failCount });
@@ -40,62 +48,63 @@ export function PinPrompt({ onAccept }: PinPromptProps): ReactElement {
   const fingerprintKey: PinKeyProps = {
     icon: 'fingerprint',
     label: t('pin.useFingerprint'),
+    caption: t('pin.fingerprintKey'),
     onPress: engine.promptFingerprint,
   };
   useAnnouncement(
-    rejectionCount > 0 && failCount > 0 ? failureText : undefined,
+    entry.rejectionCount > 0 && failCount > 0 ? failureText : undefined,
   );
   // Also tells TalkBack users that a lockout has ended.
-  useAnnouncement(isLockedOut ? undefined : t('states.Grace'));
-
-  function appendDigit(digit: string): void {
-    const pin = digits + digit;
-    if (pin.length < pinLength) {
-      setDigits(pin);
-      return;
-    }
-    setDigits('');
-    if (engine.submitPin(pin) === 'accepted') {
-      onAccept?.();
-    } else {
-      setRejectionCount(rejectionCount + 1);
-    }
-  }
+  useAnnouncement(isLockedOut ? undefined : t('pin.enterTitle'));
 
   return (
     <View style={isShort ? styles.shortPrompt : styles.prompt}>
       <View style={!isShort && styles.status}>
-        {isLockedOut ? (
-          <LockoutTimer remainingSeconds={lockoutSeconds} />
-        ) : (
-          <PinDots
-            dotCount={pinLength}
-            filledCount={digits.length}
-            rejectionCount={rejectionCount}
-          />
-        )}
-        {failCount > 0 && (
-          <AppText
-            variant={isShort ? 'caption' : 'body'}
-            color="dangerText"
-            isCentered
-          >
-            {failureText}
+        {isLockedOut && <LockoutTimer remainingSeconds={lockoutSeconds} />}
+        {!isLockedOut && label !== undefined && (
+          <AppText variant={isShort ? 'label' : 'heading'} isCentered>
+            {label}
           </AppText>
         )}
+        <View style={isShort ? styles.shortProgress : styles.status}>
+          {!isLockedOut && (
+            <PinDots
+              dotCount={pinLength}
+              filledCount={entry.digitCount}
+              rejectionCount={entry.rejectionCount}
+            />
+          )}
+          {failCount > 0 && (
+            <AppText
+              variant={isShort ? 'caption' : 'body'}
+              color="dangerText"
+              isCentered
+            >
+              {failureText}
+            </AppText>
+          )}
+        </View>
       </View>
       <PinKeypad
         isDisabled={isLockedOut}
         extraKey={acceptsFingerprint ? fingerprintKey : undefined}
-        onDigitPress={appendDigit}
-        onDeletePress={() => setDigits(digits.slice(0, -1))}
+        onDigitPress={entry.appendDigit}
+        onDeletePress={entry.deleteDigit}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: spacing.md, paddingBottom: spacing.sm },
-  shortPrompt: { gap: spacing.sm },
-  status: { minHeight: 52, justifyContent: 'center', gap: spacing.xs },
+  prompt: { gap: spacing.lg, paddingBottom: spacing.sm },
+  // Takes back half of the footer's padding for the content above.
+  shortPrompt: { gap: spacing.xs, marginBottom: -spacing.sm },
+  status: { gap: spacing.sm },
+  shortProgress: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+  },
 });

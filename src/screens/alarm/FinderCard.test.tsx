@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+import { addSampleContact } from '../../../dev/sampleData';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+it('has the request but no call button on the Armed screen', async () => {
+  const app = await renderApp({ setUp: addSampleContact });
+
+  await app.armPhone();
+
+  expect(
+    screen.getByText('Found this phone? Please call Asha Rao'),
+  ).toBeVisible();
+  expect(screen.queryByText('Call the owner')).toBeNull();
+});
+
+it('is absent from the Armed screen without a contact', async () => {
+  const app = await renderApp();
+
+  await app.armPhone();
+
+  expect(screen.queryByText(/Found this phone/)).toBeNull();
+});
+
+it('names an owner who has saved no number', async () => {
+  const app = await renderApp({
+    setUp: (_phone, stores) =>
+      stores.ownerContact.saveChanges({ name: 'Asha' }),
+  });
+
+  await app.startRinging();
+
+  expect(screen.getByText('This phone belongs to Asha')).toBeVisible();
+});
