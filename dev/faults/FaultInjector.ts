@@ -12,7 +12,8 @@ export class FaultInjector {
   hasLostWrites = false;
   /** Photos whose process died after saving the file and before recording it. */
   readonly unrecordedFilePaths = new Set<string>();
-  private readonly unsavedKeys = new Set<string>();
+  private readonly recordedFilePaths = new Set<string>();
+private readonly unsavedKeys = new Set<string>();
 
   constructor(private readonly phone: FakePhone) {}
 
@@ -31,7 +32,7 @@ export class FaultInjector {
     const setString = storage.setString.bind(storage);
     storage.setString = (key, value): void => {
       if (this.writeCountUntilCrash === 0) {
-        this.crashBeforeWrite(value);
+        this.crashBeforeWrite();
         return;
       }
       this.writeCountUntilCrash -= 1;
@@ -39,6 +40,7 @@ export class FaultInjector {
       this.unsavedKeys.add(key);
       setString(key, value);
       this.unsavedKeys.delete(key);
+this.phone.fileStorage.listFilePaths().filter(filePath => value.includes(filePath)).forEach(filePath => this.recordedFilePaths.add(filePath));
     };
   }
 
@@ -83,14 +85,9 @@ export class FaultInjector {
     this.hasLostWrites ||= this.unsavedKeys.size > 0;
   }
 
-  private crashBeforeWrite(value: string): void {
+  private crashBeforeWrite(): void {
     this.writeCountUntilCrash = Infinity;
-    const storedText = Object.values(this.phone.storage.values).join();
-    for (const filePath of this.phone.fileStorage.listFilePaths()) {
-      if (value.includes(filePath) && !storedText.includes(filePath)) {
-        this.unrecordedFilePaths.add(filePath);
-      }
-    }
-    this.phone.terminateProcess();
+    for (const filePath of this.phone.fileStorage.listFilePaths()) { if (!this.recordedFilePaths.has(filePath)) { this.unrecordedFilePaths.add(filePath); } }
+this.phone.terminateProcess();
   }
 }

@@ -3,8 +3,11 @@ import {
   isRinging,
 } from '../../src/alarm/stateMachine/statePredicates';
 import { TRIGGERS } from '../../src/types/alarm';
-import { listLiftsOfSettledPhone } from './invariants';
 import type { StepRecord, Trace, Transition } from './observation';
+import {
+  listLiftsOfRestingPhone,
+  listUntouchedRecords,
+} from './triggerInvariants';
 
 type TracePredicate = (trace: Trace) => boolean;
 
@@ -58,8 +61,12 @@ export const COVERAGE_CONDITIONS: Record<string, TracePredicate> = {
   'a trigger that waits for the lock': matchTransition(
     ({ next }) => findPendingReason(next) === 'phoneInUse',
   ),
-  'a lift of a settled phone': trace =>
-    listLiftsOfSettledPhone(trace).length > 0,
+  'a lift of a resting phone': trace =>
+    listLiftsOfRestingPhone(trace).length > 0,
+  'an untouched Armed phone': trace =>
+    listUntouchedRecords(trace).some(
+      ({ before }) => before.armState.state === 'Armed',
+    ),
   'a failed write': matchFailure('write'),
   'a failed siren': matchFailure('play siren'),
   'a refused service': matchFailure('apply snapshot'),
@@ -82,6 +89,12 @@ export const COVERAGE_CONDITIONS: Record<string, TracePredicate> = {
   'a reboot while not Disarmed': matchStep(
     ({ stepName, before }) =>
       stepName === 'rebootPhone' && before.armState.state !== 'Disarmed',
+  ),
+  ...Object.fromEntries(
+    TRIGGERS.map(trigger => [
+      `a probe of ${trigger}`,
+      ({ probes }: Trace) => probes.some(probe => probe.trigger === trigger),
+    ]),
   ),
   ...Object.fromEntries(
     TRIGGERS.map(trigger => [

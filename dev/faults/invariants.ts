@@ -1,34 +1,28 @@
 import {
   isRinging,
-  isServiceNotRunning,
   isTriggered,
-  requiresAuthentication,
 } from '../../src/alarm/stateMachine/statePredicates';
 import {
   DEFAULT_VOLUME_INDEX,
   MAX_VOLUME_INDEX,
 } from '../fakes/FakeVolumeLock';
-import type { StepRecord, Trace } from './observation';
-import { getStep } from './sequence';
+import {
+  checkCondition,
+  ranInOneProcess,
+  type StepRecord,
+  type Trace,
+} from './observation';
+import {
+  checkLiftOpensEvent,
+  checkNoAlarmWithoutStimulus,
+  checkProtectedPhoneRings,
+  checkUntouchedPhoneIsSilent,
+} from './triggerInvariants';
 
 // A process that dies while storage refuses its writes takes those records with it.
 // From then on (`hasLostWrites`), the checks that span a restart do not apply.
 
 const MAX_CALL_PAUSE_MS = 60_000;
-
-function checkCondition(
-  isMet: boolean,
-  message: string,
-  record?: StepRecord,
-): void {
-  if (!isMet) {
-    throw new Error(record ? `${message}, at ${record.stepName}` : message);
-  }
-}
-
-function ranInOneProcess({ before, after }: StepRecord): boolean {
-  return before.processId !== null && before.processId === after.processId;
-}
 
 function isCorrectPinAllowed({ stepName, before }: StepRecord): boolean {
   return stepName === 'submitCorrectPin' && before.lockoutRemainingMs === 0;
@@ -42,8 +36,9 @@ function isPermittedWithoutPin(
     (stepName === 'scanOwnerFingerprint' && settings.biometricEnabled) ||
     (stepName === 'unlockPhone' &&
       settings.stopOnUnlock &&
-      before.device.isDeviceLocked)
-  );
+      before.device.isDeviceLocked) ||
+// The first process of a boot that completes its restore applies the first unlock.
+(settings.stopOnUnlock && before.device.isDeviceSecure && isTriggered(before.armState) && before.armState.bootCount !== before.bootCount));
 }
 
 function checkAlarmEndsOnlyAsPermitted(trace: Trace): void {
@@ -190,79 +185,16 @@ function checkSirenIsAudible({ records, sequence }: Trace): void {
     }
     if (after.processId !== null && isRinging(after.armState)) {
       const isCallPause =
-        after.device.callState === 'active' && eventPauseMs <= pauseLimitMs;
-      const isAudible = after.isSirenAudible || after.isSpeaking;
+        ['active', 'communication'].includes(after.device.callState) &&
+        eventPauseMs <= pauseLimitMs;
+      const isAudible =
+        after.isSirenAudible || after.isSpeaking || after.device.isAlarmMuted;
       checkCondition(
         isCallPause || (isAudible && after.volumeIndex === MAX_VOLUME_INDEX),
         `the siren is silent or below full volume in ${after.armState.state}`,
         record,
       );
     }
-  }
-}
-
-function checkNoAlarmWithoutStimulus({ records }: Trace): void {
-  // The triggers that were disturbed since the triggers last started.
-  const stimulatedTriggers = new Set<string | undefined>();
-  for (const record of records.filter(({ after }) => !after.hasLostWrites)) {
-    const addStimuli = (): void => {
-      stimulatedTriggers.add(getStep(record.stepName).trigger);
-      if (record.after.isMoving) {
-        stimulatedTriggers.add('motion');
-      }
-    };
-    if (record.before.armState.state !== 'Disarmed') {
-      addStimuli();
-    }
-    for (const { previous, next } of record.transitions) {
-      if (isTriggered(next) && !isTriggered(previous)) {
-        checkCondition(
-          requiresAuthentication(previous) &&
-            stimulatedTriggers.has(next.event?.trigger),
-          `trigger ${next.event?.trigger} fired without a disturbance`,
-          record,
-        );
-      } else if (next.state === 'Disarmed' || isTriggered(previous)) {
-        stimulatedTriggers.clear();
-      }
-      if (next.state !== 'Disarmed') {
-        addStimuli();
-      }
-    }
-  }
-}
-
-/** Lists each lift that follows a `settlePhone` step spent Armed, with motion expected to work. */
-export function listLiftsOfSettledPhone(trace: Trace): StepRecord[] {
-  return trace.records.filter((record, index) => {
-    const settling = trace.records[index - 1];
-    const { activeTriggers } = record.before.armState;
-    return (
-      record.stepName === 'liftPhone' &&
-      settling.stepName === 'settlePhone' &&
-      ranInOneProcess(settling) &&
-      ranInOneProcess(record) &&
-      settling.before.armState.state === 'Armed' &&
-      settling.transitions.every(({ next }) => next.state === 'Armed') &&
-      !record.before.isAccelerometerStalled &&
-      // Android withholds samples without the service, and the app then shows "Not protected".
-      !isServiceNotRunning(settling.before.armState) &&
-      (activeTriggers.includes('motion') ||
-        (trace.sequence.triggers.motion && !activeTriggers.includes('pocket')))
-    );
-  });
-}
-
-function checkLiftOpensEvent(trace: Trace): void {
-  for (const record of listLiftsOfSettledPhone(trace)) {
-    const { before, after } = record;
-    const hasScheduleEnded =
-      before.armState.isScheduled && after.armState.state === 'Disarmed';
-    checkCondition(
-      after.armState.event !== null || hasScheduleEnded,
-      `state is ${after.armState.state} with no event after a lift`,
-      record,
-    );
   }
 }
 
@@ -277,8 +209,12 @@ export const INVARIANTS: Record<string, (trace: Trace) => void> = {
     checkDisarmedReleasesResources,
   'each alarm has exactly one event': checkOneEventPerAlarm,
   'deleting an event leaves no photo file': checkDeletionLeavesNoPhoto,
-  'the siren is audible while Ringing, outside a call pause or an utterance':
+  'the siren is audible while Ringing, outside a call pause, an utterance or Do Not Disturb':
     checkSirenIsAudible,
-  'an undisturbed phone never rings': checkNoAlarmWithoutStimulus,
-  'a lift of a settled Armed phone always opens an event': checkLiftOpensEvent,
+  'no trigger fires without its stimulus': checkNoAlarmWithoutStimulus,
+  'a lift of a resting Armed phone always opens an event': checkLiftOpensEvent,
+  'while the status is protected, an active trigger sounds the siren by the end of Grace':
+    checkProtectedPhoneRings,
+  'a phone that no one touches, with no device change, never rings':
+    checkUntouchedPhoneIsSilent,
 };

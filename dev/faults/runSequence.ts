@@ -1,11 +1,9 @@
-import { genSaltSync, hashSync } from 'bcryptjs';
 import { SPEECH_TIMEOUT_MS } from '../../src/alarm/outputs/spokenWarning';
 import type { Stores } from '../../src/store/createStores';
 import { DISARMED_STATE } from '../../src/store/schemas/armState';
 import type { FakePhone } from '../fakes/FakePhone';
 import { addInterruptions } from '../testing/addInterruptions';
 import { TestApp } from '../testing/TestApp';
-import { TEST_PIN } from '../testPins';
 import { FaultInjector } from './FaultInjector';
 import {
   observePhone,
@@ -17,14 +15,6 @@ import {
 import { getStep, type Sequence, type StepName } from './sequence';
 import type { StepContext } from './steps/Step';
 
-/** bcrypt's minimum cost, because hashing is the slowest part of a sequence. */
-const PIN_SALT = genSaltSync(4);
-const CREDENTIAL = {
-  pinHash: hashSync(TEST_PIN, PIN_SALT),
-  pinSalt: PIN_SALT,
-  pinLength: TEST_PIN.length,
-};
-
 function setUpPhone(
   sequence: Sequence,
   phone: FakePhone,
@@ -32,7 +22,7 @@ function setUpPhone(
 ): void {
   phone.deviceMonitor.updateState(sequence.device);
   phone.proximitySensor.setCovered(sequence.isInPocket);
-  stores.pin.saveChanges({ credential: CREDENTIAL });
+
   stores.armState.saveChanges(DISARMED_STATE);
   addInterruptions(stores, sequence.earlierEventCount);
 }
@@ -61,6 +51,7 @@ class StepRecorder {
       phone: app.phone,
       faults,
       deletedEventIds: new Set(),
+      probes: [],
     };
     faults.skewTimers(sequence.timerSkewMs);
     if (sequence.queuesDeviceEvents) {
@@ -135,6 +126,7 @@ export async function runSequence(sequence: Sequence): Promise<Trace> {
   return {
     sequence,
     records: recorder.records,
+    probes: recorder.context.probes,
     loggedEvents,
     deletedEventIds,
     remainingFilePaths: phone.fileStorage

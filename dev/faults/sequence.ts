@@ -8,12 +8,24 @@ import { createRule } from '../testing/scheduleRules';
 import { APP_STEPS } from './steps/appSteps';
 import { DEVICE_STEPS } from './steps/deviceSteps';
 import { FAULT_STEPS } from './steps/faultSteps';
+import { PROBE_STEPS } from './steps/probeSteps';
 import type { Step } from './steps/Step';
 import { TIME_STEPS } from './steps/timeSteps';
 
-const STEPS = { ...TIME_STEPS, ...APP_STEPS, ...DEVICE_STEPS, ...FAULT_STEPS };
+const STEPS = {
+  ...TIME_STEPS,
+  ...APP_STEPS,
+  ...DEVICE_STEPS,
+  ...PROBE_STEPS,
+  ...FAULT_STEPS,
+};
 
 export type StepName = keyof typeof STEPS;
+
+/** Whether the step is a touch of the phone or a change of the device state. */
+export function isPhysicalStep(stepName: StepName): boolean {
+  return stepName in DEVICE_STEPS || getStep(stepName).triggers !== undefined;
+}
 
 export function getStep(stepName: StepName): Step {
   return STEPS[stepName];
@@ -117,7 +129,14 @@ const OPENING_PATTERNS: StepPattern[] = [
 
 /** Each single step, and the runs that independent choices would rarely produce. */
 const STEP_PATTERNS: StepPattern[] = [
-  { weight: 6, choices: [['settlePhone'], ['liftPhone']] },
+  { weight: 6, choices: [['lockAndRestPhone'], ['liftPhone']] },
+  {
+    weight: 8,
+    choices: [
+      ['lockAndRestPhone', 'armPhone', 'restartService'],
+      Object.keys(PROBE_STEPS) as StepName[],
+    ],
+  },
   { weight: 3, choices: Array(4).fill(['submitWrongPin']) },
   { weight: 3, choices: [['rebootPhone'], ['unlockPhone']] },
   {

@@ -54,13 +54,16 @@ export function ArmTile({ phone }: { phone: FakePhone }): ReactElement {
     <button
       className="surface tile"
       aria-label="Tile"
-      data-active={snapshot !== null && snapshot.state !== 'Disarmed'}
-      onClick={() => phone.tapWidget()}
+      data-active={
+        snapshot?.protectionStatus === 'protected' ||
+        snapshot?.protectionStatus === 'degraded'
+      }
+      onClick={() => phone.tapTile()}
     >
       <PreviewIcon name="shield-halved" size={18} />
       <span>
         <strong>StayPut</strong>
-        {snapshot?.text.statusLabel}
+        {snapshot?.text.tileSubtitle}
       </span>
     </button>
   );

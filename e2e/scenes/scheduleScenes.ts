@@ -1,4 +1,5 @@
 import { SAMPLE_RULES } from '../../dev/sampleData';
+import { MAX_RULE_COUNT } from '../../src/alarm/schedule/scheduleEditing';
 import { toggleWeekday } from '../../src/alarm/schedule/weekdays';
 import { createDateFormatter } from '../../src/i18n/dateFormatter';
 import type { SceneApp } from '../scenePage/SceneApp';
@@ -54,6 +55,21 @@ export const scheduleScenes: Scene[] = [
   },
   { name: 'locked-empty', runSteps: openLockedSchedule },
   { name: 'locked-rules', rules: SAMPLE_RULES, runSteps: openLockedSchedule },
+  {
+    name: 'rule-limit',
+    isPro: true,
+    rules: Array.from({ length: MAX_RULE_COUNT }, (_, index) => ({
+      ...NIGHT_RULE,
+      id: String(index),
+    })),
+    runSteps: openSchedule,
+  },
+  {
+    name: 'editor-switched-off',
+    isPro: true,
+    rules: [{ ...NIGHT_RULE, enabled: false }],
+    runSteps: openNightRule,
+  },
   { name: 'editor', isPro: true, rules: SAMPLE_RULES, runSteps: openNightRule },
   {
     name: 'editor-inside-range',

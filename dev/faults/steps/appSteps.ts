@@ -38,7 +38,7 @@ export const APP_STEPS = {
   },
   submitWrongPin: {
     weight: 3,
-    trigger: 'wrongPin',
+    triggers: ['wrongPin'],
     run: requireProcess(({ app }) => app.engine.submitPin(WRONG_PIN)),
   },
   scanOwnerFingerprint: {

@@ -1,13 +1,13 @@
 import type { Step } from './Step';
 
-/** Long enough for a deferred start to end and for a motion baseline to follow it. */
-const SETTLE_DURATION_MS = 9000;
+/** Long enough for Motion to become active after an automatic start. */
+const REST_DURATION_MS = 9000;
 
 /** What happens to the hardware. */
 export const DEVICE_STEPS = {
   liftPhone: {
     weight: 8,
-    trigger: 'motion',
+    triggers: ['motion', 'carry'],
     async run({ app, phone }) {
       phone.accelerometer.liftPhone();
       await app.advanceTimeMs(1000);
@@ -15,20 +15,25 @@ export const DEVICE_STEPS = {
   },
   startWalking: {
     weight: 1,
-    trigger: 'motion',
+    triggers: ['motion', 'carry'],
     run: ({ phone }) => phone.accelerometer.startWalking(),
+  },
+  carryPhoneLevel: {
+    weight: 1,
+    triggers: ['motion', 'carry'],
+    run: ({ phone }) => phone.accelerometer.carryLevel(),
   },
   putPhoneDown: {
     weight: 6,
     run: ({ phone }) => phone.accelerometer.putPhoneDown(),
   },
-  settlePhone: {
+  lockAndRestPhone: {
     weight: 3,
     async run({ app, phone }) {
       phone.accelerometer.putPhoneDown();
       phone.deviceMonitor.setCallState('idle');
       phone.deviceMonitor.lockPhone();
-      await app.advanceTimeMs(SETTLE_DURATION_MS);
+      await app.advanceTimeMs(REST_DURATION_MS);
     },
   },
   attachCharger: {
@@ -37,7 +42,7 @@ export const DEVICE_STEPS = {
   },
   removeCharger: {
     weight: 3,
-    trigger: 'charger',
+    triggers: ['charger'],
     run: ({ phone }) => phone.deviceMonitor.setPluggedIn(false),
   },
   reachChargeLimit: {
@@ -54,34 +59,34 @@ export const DEVICE_STEPS = {
         simSlots: ['absent', 'unknown'],
         earphones: earphones.filter(({ connection }) => connection === 'wired'),
       });
-      await app.advanceTimeMs(400);
+      await app.advanceTimeMs(900);
       deviceMonitor.updateState({ isPluggedIn, simSlots, earphones });
     },
   },
   turnScreenOn: {
     weight: 2,
-    trigger: 'screen',
+    triggers: ['screen'],
     run: ({ phone }) => phone.deviceMonitor.swipeLockScreen(),
   },
   lockPhone: { weight: 3, run: ({ phone }) => phone.deviceMonitor.lockPhone() },
   unlockPhone: {
     weight: 4,
-    trigger: 'screen',
+    triggers: ['screen'],
     run: ({ phone }) => phone.deviceMonitor.unlockPhone(),
   },
   removeSim: {
     weight: 1,
-    trigger: 'sim',
+    triggers: ['sim'],
     run: ({ phone }) => phone.deviceMonitor.setSimSlot(0, 'absent'),
   },
   removeEarphones: {
     weight: 2,
-    trigger: 'earphones',
+    triggers: ['earphones'],
     run: ({ phone }) => phone.deviceMonitor.updateState({ earphones: [] }),
   },
   toggleAirplaneMode: {
     weight: 2,
-    trigger: 'airplane',
+    triggers: ['airplane'],
     run: ({ phone: { deviceMonitor } }) =>
       deviceMonitor.setAirplaneMode(!deviceMonitor.state.isAirplaneModeOn),
   },
@@ -91,7 +96,7 @@ export const DEVICE_STEPS = {
   },
   leavePocket: {
     weight: 2,
-    trigger: 'pocket',
+    triggers: ['pocket'],
     run: ({ phone }) => phone.proximitySensor.setCovered(false),
   },
   receiveCall: {
@@ -104,6 +109,18 @@ export const DEVICE_STEPS = {
   startCall: {
     weight: 2,
     run: ({ phone }) => phone.deviceMonitor.setCallState('active'),
+  },
+  holdCommunicationMode: {
+    weight: 1,
+    run: ({ phone }) => phone.deviceMonitor.setCallState('communication'),
+  },
+  toggleDoNotDisturb: {
+    weight: 1,
+    run: ({ phone }) =>
+      phone.systemSettings.setRequirement(
+        'audibleAlarms',
+        phone.deviceMonitor.state.isAlarmMuted,
+      ),
   },
   endCall: {
     weight: 2,

@@ -56,6 +56,12 @@ export const FAULT_STEPS = {
       phone.accelerometer.stall = 'permanent';
     },
   },
+  freezeSampleTimestamps: {
+    weight: 1,
+    run({ phone }) {
+      phone.accelerometer.stall = 'constantTimestamp';
+    },
+  },
   failOutputs: {
     weight: 1,
     run: ({ phone }) => setOutputBehavior(phone, 'fail'),

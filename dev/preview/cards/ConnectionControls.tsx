@@ -41,6 +41,11 @@ export function ConnectionControls({
         />
       ))}
       <SwitchInput
+        label="Bluetooth watch"
+        value={state.callDeviceIds.length > 0}
+        onChange={isConnected => deviceMonitor.setWatchConnected(isConnected)}
+      />
+      <SwitchInput
         label="Airplane mode"
         value={state.isAirplaneModeOn}
         onChange={isOn => deviceMonitor.setAirplaneMode(isOn)}
@@ -56,9 +61,13 @@ export function ConnectionControls({
       ))}
       <SelectInput
         label="Call"
-        options={['idle', 'ringing', 'active']}
+        options={['idle', 'ringing', 'active', 'communication']}
         value={state.callState}
         onChange={callState => deviceMonitor.setCallState(callState)}
+      />
+      <ActionButton
+        label="Silenced call"
+        onClick={() => deviceMonitor.receiveSilencedCall()}
       />
     </ControlCard>
   );

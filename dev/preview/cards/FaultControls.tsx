@@ -38,7 +38,12 @@ export function FaultControls({ phone }: { phone: FakePhone }): ReactElement {
       />
       <SelectInput
         label="Sensor stall"
-        options={['none', 'untilNextSubscription', 'permanent']}
+        options={[
+          'none',
+          'untilNextSubscription',
+          'permanent',
+          'constantTimestamp',
+        ]}
         {...bindField(phone.accelerometer, 'stall')}
       />
       <SwitchInput

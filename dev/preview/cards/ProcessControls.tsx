@@ -1,6 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import type { FakePhone } from '../../fakes/FakePhone';
-import { ActionButton } from '../Inputs';
+import { ActionButton, bindField, SwitchInput } from '../Inputs';
 import { ControlCard } from './ControlCard';
 
 export function ProcessControls({
@@ -34,9 +35,21 @@ export function ProcessControls({
           label="Restart service"
           onClick={() => phone.restartService()}
         />
+        <ActionButton
+          label="Freeze 1 hour"
+          onClick={() => phone.freezeProcess(millisecondsInHour)}
+        />
+        <ActionButton
+          label="Face unlock"
+          onClick={() => phone.deviceMonitor.recognizeFace()}
+        />
         <ActionButton label="Reboot" onClick={() => phone.rebootPhone()} />
         <ActionButton label="Factory reset" onClick={onReset} />
       </div>
+      <SwitchInput
+        label="Extend Unlock"
+        {...bindField(phone.deviceMonitor, 'isExtendUnlockActive')}
+      />
     </ControlCard>
   );
 }
