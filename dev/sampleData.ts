@@ -4,12 +4,14 @@ import type {
   AlarmEvent,
   Interruption,
   IntruderPhoto,
+  LoggedEvent,
 } from '../src/store/schemas/events';
 import type { OwnerContact } from '../src/store/schemas/ownerContact';
 import type { ScheduleRule } from '../src/store/schemas/schedule';
 import type { FakePhone } from './fakes/FakePhone';
 import { drawBillPhoto, drawIntruderPhoto } from './fakes/sampleImages';
 
+const FIRST_PHOTO_DELAY_MS = 2000;
 const PHOTO_INTERVAL_MS = 12_000;
 
 export const SAMPLE_CONTACT: OwnerContact = {
@@ -104,53 +106,81 @@ const SAMPLE_INTERRUPTIONS: (SampleTiming & Pick<Interruption, 'cause'>)[] = [
   { cause: 'appStopped', ageMinutes: 4400, durationMs: 12_000 },
 ];
 
-function createAlarmEvent(phone: FakePhone, sample: SampleAlarm): AlarmEvent {
-  const { ageMinutes, durationMs, photoCount, ...fields } = sample;
-  const id = `${sample.trigger}-event`;
-  const startedAt =
-    phone.clock.getWallTimeMs() - ageMinutes * millisecondsInMinute;
+function getSampleStart(
+  { clock }: FakePhone,
+  ageMinutes: number,
+): Pick<LoggedEvent, 'startedAt' | 'utcOffsetMs'> {
+  const startedAt = clock.getWallTimeMs() - ageMinutes * millisecondsInMinute;
+  return { startedAt, utcOffsetMs: clock.getUtcOffsetMs(startedAt) };
+}
+
+/** Returns the newest sample alarm with `changes`, and writes its photo files. */
+export function createSampleAlarm(
+  phone: FakePhone,
+  changes: Partial<SampleAlarm & AlarmEvent> = {},
+): AlarmEvent {
+  const sample = { ...SAMPLE_ALARMS[0], ...changes };
+  const { ageMinutes, photoCount, ...fields } = sample;
+  const { id = `${sample.trigger}-event`, durationMs } = sample;
+  const { startedAt, utcOffsetMs } = getSampleStart(phone, ageMinutes);
   const photos = Array.from(
     { length: photoCount },
-    (_, index): IntruderPhoto => ({
-      id: `${id}-photo-${index}`,
-      eventId: id,
-      takenAt: startedAt + index * PHOTO_INTERVAL_MS,
-      reason: index === 0 ? 'Alarm' : 'WrongPin',
-      filePath: phone.fileStorage.writeFile(
-        `${id}-${index}.jpg`,
-        drawIntruderPhoto(photoCount + index),
-      ),
-    }),
+    (_, index): IntruderPhoto => {
+      const delayMs = FIRST_PHOTO_DELAY_MS + index * PHOTO_INTERVAL_MS;
+      return {
+        id: `${id}-photo-${index}`,
+        eventId: id,
+        takenAt: startedAt + delayMs,
+        delayMs,
+        reason: index === 0 ? 'Alarm' : 'WrongPin',
+        filePath: phone.fileStorage.writeFile(
+          `${id}-${index}.jpg`,
+          drawIntruderPhoto(photoCount + index),
+        ),
+      };
+    },
   );
   return {
-    ...fields,
     kind: 'alarm',
     id,
     startedAt,
-    utcOffsetMs: phone.clock.getUtcOffsetMs(startedAt),
+    utcOffsetMs,
     endedAt: startedAt + durationMs,
-    durationMs,
     sirenDurationMs: sample.outcome === 'OwnerGrace' ? null : durationMs - 5000,
     photos,
+    failedPhotoCount: 0,
+    isSeen: true,
+    ...fields,
   };
 }
 
-/** Five alarms and two interruptions. The newest is a charger alarm with three photos. */
+/** Returns the newest sample interruption with `changes`. */
+export function createSampleInterruption(
+  phone: FakePhone,
+  changes: Partial<Interruption & Pick<SampleTiming, 'ageMinutes'>> = {},
+): Interruption {
+  const { ageMinutes, ...fields } = { ...SAMPLE_INTERRUPTIONS[0], ...changes };
+  return {
+    kind: 'interruption',
+    id: `${fields.cause}-event`,
+    alarmId: null,
+    ...getSampleStart(phone, ageMinutes),
+    ...fields,
+  };
+}
+
+/** Five alarms and two interruptions. The newest is an unseen charger alarm with three photos. */
 export function addSampleEvents(phone: FakePhone, stores: Stores): void {
-  for (const sample of SAMPLE_ALARMS) {
-    stores.events.saveEvent(createAlarmEvent(phone, sample));
-  }
-  for (const { ageMinutes, ...fields } of SAMPLE_INTERRUPTIONS) {
-    stores.events.saveEvent({
-      ...fields,
-      kind: 'interruption',
-      alarmId: null,
-      utcOffsetMs: 0,
-      id: `${fields.cause}-event`,
-      startedAt:
-        phone.clock.getWallTimeMs() - ageMinutes * millisecondsInMinute,
-    });
-  }
+  [
+    ...SAMPLE_ALARMS.map((sample, index) =>
+      createSampleAlarm(phone, { ...sample, isSeen: index > 0 }),
+    ),
+    ...SAMPLE_INTERRUPTIONS.map(sample =>
+      createSampleInterruption(phone, sample),
+    ),
+  ]
+    .sort((first, second) => first.startedAt - second.startedAt)
+    .forEach(event => stores.events.saveEvent(event));
 }
 
 export function addSampleContact(_phone: FakePhone, stores: Stores): void {

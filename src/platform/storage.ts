@@ -2,6 +2,10 @@
 export interface KeyValueStorage {
   getString(key: string): string | undefined;
   setString(key: string, value: string): void;
+  /** Does nothing when `key` does not exist. */
+  deleteKey(key: string): void;
+  /** In no particular order. */
+  listKeys(): string[];
 }
 
 /** Files in the app's private storage, which no backup includes. */

@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PlatformServices } from '../platform/PlatformServices';
+import type { CancelTimer } from '../platform/time';
+import { createEventDeletion, type EventDeletion } from './eventDeletion';
 import { createEventPages } from './eventPages';
 import {
-  getEventPhotos,
-  type IntruderPhoto,
+  isUnseenAlarm,
+  type AlarmEvent,
   type LoggedEvent,
 } from './schemas/events';
 import type { StorageServices } from './storedRecord';
@@ -11,148 +13,180 @@ import type { WriteQueue } from './writeQueue';
 
 /** Logging an event rewrites one page, so its cost does not grow with the history. */
 export const EVENT_PAGE_SIZE = 25;
+/** The pages that `startLoading` parses before it yields the thread. */
+export const LOAD_BATCH_PAGE_COUNT = 4;
 
 export type EventStoreServices = StorageServices &
   Pick<PlatformServices, 'fileStorage' | 'clock'>;
 
 interface EventListState {
-  /** Newest first. Null until `loadEvents` is called. */
+  /** Newest first, in the order in which they started whatever the clock said. Null until a load starts. */
   events: LoggedEvent[] | null;
+  /** False while `events` lacks the older pages. */
+  isComplete: boolean;
 }
 
-/** A method that fails to write throws or rejects. */
-export interface EventStore extends Omit<StoreApi<EventListState>, 'setState'> {
+/** Every change notifies the subscribers, also one to an event that is not in `events`. */
+export interface EventStore
+  extends Omit<StoreApi<EventListState>, 'setState'>, EventDeletion {
+  /** Loads every page, and blocks the thread meanwhile. */
   loadEvents(): void;
-  /** Appends `event`, or replaces it when it was logged recently. */
+  /** Loads the newest pages now, and the others in batches until it is canceled. */
+  startLoading(): CancelTimer;
+  findEvent(eventId: string): LoggedEvent | undefined;
+  hasUnseenAlarm(): boolean;
+  /** Adds `event`, or replaces it when it was logged recently. When the write fails, it throws. */
   saveEvent(event: LoggedEvent): void;
-  /** As `saveEvent`, but a failed write is retried. */
+  /** As `saveEvent`, but the list changes at once and a failed write is retried. */
   saveWithRetry(event: LoggedEvent): void;
-  /** Returns false when the photo's event is not in the list. */
-  addPhoto(photo: IntruderPhoto): boolean;
-  deleteEvent(eventId: string): Promise<void>;
-  deletePhoto(photo: IntruderPhoto): Promise<void>;
+  /** Retries a failed write. */
+  updateAlarm(eventId: string, changes: Partial<AlarmEvent>): void;
+  /** Marks the alarms in `events` as seen, and retries a failed write. */
+  markLoadedAlarmsSeen(): void;
 }
 
 export function createEventStore(
   services: EventStoreServices,
   writeQueue: WriteQueue,
 ): EventStore {
-  const { fileStorage } = services;
-  const pages = createEventPages(services);
+  const pages = createEventPages(services, writeQueue);
   const { setState, ...store } = createStore<EventListState>(() => ({
     events: null,
+    isComplete: false,
   }));
+  /** Null until a load starts. */
+  let oldestLoadedPageIndex: number | null = null;
 
-  function loadEvents(): void {
-    const pageCount = pages.findLastPageIndex() + 1;
-    const events = Array.from({ length: pageCount }, (_, pageIndex) =>
-      pages.readPage(pageIndex),
-    )
-      .flat()
-      .reverse()
-      .sort((first, second) => second.startedAt - first.startedAt);
-    setState({ events });
+  function readEvents(pageIndex: number): LoggedEvent[] {
+    return pages.readPage(pageIndex).events;
   }
 
-  function refreshLoadedEvents(): void {
-    if (store.getState().events !== null) {
-      loadEvents();
-    }
+  function listLoadedPages(): number[] {
+    return pages
+      .listPageIndexes()
+      .filter(pageIndex => pageIndex >= (oldestLoadedPageIndex ?? Infinity));
   }
 
-  function findEvent(
-    eventId: string,
-    firstPageIndex = 0,
-  ): { pageIndex: number; event: LoggedEvent } | null {
-    for (
-      let pageIndex = pages.findLastPageIndex();
-      pageIndex >= firstPageIndex;
-      pageIndex -= 1
-    ) {
-      const event = pages.readPage(pageIndex).find(({ id }) => id === eventId);
-      if (event) {
-        return { pageIndex, event };
+  function publishEvents(): void {
+    setState({
+      events:
+        oldestLoadedPageIndex === null
+          ? null
+          : listLoadedPages().reverse().flatMap(readEvents).reverse(),
+      isComplete: oldestLoadedPageIndex === 0,
+    });
+  }
+
+  function loadPagesFrom(pageIndex: number): void {
+    oldestLoadedPageIndex = pageIndex;
+    publishEvents();
+  }
+
+  function startLoading(): CancelTimer {
+    let cancelTimer: CancelTimer | undefined;
+    function loadBatch(pageIndexes: number[]): void {
+      const batch = pageIndexes.slice(0, LOAD_BATCH_PAGE_COUNT);
+      const remaining = pageIndexes.slice(LOAD_BATCH_PAGE_COUNT);
+      batch.forEach(readEvents);
+      if (remaining.length === 0) {
+        loadPagesFrom(0);
+        return;
       }
+      // The batches between the first and the last are not published, to spare a render each.
+      if (oldestLoadedPageIndex === null) {
+        loadPagesFrom(Math.min(...batch));
+      }
+      cancelTimer = services.clock.startTimer(0, () => loadBatch(remaining));
     }
-    return null;
+    if (!store.getState().isComplete) {
+      loadBatch(pages.listPageIndexes());
+    }
+    return () => cancelTimer?.();
   }
 
-  /** Replaces the event with `eventId` by `replacements`; an empty list removes it. */
-  function replaceEvent(
+  /**
+   * Returns the page that receives `event`, with its new content. An alarm is
+   * logged when it ends, so it goes before the interruptions that it contains.
+   */
+  function insertEvent(event: LoggedEvent): [number, LoggedEvent[]] {
+    const isDuringEvent = (other: LoggedEvent): boolean =>
+      other.kind === 'interruption' && other.alarmId === event.id;
+    const isAnchor = (other: LoggedEvent): boolean =>
+      other.id === event.id || isDuringEvent(other);
+    const pageIndexes = pages.listPageIndexes();
+    const duringPageCount = pageIndexes.findIndex(
+      pageIndex => !readEvents(pageIndex).every(isDuringEvent),
+    );
+    const anchorPageIndex = pageIndexes
+      // Writes that a process death interrupted can start a new page between two saves.
+      .slice(0, duringPageCount === -1 ? undefined : duringPageCount + 2)
+      .reverse()
+      .find(pageIndex => readEvents(pageIndex).some(isAnchor));
+    if (anchorPageIndex !== undefined) {
+      const anchorIndex = readEvents(anchorPageIndex).findIndex(isAnchor);
+      const events = readEvents(anchorPageIndex).filter(
+        ({ id }) => id !== event.id,
+      );
+      events.splice(anchorIndex, 0, event);
+      return [anchorPageIndex, events];
+    }
+    const [newestPageIndex = 0] = pageIndexes;
+    const events = readEvents(newestPageIndex);
+    return events.length < EVENT_PAGE_SIZE
+      ? [newestPageIndex, [...events, event]]
+      : [newestPageIndex + 1, [event]];
+  }
+
+  function updateAlarms(
     pageIndex: number,
-    eventId: string,
-    replacements: LoggedEvent[],
+    isMatch: (event: LoggedEvent) => boolean,
+    changes: Partial<AlarmEvent>,
   ): void {
-    pages.writePage(
-      pageIndex,
-      pages
-        .readPage(pageIndex)
-        .flatMap(event => (event.id === eventId ? replacements : [event])),
-    );
-  }
-
-  function updatePhotos(
-    eventId: string,
-    update: (photos: IntruderPhoto[]) => IntruderPhoto[],
-  ): boolean {
-    const match = findEvent(eventId);
-    if (match?.event.kind !== 'alarm') {
-      return false;
+    if (readEvents(pageIndex).some(isMatch)) {
+      const events = readEvents(pageIndex).map(event =>
+        event.kind === 'alarm' && isMatch(event)
+          ? { ...event, ...changes }
+          : event,
+      );
+      pages.savePageWithRetry(pageIndex, { events }, `event page ${pageIndex}`);
     }
-    replaceEvent(match.pageIndex, eventId, [
-      { ...match.event, photos: update(match.event.photos) },
-    ]);
-    refreshLoadedEvents();
-    return true;
-  }
-
-  function saveEvent(event: LoggedEvent): void {
-    const lastPageIndex = pages.findLastPageIndex();
-    const lastPage = pages.readPage(lastPageIndex);
-    // The interruption logged after a process death can start a new page between two saves.
-    const match = findEvent(event.id, Math.max(0, lastPageIndex - 1));
-    if (match) {
-      replaceEvent(match.pageIndex, event.id, [event]);
-    } else if (lastPage.length < EVENT_PAGE_SIZE) {
-      pages.writePage(lastPageIndex, [...lastPage, event]);
-    } else {
-      pages.appendPage([event]);
-    }
-    refreshLoadedEvents();
-  }
-
-  async function deleteEvent(eventId: string): Promise<void> {
-    const match = findEvent(eventId);
-    if (!match) {
-      return;
-    }
-    // Files are deleted first: a failure then leaves a record to retry from, not an orphaned photo.
-    const photos = getEventPhotos(match.event);
-    await Promise.all(
-      photos.map(photo => fileStorage.deleteFile(photo.filePath)),
-    );
-    // A capture may have attached another photo meanwhile.
-    if (findEvent(eventId)?.event !== match.event) {
-      return deleteEvent(eventId);
-    }
-    replaceEvent(match.pageIndex, eventId, []);
-    refreshLoadedEvents();
   }
 
   return {
     ...store,
-    loadEvents,
-    saveEvent,
-    saveWithRetry: event =>
-      writeQueue.queueWrite(`event ${event.id}`, () => saveEvent(event)),
-    addPhoto: photo =>
-      updatePhotos(photo.eventId, photos => [...photos, photo]),
-    deleteEvent,
-    async deletePhoto(photo) {
-      await fileStorage.deleteFile(photo.filePath);
-      updatePhotos(photo.eventId, photos =>
-        photos.filter(({ id }) => id !== photo.id),
-      );
+    ...createEventDeletion(services, pages, publishEvents),
+    loadEvents: () => loadPagesFrom(0),
+    startLoading,
+    findEvent(eventId) {
+      const pageIndex = pages.findEventPage(eventId);
+      return pageIndex === undefined
+        ? undefined
+        : readEvents(pageIndex).find(({ id }) => id === eventId);
+    },
+    hasUnseenAlarm: () => !pages.findFlaggedPages('hasUnseenAlarm').next().done,
+    saveEvent(event) {
+      const [pageIndex, events] = insertEvent(event);
+      pages.savePage(pageIndex, { events });
+      publishEvents();
+    },
+    saveWithRetry(event) {
+      const [pageIndex, events] = insertEvent(event);
+      // A key of its own keeps the retry ahead of the arm state that closes the event.
+      pages.savePageWithRetry(pageIndex, { events }, `event ${event.id}`);
+      publishEvents();
+    },
+    updateAlarm(eventId, changes) {
+      const pageIndex = pages.findEventPage(eventId);
+      if (pageIndex !== undefined) {
+        updateAlarms(pageIndex, ({ id }) => id === eventId, changes);
+        publishEvents();
+      }
+    },
+    markLoadedAlarmsSeen() {
+      for (const pageIndex of listLoadedPages()) {
+        updateAlarms(pageIndex, isUnseenAlarm, { isSeen: true });
+      }
+      publishEvents();
     },
   };
 }

@@ -1,7 +1,10 @@
 import { CAPTURE_DURATION_MS } from '../../../dev/fakes/FakeFrontCamera';
 import { startApp } from '../../../dev/testing/TestApp';
 import { TEST_PIN, WRONG_PIN } from '../../../dev/testPins';
-import { PHOTO_REQUEST_TIMEOUT_MS } from './intruderPhoto';
+import {
+  PHOTO_REQUEST_TIMEOUT_MS,
+  PHOTO_RETRY_DELAY_MS,
+} from './intruderPhoto';
 
 async function triggerWithPhotos(setUp?) {
   const settings = { intruderPhoto: true, graceSeconds: 0, autoStopMinutes: 1 };
@@ -96,4 +99,94 @@ it('suspends the torch during a capture', async () => {
   const setEnabled = jest.spyOn(app.phone.torch, 'setEnabled');
   await app.advanceTimeMs(CAPTURE_DURATION_MS - 1);
   expect(setEnabled.mock.calls).toEqual([[false]]);
+});
+
+it('measures the delay of a late photo on the monotonic clock', async () => {
+  const app = await triggerWithPhotos(blockAlarmScreen);
+  await app.advanceTimeMs(20_000);
+  app.phone.clock.setWallTimeMs(app.phone.clock.getWallTimeMs() - 3_600_000);
+  app.phone.deviceMonitor.setScreenOn(true);
+  await app.advanceTimeMs(CAPTURE_DURATION_MS);
+  expect(app.armState.event.photos[0].delayMs).toBe(21_000);
+});
+
+describe('failed capture', () => {
+  const ATTEMPT_DURATION_MS = CAPTURE_DURATION_MS + PHOTO_RETRY_DELAY_MS;
+
+  function failCamera(phone) {
+    phone.frontCamera.behavior = 'fail';
+  }
+
+  it('is retried until the third attempt succeeds', async () => {
+    const app = await triggerWithPhotos(failCamera);
+    await app.advanceTimeMs(2 * ATTEMPT_DURATION_MS);
+    app.phone.frontCamera.behavior = 'succeed';
+    await app.advanceTimeMs(CAPTURE_DURATION_MS);
+    expect(app.armState.event).toMatchObject({
+      photos: [{ reason: 'Alarm' }],
+      failedPhotoCount: 0,
+    });
+  });
+
+  it('is counted after the third attempt, and not tried again', async () => {
+    const app = await triggerWithPhotos(failCamera);
+    await app.advanceTimeMs(2 * ATTEMPT_DURATION_MS + CAPTURE_DURATION_MS);
+    app.phone.frontCamera.behavior = 'succeed';
+    await app.advanceTimeMs(ATTEMPT_DURATION_MS);
+    expect(app.armState.event).toMatchObject({
+      photos: [],
+      failedPhotoCount: 1,
+    });
+  });
+
+  it('is counted when the event has ended meanwhile', async () => {
+    const app = await triggerWithPhotos(failCamera);
+    app.engine.submitPin(TEST_PIN);
+    await app.advanceTimeMs(3 * ATTEMPT_DURATION_MS);
+    expect(app.readAlarmEvents()[0].failedPhotoCount).toBe(1);
+  });
+
+  it('is counted when the alarm screen was never visible', async () => {
+    const app = await triggerWithPhotos(blockAlarmScreen);
+    await app.advanceTimeMs(70_000);
+    expect(app.readAlarmEvents()[0].failedPhotoCount).toBe(1);
+  });
+
+  it('is not counted when the permission is denied', async () => {
+    const app = await triggerWithPhotos(phone =>
+      phone.systemSettings.setRequirement('camera', false),
+    );
+    await app.advanceTimeMs(3 * ATTEMPT_DURATION_MS);
+    expect(app.armState.event.failedPhotoCount).toBe(0);
+  });
+});
+
+describe('photo limit', () => {
+  async function takePhotos(photoCount) {
+    const app = await triggerWithPhotos();
+    for (let wrongPins = 1; wrongPins < photoCount; wrongPins += 1) {
+      // The lockout would spread this many wrong PINs over hours.
+      const { event } = app.armState;
+      app.stores.armState.saveChanges({ event: { ...event, wrongPins } });
+      await app.advanceTimeMs(CAPTURE_DURATION_MS);
+    }
+    await app.advanceTimeMs(CAPTURE_DURATION_MS);
+    return app;
+  }
+
+  it('keeps the first 19 photos and the latest', async () => {
+    const app = await takePhotos(22);
+    expect(
+      app.armState.event.photos.map(
+        ({ delayMs }) => delayMs / CAPTURE_DURATION_MS,
+      ),
+    ).toEqual([...Array.from({ length: 19 }, (_, index) => index + 1), 22]);
+  });
+
+  it('deletes the files of the photos in between', async () => {
+    const app = await takePhotos(22);
+    expect(app.phone.fileStorage.listFilePaths()).toEqual(
+      app.armState.event.photos.map(({ filePath }) => filePath),
+    );
+  });
 });

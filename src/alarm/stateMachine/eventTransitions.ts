@@ -35,6 +35,7 @@ export function openEvent(
       startMs: facts.monotonicTimeMs,
       wrongPins: 0,
       photos: [],
+      failedPhotoCount: 0,
       sirenStartMs: null,
     },
   };
@@ -67,6 +68,7 @@ export function getEndedEvent(
     durationMs: getDurationMs(startMs),
     sirenDurationMs: getDurationMs(sirenStartMs),
     outcome,
+    isSeen: false,
   };
 }
 

@@ -11,5 +11,12 @@ export function createAndroidKeyValueStorage(): KeyValueStorage {
   return {
     getString: key => mmkv.getString(key),
     setString: (key, value) => mmkv.set(key, value),
+    deleteKey(key) {
+      // remove returns false both for an absent key and for a failed write.
+      if (mmkv.contains(key) && !mmkv.remove(key)) {
+        throw new Error(`Cannot delete key ${key}`);
+      }
+    },
+    listKeys: () => mmkv.getAllKeys(),
   };
 }

@@ -10,6 +10,8 @@ export const armingSummarySchema = z.object({
   /** Of that event, or 0 without one. */
   severity: z.int().default(0),
   hasCompletedArming: z.boolean().default(false),
+  /** Of the card on Home that suggests the owner contact and the theft kit. */
+  isSuggestionDismissed: z.boolean().default(false),
 });
 
 export type ArmingSummary = z.infer<typeof armingSummarySchema>;

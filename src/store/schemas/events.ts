@@ -7,16 +7,18 @@ const MAX_WALL_TIME_MS = 8e15;
 
 export const wallTimeSchema = z.number().min(0).max(MAX_WALL_TIME_MS);
 
+/** Null when it is unknown: the clock went backward across a reboot, or the record predates the field. */
+const durationSchema = z.number().nonnegative().nullable().default(null);
+
 const intruderPhotoSchema = z.object({
   id: z.string(),
   eventId: z.string(),
   takenAt: wallTimeSchema,
+  /** From the start of the event to the capture. */
+  delayMs: durationSchema,
   reason: z.enum(['Alarm', 'WrongPin']),
   filePath: z.string(),
 });
-
-/** Null when it is unknown: the clock went backward across a reboot, or the record predates the field. */
-const durationSchema = z.number().nonnegative().nullable().default(null);
 
 const eventSchema = z.object({
   id: z.string(),
@@ -34,6 +36,8 @@ const alarmSchema = eventSchema.extend({
   trigger: z.enum([...TRIGGERS, 'wrongPin']),
   wrongPins: z.int().nonnegative(),
   photos: z.array(intruderPhotoSchema),
+  /** The photos that were due and could not be taken. */
+  failedPhotoCount: z.int().nonnegative().default(0),
 });
 
 /** An alarm that has not ended. It is part of the arm state. */
@@ -57,6 +61,8 @@ const alarmEventSchema = alarmSchema.extend({
     'UnlockStop',
     'AutoStop',
   ]),
+  /** An alarm that predates the field counts as seen. */
+  isSeen: z.boolean().default(true),
 });
 
 export const interruptionSchema = eventSchema.extend({
@@ -90,4 +96,13 @@ export function getEventPhotos(event: LoggedEvent): IntruderPhoto[] {
 
 export function hasSirenPlayed(event: LoggedEvent): boolean {
   return event.kind === 'alarm' && event.outcome !== 'OwnerGrace';
+}
+
+/** The owner stopped the alarm within Grace. */
+export function isOwnStop(event: LoggedEvent): boolean {
+  return event.kind === 'alarm' && !hasSirenPlayed(event);
+}
+
+export function isUnseenAlarm(event: LoggedEvent): boolean {
+  return event.kind === 'alarm' && !event.isSeen && hasSirenPlayed(event);
 }
