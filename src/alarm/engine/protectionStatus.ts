@@ -69,3 +69,13 @@ export function isProtecting(armState: ArmState): boolean {
     (status === 'protected' || status === 'degraded')
   );
 }
+
+/** The warning promises a siren only while moving the phone would sound one. */
+export function getMovementWarningKey(
+  armState: ArmState,
+): 'protection.warning' | 'protection.shortWarning' {
+  const detectsMovement =
+    armState.activeTriggers.includes('motion') &&
+    !hasTriggerFailed('motion', armState);
+  return detectsMovement ? 'protection.warning' : 'protection.shortWarning';
+}

@@ -14,7 +14,10 @@ import {
   type Effect,
   type EngineContext,
 } from '../engine/EngineContext';
-import { getProtection } from '../engine/protectionStatus';
+import {
+  getMovementWarningKey,
+  getProtection,
+} from '../engine/protectionStatus';
 import type { Scheduler, SchedulerStatus } from '../schedule/scheduler';
 import {
   isServiceNotRunning,
@@ -77,7 +80,7 @@ function getStatusText(sources: SnapshotSources, t: TFunction): StatusText {
       label: t(`protection.labels.${status}`),
       detail: reason
         ? t(`protection.reasons.${reason}`)
-        : t('protection.warning'),
+        : t(getMovementWarningKey(armState)),
     };
   }
   const countdownDetail = t(`protection.reasons.${problems[0] ?? 'countdown'}`);

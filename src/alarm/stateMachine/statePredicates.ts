@@ -1,5 +1,5 @@
 import type { ArmState } from '../../store/schemas/armState';
-import type { PendingReason } from '../../types/alarm';
+import { PENDING_REASONS, type PendingReason } from '../../types/alarm';
 
 /** Ringing, or Lockout, which is Ringing with the keypad disabled. */
 export function isRinging({ state }: ArmState): boolean {
@@ -38,14 +38,14 @@ export function needsAccelerometer({
   );
 }
 
-/** Returns what the first trigger that can still start waits for. */
+/** Returns the first reason, in the order of `PENDING_REASONS`, of a trigger that can still start. */
 export function findPendingReason({
   pendingTriggers,
 }: ArmState): Exclude<PendingReason, 'noEarphones'> | null {
-  return (
-    Object.values(pendingTriggers).find(reason => reason !== 'noEarphones') ??
-    null
+  const reason = PENDING_REASONS.find(candidate =>
+    Object.values(pendingTriggers).includes(candidate),
   );
+  return reason === undefined || reason === 'noEarphones' ? null : reason;
 }
 
 export function isSirenAudible(armState: ArmState): boolean {

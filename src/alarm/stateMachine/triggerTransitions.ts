@@ -145,9 +145,13 @@ function getTriggerState(
   ) {
     return 'off';
   }
+  const commonReason = getCommonPendingReason(armState, facts);
+  if (reason === 'noEarphones') {
+    return commonReason ?? reason;
+  }
   return (
-    getCommonPendingReason(armState, facts) ??
     reason ??
+    commonReason ??
     checkStartCondition(trigger, armState, facts) ??
     'active'
   );

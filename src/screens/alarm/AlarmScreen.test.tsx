@@ -61,6 +61,16 @@ describe('Armed', () => {
     ).toBeVisible();
   });
 
+  it('promises no siren for a movement without Motion', async () => {
+    await renderArmed({ triggers: { motion: false, sim: true } });
+    expect(screen.getByText('Don’t move this phone.')).toBeVisible();
+  });
+
+  it('asks for the pocket before the charger', async () => {
+    await renderArmed({ isPro: true, triggers: { pocket: true } });
+    expect(screen.getByText('Put the phone in your pocket.')).toBeVisible();
+  });
+
   it('lists an active trigger', async () => {
     await renderArmed();
     expect(screen.getByText('It is moved or carried away')).toBeVisible();

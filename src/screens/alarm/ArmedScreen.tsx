@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  getMovementWarningKey,
   getProtection,
   isProtecting,
 } from '../../alarm/engine/protectionStatus';
@@ -44,7 +45,7 @@ export function ArmedScreen({ onDisarmPress }: ArmedScreenProps): ReactElement {
   const label = t(`protection.labels.${status}`);
   const reasonText = reason && t(`protection.reasons.${reason}`);
   const warning = wouldRing ? reasonText : label;
-  const message = wouldRing ? t('protection.warning') : reasonText;
+  const message = wouldRing ? t(getMovementWarningKey(armState)) : reasonText;
   useAnnouncement([title, warning, message].filter(Boolean).join('\n'));
 
   return (

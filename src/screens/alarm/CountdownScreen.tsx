@@ -70,5 +70,5 @@ export function CountdownScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  timer: { alignItems: 'center', gap: spacing.sm },
+  timer: { alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
 });
