@@ -26,7 +26,7 @@ export function FinderPreview({ contact }: FinderPreviewProps): ReactElement {
   const isAlarmScreen = surface === 'alarmScreen';
   const palette = isAlarmScreen ? ringingPalette : darkPalette;
   return (
-    <Card title={t('contact.preview.title')}>
+    <Card title={t('contact.preview.title')} style={styles.card}>
       <PillSelector<Surface>
         label={t('contact.preview.title')}
         options={SURFACES.map(value => ({
@@ -46,7 +46,7 @@ export function FinderPreview({ contact }: FinderPreviewProps): ReactElement {
           {isAlarmScreen ? (
             <>
               <View style={styles.alarmTitle}>
-                <Icon name="bell" size={20} />
+                <Icon name="bell" size={16} />
                 <AppText variant="button" isCentered>
                   {t('alarm.ringingTitle')}
                 </AppText>
@@ -63,6 +63,19 @@ export function FinderPreview({ contact }: FinderPreviewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  surface: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.row },
-  alarmTitle: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
+  card: { flexGrow: 1 },
+  surface: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.row,
+  },
+  alarmTitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
 });

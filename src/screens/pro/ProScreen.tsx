@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NoticeBanner } from '../../components/NoticeBanner';
@@ -9,19 +9,22 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { OfferedFeatures, OwnedFeatures } from './ProFeatures';
 import { PurchaseOffer } from './PurchaseOffer';
 import { usePurchaseActions } from './usePurchaseActions';
 
 function ProHeading({ subtitle }: { subtitle: string }): ReactElement {
   const { t } = useTranslation();
+  const { proText } = usePalette();
+  const { isShort } = useWindowClass();
   return (
-    <View aria-live="polite" style={styles.heading}>
+    <View aria-live="polite" style={!isShort && styles.spaciousHeading}>
       <AppText role="heading" variant="headline" fontLanguage="en" isCentered>
         {`${t('common.appName')} `}
-        <AppText variant="headline" color="proText" fontLanguage="en">
-          {t('pro.tierName')}
-        </AppText>
+        <Text style={{ color: proText }}>{t('pro.tierName')}</Text>
       </AppText>
       <AppText color="textSecondary" isCentered>
         {subtitle}
@@ -36,6 +39,7 @@ export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
   const { runningAction, runAction } = usePurchaseActions();
   useAnnouncement(t(isPending ? 'pro.pendingTitle' : 'pro.title'));
 
+  // Each state has its own key, so that it starts scrolled to its heading.
   if (pro) {
     return (
       <Screen
@@ -49,7 +53,6 @@ export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
     );
   }
 
-  // Each state has its own key, so that it starts scrolled to its heading.
   return (
     <Screen
       key={isPending ? 'pending' : 'offered'}
@@ -86,5 +89,5 @@ export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1, justifyContent: 'center' },
+  spaciousHeading: { paddingTop: spacing.md, paddingBottom: spacing.xl },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,6 +18,7 @@ import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useShareSheet } from '../../hooks/useShareSheet';
 import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../theme/metrics';
 import { IMEI_FIELDS } from '../../validation/imeiForm';
 import { useBrand } from '../checklist/useBrand';
 import { BillCard } from './BillCard';
@@ -100,10 +102,14 @@ export function TheftKitScreen(): ReactElement {
         title={t('theftKit.intro.title')}
         message={t('theftKit.intro.message')}
       />
-      <Card
-        title={t('theftKit.imei.title')}
-        footnote={t('theftKit.imei.explanation')}
-      >
+      <Card title={t('theftKit.imei.title')}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.explanation}
+        >
+          {t('theftKit.imei.explanation')}
+        </AppText>
         {IMEI_FIELDS.map(field => (
           <ImeiInput key={field} field={field} form={imeiForm} />
         ))}
@@ -116,3 +122,7 @@ export function TheftKitScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { marginTop: -spacing.sm, paddingHorizontal: spacing.sm },
+});
