@@ -1,7 +1,5 @@
-import {
-  STANDARD_GRAVITY,
-  type Vector,
-} from '../../src/alarm/triggers/motionDetector';
+import { STANDARD_GRAVITY } from '../../src/alarm/triggers/motionDetector';
+import type { Vector } from '../../src/alarm/triggers/sampleMath';
 import type { AccelerometerSample } from '../../src/platform/sensors';
 import { addSignal, sampleSignal, type Signal } from './signal';
 
@@ -65,6 +63,25 @@ export function createNoise(amplitude: number): Signal {
     x: amplitude * getSineValue(61.3, timeMs),
     y: amplitude * getSineValue(83.9, timeMs),
     z: amplitude * getSineValue(131.7, timeMs),
+  });
+}
+
+/** Gaussian noise of `standardDeviation` on each axis. Its values depend on `seed`, not on time. */
+export function createWhiteNoise(standardDeviation: number, seed = 0): Signal {
+  let state = seed;
+  function getUniformValue(): number {
+    // A linear congruential generator, whose products stay below 2 ** 53.
+    state = (state * 1664525 + 1013904223) % 2 ** 32;
+    return state / 2 ** 32;
+  }
+  const getNormalValue = (): number =>
+    standardDeviation *
+    Math.sqrt(-2 * Math.log(1 - getUniformValue())) *
+    Math.cos(2 * Math.PI * getUniformValue());
+  return () => ({
+    x: getNormalValue(),
+    y: getNormalValue(),
+    z: getNormalValue(),
   });
 }
 

@@ -1,7 +1,13 @@
 import { SENSITIVITY_LEVELS } from '../../src/alarm/effectiveSettings';
 import { createMotionDetector } from '../../src/alarm/triggers/motionDetector';
 import type { AccelerometerSample } from '../../src/platform/sensors';
-import { createPulse, createRestSamples, createTilt } from './basicSignals';
+import {
+  createPulse,
+  createRestSamples,
+  createTilt,
+  createWhiteNoise,
+  getSineValue,
+} from './basicSignals';
 import { addSignal, findFirstTriggerMs, type Signal } from './signal';
 
 export const LOW = SENSITIVITY_LEVELS.low;
@@ -43,3 +49,33 @@ export function createPush(
     ...overrides,
   });
 }
+
+/** The sway of a hand that keeps the phone level during a walk. */
+export function createLevelCarry(startMs = 2000): Signal {
+  return timeMs => {
+    const elapsedMs = Math.max(0, timeMs - startMs);
+    return {
+      x: 0.3 * getSineValue(0.9, elapsedMs),
+      y: 0.3 * getSineValue(1.8, elapsedMs),
+      z: 0.7 * getSineValue(1.8, elapsedMs),
+    };
+  };
+}
+
+/** Twenty copies of `samples`, each with different white noise. */
+export function createNoisyCopies(
+  samples: AccelerometerSample[],
+  standardDeviation: number,
+): AccelerometerSample[][] {
+  return Array.from({ length: 20 }, (_, seed) =>
+    addSignal(samples, createWhiteNoise(standardDeviation, seed)),
+  );
+}
+
+export const INVALID_SAMPLE_FIELDS: [string, Partial<AccelerometerSample>][] = [
+  ['a NaN value', { x: NaN }],
+  ['a value beyond any sensor', { z: 3.4e38 }],
+  ['a NaN timestamp', { timestampMs: NaN }],
+  ['a timestamp that goes backward', { timestampMs: 0 }],
+  ['a timestamp far ahead', { timestampMs: 1e12 }],
+];

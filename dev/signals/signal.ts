@@ -1,13 +1,13 @@
-import type {
-  MotionDetector,
-  Vector,
-} from '../../src/alarm/triggers/motionDetector';
+import type { Vector } from '../../src/alarm/triggers/sampleMath';
 import type { AccelerometerSample } from '../../src/platform/sensors';
 
 /** Acceleration in m/s² as a function of time. */
 export type Signal = (timeMs: number) => Vector;
 
-export type SampleConsumer = Pick<MotionDetector, 'addSample'>;
+/** A detector, which fires by returning a truthy value. */
+export interface SampleConsumer {
+  addSample(sample: AccelerometerSample): boolean | string | null;
+}
 
 export function sampleSignal(
   signal: Signal,

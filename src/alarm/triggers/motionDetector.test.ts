@@ -3,19 +3,24 @@ import {
   createKnock,
   createRestSamples,
   createTilt,
+  createWhiteNoise,
 } from '../../../dev/signals/basicSignals';
 import {
   addToRest,
+  createNoisyCopies,
   createPush,
   detectsMotion,
   findTriggerMs,
   HIGH,
+  INVALID_SAMPLE_FIELDS,
   LOW,
   MEDIUM,
   PICKUP,
-  REST_SAMPLES,
 } from '../../../dev/signals/detectorFixtures';
-import { createMotorVibration } from '../../../dev/signals/motorVibration';
+import {
+  createCallVibrations,
+  createMotorVibration,
+} from '../../../dev/signals/motorVibration';
 import { addSignal, sampleSignal } from '../../../dev/signals/signal';
 import type { AccelerometerSample } from '../../platform/sensors';
 import { createMotionDetector, getMotionThresholdG } from './motionDetector';
@@ -45,18 +50,20 @@ describe('getMotionThresholdG', () => {
 });
 
 describe('baseline', () => {
-  it('is absent during the first second', () => {
-    expect(createDetectorAt(980, REST_SAMPLES).hasBaseline()).toBe(false);
+  const pushedSamples = addToRest(
+    createPush({ startMs: 6000, durationMs: 200 }),
+  );
+
+  it('is complete 1 s after the first sample', () => {
+    const samples = pushedSamples.filter(sample => sample.timestampMs >= 4980);
+
+    expect(findTriggerMs(samples)).toBe(6160);
   });
 
-  it('is present after the first second', () => {
-    expect(createDetectorAt(1000, REST_SAMPLES).hasBaseline()).toBe(true);
-  });
+  it('is incomplete during the first second', () => {
+    const samples = pushedSamples.filter(sample => sample.timestampMs >= 5200);
 
-  it('is timed from the first sample', () => {
-    const samples = REST_SAMPLES.filter(sample => sample.timestampMs >= 5000);
-
-    expect(createDetectorAt(5980, samples).hasBaseline()).toBe(false);
+    expect(detectsMotion(samples)).toBe(false);
   });
 });
 
@@ -183,13 +190,56 @@ describe('irregular samples', () => {
     expect(detectsMotion(removeSamplesBetween(samples, 2000, 8000))).toBe(true);
   });
 
-  it.each([
-    ['a NaN value', { x: NaN }],
-    ['a timestamp that goes backward', { timestampMs: 0 }],
-  ])('keeps detecting after %s', (_, invalidFields) => {
-    const samples = addToRest(createPush());
-    samples[75] = { ...samples[75], ...invalidFields };
+  it.each(INVALID_SAMPLE_FIELDS)(
+    'keeps detecting after a sample with %s',
+    (_, invalidFields) => {
+      const samples = addToRest(createPush());
+      samples[75] = { ...samples[75], ...invalidFields };
 
-    expect(findTriggerMs(samples)).toBe(2160);
+      expect(findTriggerMs(samples)).toBe(2160);
+    },
+  );
+
+  it('keeps its baseline through samples with a constant timestamp', () => {
+    const samples = addToRest(createPush());
+    const stalledSamples = Array(500).fill({
+      timestampMs: 500,
+      x: 5,
+      y: 5,
+      z: 5,
+    });
+
+    expect(findTriggerMs(samples.toSpliced(26, 0, ...stalledSamples))).toBe(
+      2160,
+    );
+  });
+});
+
+describe.each([0.12, 0.15, 0.18])('with sensor noise of %d m/s²', noise => {
+  it('fires on a level push of 0.5 g for 400 ms', () => {
+    const samples = addToRest(createPush({ durationMs: 400, amplitudeG: 0.5 }));
+
+    expect(
+      createNoisyCopies(samples, noise).map(copy => detectsMotion(copy)),
+    ).not.toContain(false);
+  });
+
+  it('fires on a tilt of 2° a second by 22°', () => {
+    const tilt = createTilt({
+      startMs: 2000,
+      durationMs: 11_000,
+      angleDegrees: 22,
+    });
+    const copies = createNoisyCopies(sampleSignal(tilt, 13_000), noise);
+
+    expect(copies.map(copy => detectsMotion(copy))).not.toContain(false);
+  });
+
+  it('ignores the vibration motor', () => {
+    const clips = createCallVibrations(2000).map((vibration, seed) =>
+      addToRest(vibration, createWhiteNoise(noise, seed)),
+    );
+
+    expect(clips.map(clip => detectsMotion(clip, HIGH))).not.toContain(true);
   });
 });

@@ -1,29 +1,29 @@
 import type { AccelerometerSample } from '../../platform/sensors';
+import { ActivityMeter, METER_WARM_UP_MS } from './ActivityMeter';
+import {
+  createStepTimer,
+  getDotProduct,
+  getLength,
+  moveToward,
+  type Vector,
+} from './sampleMath';
 
 // Accelerations are in m/s². docs/performance.md explains the rules and their limits.
-export const MOTION_BASELINE_MS = 1000;
+export const MOTION_BASELINE_MS = METER_WARM_UP_MS;
 export const MOTION_DURATION_MS = 150;
 export const STANDARD_GRAVITY = 9.80665;
 
-/** A longer gap between samples counts as this, so two isolated spikes cannot fire. */
-const MAX_INTERVAL_MS = 100;
 const MEAN_TIME_CONSTANT_MS = 100;
 /** Length of the mean deviation over its mean length: 1 for a push, near 0 for an oscillation. */
 const MIN_COHERENCE = 0.8;
 
-/** Jitter is the distance between consecutive samples. Sensor noise stays below 0.2. */
-const VIBRATION_JITTER = 0.25;
-/** With this limit and time constant, a pickup's own jitter takes seconds to count as vibration. */
-const MAX_JITTER = 0.5;
-const JITTER_TIME_CONSTANT_MS = 12000;
 /** Cross product of the mean and latest deviation, in (m/s²)². It is 0 for a straight push. */
 const MIN_MOTOR_ROTATION = 3;
-const MAX_IN_PLANE_Z = 0.15;
+/** Twice the noise of the noisiest sensors. */
+const MAX_IN_PLANE_Z = 0.35;
 
 /** Deviation along gravity: a gentle lift, or a tilt of 18°. */
 const MIN_VERTICAL_DEVIATION = 0.5;
-/** The fraction of an oscillation that aliasing can leave in the vertical mean. */
-const OSCILLATION_LEAKAGE = 0.2;
 const VERTICAL_DURATION_MS = 200;
 /** A vertical mean this far above the whole oscillation counts at once, as in a walk. */
 const DOMINANT_VERTICAL_MARGIN = 1.5;
@@ -35,8 +35,6 @@ export interface MotionDetector {
   /** Distance of the latest sample from the baseline; 0 until there is one. */
   getDeviationG(): number;
 }
-
-export type Vector = Record<'x' | 'y' | 'z', number>;
 
 export function getMotionThresholdG(sensitivity: number): number {
   if (!Number.isInteger(sensitivity) || sensitivity < 1 || sensitivity > 9) {
@@ -54,52 +52,38 @@ export function getMotionThresholdG(sensitivity: number): number {
  */
 export function createMotionDetector(sensitivity: number): MotionDetector {
   const threshold = getMotionThresholdG(sensitivity) * STANDARD_GRAVITY;
+  const getStepMs = createStepTimer();
+  const meter = new ActivityMeter();
   const checkThreshold = createDurationCheck(MOTION_DURATION_MS);
   const checkUpward = createDurationCheck(VERTICAL_DURATION_MS);
   const checkDownward = createDurationCheck(VERTICAL_DURATION_MS);
-  const previous = { timestampMs: 0, x: 0, y: 0, z: 0 };
   const baseline = { x: 0, y: 0, z: 0 };
   const deviation = { x: 0, y: 0, z: 0 };
   const meanDeviation = { x: 0, y: 0, z: 0 };
   let meanDeviationLength = 0;
-  let meanJitter = 0;
-  let sampleCount = 0;
-  let elapsedMs = 0;
   let isBaselineFixed = false;
 
   function addSample(sample: AccelerometerSample): boolean {
-    // One NaN would stay in the means and disable detection.
-    if (!Number.isFinite(sample.timestampMs + getLength(sample))) {
+    const stepMs = getStepMs(sample);
+    if (!stepMs) {
       return false;
     }
-    const reference = sampleCount === 0 ? sample : previous;
-    const intervalMs = Math.max(0, sample.timestampMs - reference.timestampMs);
-    const jitter = Math.min(MAX_JITTER, getDistance(sample, reference));
-    previous.timestampMs = sample.timestampMs;
-    previous.x = sample.x;
-    previous.y = sample.y;
-    previous.z = sample.z;
-    sampleCount += 1;
-    elapsedMs += intervalMs;
-
     // One second of vibration gives a poor baseline, so averaging continues until it ends.
-    isBaselineFixed ||= hasBaseline() && isSurfaceStill();
+    isBaselineFixed ||= hasBaseline() && meter.isSurfaceStill();
+    meter.addSample(sample, stepMs);
     if (!isBaselineFixed) {
-      moveToward(baseline, sample, 1 / sampleCount);
+      moveToward(baseline, sample, stepMs / meter.elapsedMs);
     }
     if (!hasBaseline()) {
-      meanJitter += (jitter - meanJitter) / sampleCount;
       return false;
     }
-    const stepMs = Math.min(intervalMs, MAX_INTERVAL_MS);
     updateDeviation(sample, stepMs);
-    meanJitter += ((jitter - meanJitter) * stepMs) / JITTER_TIME_CONSTANT_MS;
     if (isMotorRunning()) {
-      meanJitter = MAX_JITTER;
+      meter.markSurfaceVibrating();
     }
     const isLarge = checkThreshold(getLength(deviation) > threshold, stepMs);
     const isVertical = checkVerticalMotion(stepMs);
-    return isLarge && (isVertical || (isSurfaceStill() && isCoherent()));
+    return isLarge && (isVertical || (meter.isSurfaceStill() && isCoherent()));
   }
 
   function updateDeviation(sample: Vector, stepMs: number): void {
@@ -115,12 +99,11 @@ export function createMotionDetector(sensitivity: number): MotionDetector {
   function checkVerticalMotion(stepMs: number): boolean {
     const vertical = getDotProduct(meanDeviation, baseline) / STANDARD_GRAVITY;
     const oscillation = meanDeviationLength - getLength(meanDeviation);
-    const limit = Math.max(
-      MIN_VERTICAL_DEVIATION,
-      OSCILLATION_LEAKAGE * oscillation,
+    const isUpward = checkUpward(vertical > MIN_VERTICAL_DEVIATION, stepMs);
+    const isDownward = checkDownward(
+      vertical < -MIN_VERTICAL_DEVIATION,
+      stepMs,
     );
-    const isUpward = checkUpward(vertical > limit, stepMs);
-    const isDownward = checkDownward(vertical < -limit, stepMs);
     const isDominant =
       Math.abs(vertical) > oscillation + DOMINANT_VERTICAL_MARGIN;
     // On a stand, the motor's plane has a vertical part too.
@@ -129,7 +112,7 @@ export function createMotionDetector(sensitivity: number): MotionDetector {
     );
   }
 
-  /** A motor that aliases near 0 Hz has little jitter, but rotates in the screen's plane. */
+  /** A motor that aliases near 0 Hz moves as slowly as a hand, but rotates in the screen's plane. */
   function isMotorRunning(): boolean {
     const rotation =
       meanDeviation.x * deviation.y - meanDeviation.y * deviation.x;
@@ -144,12 +127,8 @@ export function createMotionDetector(sensitivity: number): MotionDetector {
     return getLength(meanDeviation) > MIN_COHERENCE * meanDeviationLength;
   }
 
-  function isSurfaceStill(): boolean {
-    return meanJitter < VIBRATION_JITTER;
-  }
-
   function hasBaseline(): boolean {
-    return elapsedMs >= MOTION_BASELINE_MS;
+    return meter.elapsedMs >= MOTION_BASELINE_MS;
   }
 
   return {
@@ -174,22 +153,4 @@ function createDurationCheck(
 
 function isInScreenPlane(vector: Vector): boolean {
   return Math.abs(vector.z) < MAX_IN_PLANE_Z;
-}
-
-function moveToward(mean: Vector, target: Vector, weight: number): void {
-  mean.x += (target.x - mean.x) * weight;
-  mean.y += (target.y - mean.y) * weight;
-  mean.z += (target.z - mean.z) * weight;
-}
-
-function getDotProduct(a: Vector, b: Vector): number {
-  return a.x * b.x + a.y * b.y + a.z * b.z;
-}
-
-function getLength(vector: Vector): number {
-  return Math.sqrt(getDotProduct(vector, vector));
-}
-
-function getDistance(a: Vector, b: Vector): number {
-  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2 + (a.z - b.z) ** 2);
 }

@@ -1,6 +1,6 @@
 import type { AccelerometerSample } from '../../platform/sensors';
 import { createCarryDetector } from './carryDetector';
-import { createMotionDetector } from './motionDetector';
+import { createMotionDetector, getMotionThresholdG } from './motionDetector';
 
 export type MovementTrigger = 'motion' | 'carry';
 
@@ -12,6 +12,11 @@ export interface MovementOptions {
 export interface MovementDetector {
   /** Returns the trigger that fires at `sample`, or null. */
   addSample(sample: AccelerometerSample): MovementTrigger | null;
+  /**
+   * How close the nearer trigger is to firing, from 0 at rest. It can exceed 1 without firing,
+   * as it does for a knock.
+   */
+  getProgress(): number;
 }
 
 /**
@@ -33,6 +38,13 @@ export function createMovementDetector(
     return isCarried ? 'carry' : null;
   }
 
+  function getProgress(): number {
+    return Math.max(
+      motionDetector.getDeviationG() / getMotionThresholdG(sensitivity),
+      carryDetector?.getProgress() ?? 0,
+    );
+  }
+
   baselineSamples.forEach(addSample);
-  return { addSample };
+  return { addSample, getProgress };
 }
