@@ -74,10 +74,10 @@ function getPose({
         upwardAcceleration: 4.5 * getSineValue(STEP_HZ, elapsedMs),
       };
     case 'carriedLevel':
-      // The peak deviation is below the motion threshold of sensitivity 8.
+      // A circle whose radius is below the motion threshold of sensitivity 9.
       return {
-        tiltDegrees: 2 * getSineValue(STEP_HZ / 2, elapsedMs),
-        upwardAcceleration: getSineValue(STEP_HZ, elapsedMs),
+        tiltDegrees: 3 * getSineValue(STEP_HZ, elapsedMs + 250 / STEP_HZ),
+        upwardAcceleration: 0.5 * getSineValue(STEP_HZ, elapsedMs),
       };
     case 'layingDown':
       return {

@@ -29,6 +29,11 @@ export const practiceScenes: Scene[] = [
     runSteps: app => runMotionTest(app, 0),
   },
   {
+    name: 'pending',
+    setUp: phone => phone.accelerometer.startWalking(),
+    runSteps: app => runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS),
+  },
+  {
     name: 'monitoring',
     settings: { sensitivity: 2 },
     runSteps: app => liftDuringTest(app, 100),
@@ -38,6 +43,22 @@ export const practiceScenes: Scene[] = [
     isPro: true,
     settings: { sensitivity: 6 },
     runSteps: app => liftDuringTest(app, 1000),
+  },
+  {
+    name: 'knock-ignored',
+    async runSteps(app) {
+      await runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS);
+      app.phone.accelerometer.knockSurface();
+      await app.advanceTimeMs(3000);
+    },
+  },
+  {
+    name: 'carried',
+    async runSteps(app) {
+      await runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS);
+      app.phone.accelerometer.carryLevel();
+      await app.advanceTimeMs(3000);
+    },
   },
   {
     name: 'sensor-stalled',

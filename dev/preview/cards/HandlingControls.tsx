@@ -47,6 +47,25 @@ export function HandlingControls({
       </div>
       <div className="action-row">
         <ActionButton
+          label="Carry level"
+          icon="shoe-prints"
+          isActive={movement === 'carriedLevel'}
+          onClick={() => accelerometer.carryLevel()}
+        />
+        <ActionButton
+          label="Knock"
+          icon="hand-fist"
+          onClick={() => accelerometer.knockSurface()}
+        />
+        <ActionButton
+          label="Ride"
+          icon="bus"
+          isActive={movement === 'riding'}
+          onClick={() => accelerometer.startRide()}
+        />
+      </div>
+      <div className="action-row">
+        <ActionButton
           label="Lock"
           icon="lock"
           onClick={() => deviceMonitor.lockPhone()}

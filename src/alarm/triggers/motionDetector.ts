@@ -31,7 +31,6 @@ const DOMINANT_VERTICAL_MARGIN = 1.5;
 export interface MotionDetector {
   /** Returns true while motion is detected. The first second supplies the baseline. */
   addSample(sample: AccelerometerSample): boolean;
-  hasBaseline(): boolean;
   /** Distance of the latest sample from the baseline; 0 until there is one. */
   getDeviationG(): number;
 }
@@ -133,7 +132,6 @@ export function createMotionDetector(sensitivity: number): MotionDetector {
 
   return {
     addSample,
-    hasBaseline,
     getDeviationG: () => getLength(deviation) / STANDARD_GRAVITY,
   };
 }

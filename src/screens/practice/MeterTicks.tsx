@@ -22,15 +22,21 @@ interface MeterTicksProps extends MotionReading {
   thresholdG: number;
 }
 
-function Tick({ index, tone, deviationG, peakG }: TickProps): ReactElement {
-  const backgroundColor = usePalette()[`${tone}Text`];
+function Tick({ index, tone, readingG, peakG }: TickProps): ReactElement {
+  const palette = usePalette();
+  const litColor = palette[`${tone}Text`];
+  // Red marks only an alarm, so a tick beyond the threshold is gray until it lights.
+  const unlitColor = tone === 'danger' ? palette.textSecondary : litColor;
   const valueG = index * TICK_INTERVAL_G;
-  const opacityStyle = useAnimatedStyle(() => {
+  const colorStyle = useAnimatedStyle(() => {
     const { lit, belowPeak, unlit } = TICK_OPACITIES;
-    if (deviationG.value > valueG) {
-      return { opacity: lit };
+    if (readingG.value > valueG) {
+      return { backgroundColor: litColor, opacity: lit };
     }
-    return { opacity: peakG.value > valueG ? belowPeak : unlit };
+    return {
+      backgroundColor: unlitColor,
+      opacity: peakG.value > valueG ? belowPeak : unlit,
+    };
   });
   return (
     <View
@@ -43,15 +49,14 @@ function Tick({ index, tone, deviationG, peakG }: TickProps): ReactElement {
         style={[
           styles.tick,
           index % MAJOR_TICK_STEP === 0 && styles.majorTick,
-          { backgroundColor },
-          opacityStyle,
+          colorStyle,
         ]}
       />
     </View>
   );
 }
 
-/** Fills its square parent. Ticks light up to `deviationG`, and stay half lit up to `peakG`. */
+/** Fills its square parent. Ticks light up to `readingG`, and stay half lit up to `peakG`. */
 export function MeterTicks({
   thresholdG,
   ...reading

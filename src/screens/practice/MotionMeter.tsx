@@ -13,7 +13,7 @@ import { MeterTicks } from './MeterTicks';
 import { MARKER_SIZE, ThresholdMarker } from './ThresholdMarker';
 import type { MotionReading } from './usePracticeArming';
 
-/** How far the center tilts and its halo grows when the deviation reaches the threshold. */
+/** How far the center tilts and its halo grows when the reading reaches the threshold. */
 const MAX_TILT_DEGREES = 18;
 const MAX_HALO_GROWTH = 0.25;
 
@@ -24,9 +24,9 @@ interface MotionMeterProps extends MotionReading {
   children: ReactNode;
 }
 
-/** A dial of the phone's distance from rest. The text below it serves screen readers. */
+/** A dial of how close the movement is to firing a trigger. The text below it serves screen readers. */
 export function MotionMeter({
-  deviationG,
+  readingG,
   peakG,
   thresholdG,
   tone,
@@ -36,7 +36,7 @@ export function MotionMeter({
   const isMotionReduced = useReducedMotion();
   const size = useWindowClass().isShort ? 256 : 320;
   const intensity = useDerivedValue(() =>
-    isMotionReduced ? 0 : Math.min(1, deviationG.value / thresholdG),
+    isMotionReduced ? 0 : Math.min(1, readingG.value / thresholdG),
   );
   const haloStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 + MAX_HALO_GROWTH * intensity.value }],
@@ -52,11 +52,7 @@ export function MotionMeter({
   return (
     <View aria-hidden style={[styles.meter, { width: size, height: size }]}>
       <View style={styles.dial}>
-        <MeterTicks
-          deviationG={deviationG}
-          peakG={peakG}
-          thresholdG={thresholdG}
-        />
+        <MeterTicks readingG={readingG} peakG={peakG} thresholdG={thresholdG} />
         <Animated.View style={[styles.halo, { backgroundColor }, haloStyle]} />
         <Animated.View style={[styles.center, { borderColor }, tiltStyle]}>
           {children}
@@ -70,6 +66,7 @@ export function MotionMeter({
 const styles = StyleSheet.create({
   meter: {
     alignSelf: 'center',
+    marginTop: spacing.xs,
     padding: MARKER_SIZE + spacing.xs,
     // The dial is open at the bottom, so the text below moves into its square.
     marginBottom: -(MARKER_SIZE + spacing.xl),

@@ -5,29 +5,36 @@ import { getMotionThresholdG } from '../../alarm/triggers/motionDetector';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
+import { TRIGGER_ICONS } from '../../components/triggerIcons';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
 import { spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import { MotionMeter } from './MotionMeter';
 import { usePracticeArming, type PracticePhase } from './usePracticeArming';
 
-const PHASE_APPEARANCES: Record<
-  PracticePhase,
-  { tone: Tone; icon?: IconName }
-> = {
+interface PhaseAppearance {
+  tone: Tone;
+  /** Without one, the center of the meter shows the countdown. */
+  icon?: IconName;
+  isRunning?: boolean;
+}
+
+const PHASE_APPEARANCES: Record<PracticePhase, PhaseAppearance> = {
   idle: { tone: 'accent', icon: 'hand' },
-  countdown: { tone: 'accent' },
-  monitoring: { tone: 'accent', icon: 'mobile-screen' },
-  triggered: { tone: 'danger', icon: 'bell' },
+  countdown: { tone: 'accent', isRunning: true },
+  pending: { tone: 'warning', icon: 'arrow-down', isRunning: true },
+  monitoring: { tone: 'accent', icon: 'shield-halved', isRunning: true },
+  motion: { tone: 'danger', icon: TRIGGER_ICONS.motion },
+  carry: { tone: 'danger', icon: TRIGGER_ICONS.carry },
   sensorStalled: { tone: 'warning', icon: 'triangle-exclamation' },
 };
 
 export function PracticePanel(): ReactElement {
   const { t } = useTranslation();
-  const { sensitivity } = useEffectiveSettings();
+  const { sensitivity, triggers } = useEffectiveSettings();
   const { phase, countdownSeconds, startPractice, stopPractice, ...reading } =
-    usePracticeArming(sensitivity);
-  const { tone, icon } = PHASE_APPEARANCES[phase];
+    usePracticeArming({ sensitivity, detectsCarry: triggers.carry });
+  const { tone, icon, isRunning } = PHASE_APPEARANCES[phase];
   return (
     <>
       <MotionMeter
@@ -46,7 +53,7 @@ export function PracticePanel(): ReactElement {
       <View accessible aria-live="polite" style={styles.status}>
         <AppText
           variant="title"
-          color={phase === 'triggered' ? 'dangerText' : 'textPrimary'}
+          color={tone === 'danger' ? 'dangerText' : 'textPrimary'}
           isCentered
         >
           {t(`practice.phases.${phase}.title`)}
@@ -55,7 +62,7 @@ export function PracticePanel(): ReactElement {
           {t(`practice.phases.${phase}.message`)}
         </AppText>
       </View>
-      {phase === 'countdown' || phase === 'monitoring' ? (
+      {isRunning ? (
         <Button
           label={t('practice.stop')}
           variant="secondary"

@@ -8,18 +8,17 @@ import type { TestApp, TestAppOptions } from '../../../dev/testing/TestApp';
 import { PREVIEW_VOLUME } from '../sound/useSoundPreview';
 import { PRACTICE_COUNTDOWN_MS, SAMPLE_TIMEOUT_MS } from './practiceArming';
 
-const FIRST_SAMPLE_DELAY_MS = 20;
-
 async function openPractice(setUp?: TestAppOptions['setUp']) {
   const app = await renderApp({ setUp });
   await pressButton('Try it');
   return app;
 }
 
-async function startMonitoring() {
-  const app = await openPractice();
+async function startMonitoring(options?: TestAppOptions) {
+  const app = await renderApp(options);
+  await pressButton('Try it');
   await pressButton('Start test');
-  await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS + FIRST_SAMPLE_DELAY_MS);
+  await app.advanceTimeMs(PRACTICE_COUNTDOWN_MS);
   return app;
 }
 
@@ -47,6 +46,36 @@ describe('practice arming', () => {
   it('shows that a lift would have fired the alarm', async () => {
     await liftPhone(await startMonitoring());
     expect(screen.getByText('The alarm would have gone off.')).toBeVisible();
+  });
+
+  it('shows that a level carry would have fired the alarm', async () => {
+    const app = await startMonitoring();
+    app.phone.accelerometer.carryLevel();
+    await app.advanceTimeMs(2000);
+    expect(screen.getByText(/Carrying it level/)).toBeVisible();
+  });
+
+  it('ignores a level carry when Carried away is off', async () => {
+    const app = await startMonitoring({ triggers: { carry: false } });
+    app.phone.accelerometer.carryLevel();
+    await app.advanceTimeMs(5000);
+    expect(screen.getByText('Now pick it up')).toBeVisible();
+  });
+
+  it('waits while the phone moves at the end of the countdown', async () => {
+    const app = await openPractice();
+    await pressButton('Start test');
+    app.phone.accelerometer.startWalking();
+    await app.advanceTimeMs(2 * PRACTICE_COUNTDOWN_MS);
+    expect(screen.getByText('Still moving')).toBeVisible();
+  });
+
+  it('starts 1 s after a phone that was late lands', async () => {
+    const app = await openPractice();
+    await pressButton('Start test');
+    app.phone.accelerometer.layPhoneDown(2 * PRACTICE_COUNTDOWN_MS);
+    await app.advanceTimeMs(2 * PRACTICE_COUNTDOWN_MS + 1000);
+    expect(screen.getByText('Now pick it up')).toBeVisible();
   });
 
   it('plays no sound after a lift', async () => {
@@ -111,12 +140,15 @@ describe('practice arming', () => {
     expect(screen.getByText(/sensor is not responding/)).toBeVisible();
   });
 
-  it('reports a sensor that stops during the test', async () => {
-    const app = await startMonitoring();
-    app.phone.accelerometer.stall = 'permanent';
-    await app.advanceTimeMs(2 * SAMPLE_TIMEOUT_MS);
-    expect(screen.getByText(/sensor is not responding/)).toBeVisible();
-  });
+  it.each(['permanent', 'constantTimestamp'])(
+    'reports the stall %s during the test',
+    async stall => {
+      const app = await startMonitoring();
+      app.phone.accelerometer.stall = stall;
+      await app.advanceTimeMs(2 * SAMPLE_TIMEOUT_MS);
+      expect(screen.getByText(/sensor is not responding/)).toBeVisible();
+    },
+  );
 
   it('reports a phone without an accelerometer', async () => {
     await openPractice(phone => {

@@ -1,7 +1,12 @@
+import { STATIONARY_DURATIONS_MS } from '../../alarm/triggers/accelerometerMonitor';
+import { getMotionThresholdG } from '../../alarm/triggers/motionDetector';
 import {
-  createMotionDetector,
-  MOTION_BASELINE_MS,
-} from '../../alarm/triggers/motionDetector';
+  createMovementDetector,
+  type MovementDetector,
+  type MovementOptions,
+  type MovementTrigger,
+} from '../../alarm/triggers/movementDetector';
+import { createStationaryDetector } from '../../alarm/triggers/stationaryDetector';
 import { subscribeWithSupervision } from '../../alarm/triggers/supervisedAccelerometer';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { AccelerometerSample } from '../../platform/sensors';
@@ -9,51 +14,72 @@ import type { Unsubscribe } from '../../platform/system';
 
 export const PRACTICE_COUNTDOWN_MS = 3000;
 export const SAMPLE_TIMEOUT_MS = 2000;
+/** Keeps the reading short of the threshold for a movement that the detectors ignore. */
+const MAX_UNTRIGGERED_PROGRESS = 0.9;
 
+/** `pending` is after the countdown, until the phone is stationary. A trigger's name means that it fired. */
 export type PracticeArmingPhase =
-  'countdown' | 'monitoring' | 'triggered' | 'sensorStalled';
+  'countdown' | 'pending' | 'monitoring' | MovementTrigger | 'sensorStalled';
 
-interface PracticeArmingOptions {
-  sensitivity: number;
+interface PracticeArmingOptions extends MovementOptions {
   onPhaseChange(phase: PracticeArmingPhase): void;
-  /** Called for every sample, with its distance from rest and the largest one so far. */
-  onReading(deviationG: number, peakG: number): void;
+  /** Called for every monitored sample. `readingG` is below the motion threshold, or Infinity when a trigger fires. */
+  onReading(readingG: number, peakG: number): void;
 }
 
 /**
- * Arms the motion detector alone, with no output. As in a real arming, the last second of the
- * countdown is the baseline. The sensor stops at `triggered` and at `sensorStalled`.
+ * Arms the motion and carry detectors as a manual arming does, with no output. The sensor stops
+ * when a trigger fires and at `sensorStalled`.
  */
 export function startPracticeArming(
   platform: PlatformServices,
-  { sensitivity, onPhaseChange, onReading }: PracticeArmingOptions,
+  { onPhaseChange, onReading, ...movementOptions }: PracticeArmingOptions,
 ): () => void {
-  const detector = createMotionDetector(sensitivity);
-  let unsubscribe: Unsubscribe | undefined;
-
-  let peakG = 0;
-  const cancelTimer = platform.clock.startTimer(
-    PRACTICE_COUNTDOWN_MS - MOTION_BASELINE_MS,
-    () => {
-      unsubscribe = subscribeWithSupervision(platform, {
-        stallTimeoutMs: SAMPLE_TIMEOUT_MS,
-        onSample: handleSample,
-        onStallCheck: isStalled => isStalled && finishPractice('sensorStalled'),
-      });
-    },
+  const thresholdG = getMotionThresholdG(movementOptions.sensitivity);
+  const stationaryDetector = createStationaryDetector(
+    STATIONARY_DURATIONS_MS.manual,
   );
+  let movementDetector: MovementDetector | undefined;
+  let isStationary = false;
+  let hasCountdownEnded = false;
+  let peakG = 0;
 
   function handleSample(sample: AccelerometerSample): void {
-    const hadBaseline = detector.hasBaseline();
-    const isMotionDetected = detector.addSample(sample);
-    const deviationG = detector.getDeviationG();
-    peakG = Math.max(peakG, deviationG);
-    onReading(deviationG, peakG);
-    if (isMotionDetected) {
-      finishPractice('triggered');
-    } else if (detector.hasBaseline() && !hadBaseline) {
-      onPhaseChange('monitoring');
+    if (!movementDetector) {
+      isStationary = stationaryDetector.addSample(sample);
+      if (isStationary && hasCountdownEnded) {
+        startMonitoring();
+      }
+      return;
     }
+    const trigger = movementDetector.addSample(sample);
+    const progress = Math.min(
+      movementDetector.getProgress(),
+      MAX_UNTRIGGERED_PROGRESS,
+    );
+    const readingG = trigger ? Infinity : progress * thresholdG;
+    peakG = Math.max(peakG, readingG);
+    onReading(readingG, peakG);
+    if (trigger) {
+      finishPractice(trigger);
+    }
+  }
+
+  function handleCountdownEnd(): void {
+    hasCountdownEnded = true;
+    if (isStationary) {
+      startMonitoring();
+    } else {
+      onPhaseChange('pending');
+    }
+  }
+
+  function startMonitoring(): void {
+    movementDetector = createMovementDetector(
+      movementOptions,
+      stationaryDetector.getSamples(),
+    );
+    onPhaseChange('monitoring');
   }
 
   function finishPractice(phase: PracticeArmingPhase): void {
@@ -62,11 +88,23 @@ export function startPracticeArming(
   }
 
   function stopPractice(): void {
-    cancelTimer();
+    cancelCountdown();
     unsubscribe?.();
     unsubscribe = undefined;
   }
 
   onPhaseChange('countdown');
+  const cancelCountdown = platform.clock.startTimer(
+    PRACTICE_COUNTDOWN_MS,
+    handleCountdownEnd,
+  );
+  let unsubscribe: Unsubscribe | undefined = subscribeWithSupervision(
+    platform,
+    {
+      stallTimeoutMs: SAMPLE_TIMEOUT_MS,
+      onSample: handleSample,
+      onStallCheck: isStalled => isStalled && finishPractice('sensorStalled'),
+    },
+  );
   return stopPractice;
 }

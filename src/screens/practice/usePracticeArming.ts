@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { MovementOptions } from '../../alarm/triggers/movementDetector';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useServices } from '../../services/ServicesContext';
@@ -13,7 +14,7 @@ export type PracticePhase = PracticeArmingPhase | 'idle';
 
 /** Shared values, so that a sample causes no React render. */
 export interface MotionReading {
-  deviationG: SharedValue<number>;
+  readingG: SharedValue<number>;
   peakG: SharedValue<number>;
 }
 
@@ -24,11 +25,14 @@ interface PracticeArming extends MotionReading {
   stopPractice(): void;
 }
 
-/** A started test restarts when `sensitivity` changes, and stops when the screen is hidden. */
-export function usePracticeArming(sensitivity: number): PracticeArming {
+/** A started test restarts when an option changes, and stops when the screen is hidden. */
+export function usePracticeArming({
+  sensitivity,
+  detectsCarry,
+}: MovementOptions): PracticeArming {
   const { platform } = useServices();
   const isVisible = useIsScreenVisible();
-  const deviationG = useSharedValue(0);
+  const readingG = useSharedValue(0);
   const peakG = useSharedValue(0);
   const [attemptCount, setAttemptCount] = useState(0);
   const [phase, setPhase] = useState<PracticePhase>('idle');
@@ -39,8 +43,8 @@ export function usePracticeArming(sensitivity: number): PracticeArming {
   }
 
   useEffect(() => {
-    function setReading(nextDeviationG: number, nextPeakG: number): void {
-      deviationG.set(nextDeviationG);
+    function setReading(nextReadingG: number, nextPeakG: number): void {
+      readingG.set(nextReadingG);
       peakG.set(nextPeakG);
     }
     setReading(0, 0);
@@ -53,16 +57,17 @@ export function usePracticeArming(sensitivity: number): PracticeArming {
     );
     return startPracticeArming(platform, {
       sensitivity,
+      detectsCarry,
       onPhaseChange: setPhase,
       onReading: setReading,
     });
-  }, [attemptCount, deviationG, peakG, platform, sensitivity]);
+  }, [attemptCount, readingG, peakG, platform, sensitivity, detectsCarry]);
 
   return {
     phase,
-    deviationG,
+    readingG,
     peakG,
-    // The countdown ends with the baseline, which a slow sensor completes after the deadline.
+    // The deadline can pass one render before the phase changes.
     countdownSeconds: Math.max(1, remainingSeconds),
     startPractice: () => setAttemptCount(attemptCount + 1),
     stopPractice: () => setAttemptCount(0),
