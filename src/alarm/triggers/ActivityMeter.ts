@@ -6,6 +6,7 @@ import {
   type Vector,
 } from './sampleMath';
 
+// Accelerations are in m/s².
 /** The band between these two low-pass filters holds the movement of a hand. */
 const FAST_TIME_CONSTANT_MS = 60;
 const SLOW_TIME_CONSTANT_MS = 400;
@@ -33,7 +34,7 @@ export class ActivityMeter {
   jitter = 0;
   elapsedMs = 0;
   private activeFraction = 0;
-  private previous: Vector | undefined;
+  private readonly previous = { x: 0, y: 0, z: 0 };
   private readonly fast = { x: 0, y: 0, z: 0 };
   private readonly slow = { x: 0, y: 0, z: 0 };
 
@@ -43,9 +44,10 @@ export class ActivityMeter {
     moveToward(fast, sample, this.getWeight(stepMs, FAST_TIME_CONSTANT_MS));
     moveToward(slow, sample, this.getWeight(stepMs, SLOW_TIME_CONSTANT_MS));
     const gravity = getLength(slow);
-    const vertical = gravity && getDotProduct(fast, slow) / gravity - gravity;
+    const vertical =
+      gravity > 0 ? getDotProduct(fast, slow) / gravity - gravity : 0;
     const lift = Math.min(Math.abs(vertical), Math.abs(fast.z - slow.z));
-    const jump = getDistance(sample, this.previous ?? sample);
+    const jump = this.elapsedMs > 0 ? getDistance(sample, this.previous) : 0;
 
     const weight = this.getWeight(stepMs, SMOOTHING_TIME_CONSTANT_MS);
     this.sway += (getDistance(fast, slow) - this.sway) * weight;
@@ -53,7 +55,7 @@ export class ActivityMeter {
     this.jitter += (jump - this.jitter) * weight;
 
     this.updateSurface(stepMs);
-    this.previous = sample;
+    moveToward(this.previous, sample, 1);
     this.elapsedMs += stepMs;
   }
 

@@ -23,7 +23,7 @@ export type PracticeArmingPhase =
 
 interface PracticeArmingOptions extends MovementOptions {
   onPhaseChange(phase: PracticeArmingPhase): void;
-  /** Called for every monitored sample. `readingG` is below the motion threshold, or Infinity when a trigger fires. */
+  /** Called for each monitored sample. `readingG` is below the threshold, or Infinity at a trigger. */
   onReading(readingG: number, peakG: number): void;
 }
 
