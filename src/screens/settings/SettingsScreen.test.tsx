@@ -16,7 +16,7 @@ describe('free settings', () => {
   it.each([
     ['switch', /Flashlight/, { flashlight: false }],
     ['switch', /Vibration/, { vibration: false }],
-    ['switch', /Stop when I unlock/, { stopOnUnlock: true }],
+    ['switch', /Unlocking the phone/, { stopOnUnlock: true }],
     ['switch', /Fingerprint/, { biometricEnabled: true }],
     ['switch', /Buzz before the siren/, { graceVibration: true }],
     ['radio', '3 min', { autoStopMinutes: 3 }],
