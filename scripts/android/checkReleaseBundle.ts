@@ -1,9 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { OUTPUT_DIRECTORY, runReactNativeCli } from './project';
+import { BUNDLE_PATH, runReactNativeCli } from './project';
 
-const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/index.android.bundle`;
 const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
 const FORBIDDEN_DIRECTORIES = ['dev/', 'node_modules/react-native-web/'];
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {

@@ -5,6 +5,7 @@ import { XMLParser } from 'fast-xml-parser';
 
 // Relative to the project root, which is the working directory of an npm script.
 export const OUTPUT_DIRECTORY = 'build/android-check';
+export const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/index.android.bundle`;
 export const KOTLIN_DIRECTORY = 'android/app/src/main/java';
 export const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 export const MAIN_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
