@@ -20,6 +20,7 @@ import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { PrivacyPolicyScreen } from '../screens/settings/PrivacyPolicyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SoundScreen } from '../screens/sound/SoundScreen';
 import { BillPhotoScreen } from '../screens/theftKit/BillPhotoScreen';
@@ -56,6 +57,7 @@ export function AppNavigator({ isSetUp }: AppNavigatorProps): ReactElement {
         <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="ChangePin" component={ChangePinScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="PowerOffGuide" component={PowerOffGuideScreen} />

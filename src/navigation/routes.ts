@@ -7,6 +7,7 @@ export type RouteParams = {
   Language: undefined;
   ChangePin: undefined;
   About: undefined;
+  PrivacyPolicy: undefined;
   Licenses: undefined;
   Checklist: undefined;
   PowerOffGuide: undefined;

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Headline } from '../../components/Headline';
-import { IconBadge } from '../../components/IconBadge';
+import { Hero } from '../../components/Hero';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow } from '../../components/ListRow';
+import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../services/ServicesContext';
-import { spacing } from '../../theme/metrics';
+
+const ILLUSTRATION_HEIGHT = 150;
 
 const PRIVACY_FACTS = [
   { id: 'offline', icon: 'eye-slash' },
-  { id: 'localData', icon: 'mobile-screen' },
   { id: 'removable', icon: 'trash-can' },
 ] as const;
 
@@ -23,6 +23,8 @@ const LIMITS = [
   { id: 'restart', icon: 'rotate-right' },
   { id: 'unlockedPhone', icon: 'lock-open' },
   { id: 'silence', icon: 'volume-xmark' },
+  { id: 'backgroundStop', icon: 'battery-half' },
+  { id: 'ownMovement', icon: 'person-walking' },
 ] as const;
 
 export function AboutScreen(): ReactElement {
@@ -31,13 +33,17 @@ export function AboutScreen(): ReactElement {
   const version = useServices().platform.deviceInfo.getAppVersion();
   return (
     <Screen header={<ScreenHeader title={t('about.title')} />}>
-      <View style={styles.identity}>
-        <IconBadge icon="shield-halved" />
+      <Hero>
+        <PhoneIllustration
+          icon="shield-halved"
+          isProtecting
+          minHeight={ILLUSTRATION_HEIGHT}
+        />
         <Headline
           title={t('common.appName')}
           subtitle={t('about.version', { version })}
         />
-      </View>
+      </Hero>
       <Card title={t('about.privacyTitle')}>
         {PRIVACY_FACTS.map(({ id, icon }) => (
           <ListRow
@@ -47,6 +53,12 @@ export function AboutScreen(): ReactElement {
             subtitle={t(`about.privacy.${id}.description`)}
           />
         ))}
+        <LinkRow
+          icon="file-shield"
+          title={t('privacyPolicy.title')}
+          subtitle={t('privacyPolicy.headline')}
+          onPress={() => navigate('PrivacyPolicy')}
+        />
       </Card>
       <Card title={t('about.limitsTitle')}>
         {LIMITS.map(({ id, icon }) => (
@@ -74,7 +86,3 @@ export function AboutScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { gap: spacing.md, paddingVertical: spacing.sm },
-});

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import licenses from '../../assets/licenses.json';
 import type { LicenseNotice } from '../../assets/LicenseNotice';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Headline } from '../../components/Headline';
+import type { IconName } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../theme/metrics';
@@ -16,10 +18,14 @@ const LEFT_TO_RIGHT_MARK = '\u200e';
 /** Lets a long URL wrap after a slash. */
 const BREAKABLE_SLASH = '/\u200b';
 
-function renderNotice({ name, license, text }: LicenseNotice): ReactElement {
+function renderNotice(
+  { name, license, text }: LicenseNotice,
+  icon: IconName,
+): ReactElement {
   return (
     <ExpandableRow
       key={name}
+      icon={icon}
       title={LEFT_TO_RIGHT_MARK + name}
       subtitle={license}
     >
@@ -40,16 +46,24 @@ export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader title={t('licenses.title')} />}>
+      <View style={styles.introduction}>
+        <Headline
+          title={t('licenses.headline')}
+          subtitle={t('licenses.introduction')}
+          isCentered={false}
+        />
+      </View>
       <Card title={t('licenses.fonts')}>
-        {licenses.fonts.map(renderNotice)}
+        {licenses.fonts.map(notice => renderNotice(notice, 'font'))}
       </Card>
       <Card title={t('licenses.libraries')}>
-        {licenses.libraries.map(renderNotice)}
+        {licenses.libraries.map(notice => renderNotice(notice, 'cube'))}
       </Card>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  introduction: { padding: spacing.sm },
   notice: { padding: spacing.md, paddingTop: spacing.xs },
 });
