@@ -15,8 +15,10 @@ import { ExpandableRow } from './ExpandableRow';
 /** Keeps the "@" of a scoped package name on its left in a right-to-left layout. */
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
-/** Lets a long URL wrap after a slash. */
-const BREAKABLE_SLASH = '/\u200b';
+/** Lets a long URL or package name wrap after a slash. */
+function allowBreaksAfterSlashes(text: string): string {
+  return text.replace(/\//g, '/\u200b');
+}
 
 function renderNotice(
   { name, license, text }: LicenseNotice,
@@ -26,7 +28,7 @@ function renderNotice(
     <ExpandableRow
       key={name}
       icon={icon}
-      title={LEFT_TO_RIGHT_MARK + name}
+      title={LEFT_TO_RIGHT_MARK + allowBreaksAfterSlashes(name)}
       subtitle={license}
     >
       <AppText
@@ -36,7 +38,7 @@ function renderNotice(
         isLeftToRight
         style={styles.notice}
       >
-        {text.replace(/\//g, BREAKABLE_SLASH)}
+        {allowBreaksAfterSlashes(text)}
       </AppText>
     </ExpandableRow>
   );
