@@ -58,14 +58,14 @@ function listProbeTriggers({ app, phone }: StepContext): Trigger[] {
   ) {
     return [];
   }
-  // By design, Screen ignores a wake during a call, and Carried away a phone that was not at rest.
+  // By design, Screen ignores a wake during a call, and movement is measured from rest.
   const { callState } = phone.deviceMonitor.state;
   const isInCall = callState === 'ringing' || callState === 'active';
   const isAtRest = phone.accelerometer.movement === 'resting';
   return app.armState.activeTriggers.filter(
     trigger =>
       !(trigger === 'screen' && isInCall) &&
-      !(trigger === 'carry' && !isAtRest),
+      (isAtRest || (trigger !== 'motion' && trigger !== 'carry')),
   );
 }
 

@@ -135,3 +135,20 @@ describe.each([1000, 5000])('with durationMs %d', durationMs => {
     );
   });
 });
+
+describe('a tilted phone', () => {
+  const TILTED_SAMPLES = sampleSignal(() => getGravity(50), 8000);
+
+  it('is stationary after 1000 ms when it is quiet', () => {
+    expect(
+      findFirstTriggerMs(createStationaryDetector(1000), TILTED_SAMPLES),
+    ).toBe(1000);
+  });
+
+  it('is stationary only after 3000 ms with a tremor', () => {
+    const samples = addSignal(TILTED_SAMPLES, createNoise(0.1));
+    expect(
+      findFirstTriggerMs(createStationaryDetector(1000), samples),
+    ).toBeCloseTo(3000, -2);
+  });
+});

@@ -14,8 +14,13 @@ const MAX_SPREAD = 0.22;
 const MIN_MOTOR_SHAKE = 2;
 const MAX_MOTOR_Z_SPREAD = 0.1;
 
+/** A hand can hold a phone steady for a second, but rarely face up, this quietly or this long. */
+const MIN_FACE_UP_Z = 9.2;
+const MAX_QUIET_SHAKE = 0.07;
+const HAND_HOLD_MS = 3000;
+
 export interface StationaryDetector {
-  /** Returns true while the last `durationMs` were stationary. */
+  /** Returns true while the last `durationMs` were stationary, or 3 s for a phone that may be in a hand. */
   addSample(sample: AccelerometerSample): boolean;
   /** The samples of that interval. */
   getSamples(): AccelerometerSample[];
@@ -32,10 +37,12 @@ export function createStationaryDetector(
   const getStepMs = createStepTimer();
   const entries: { sample: AccelerometerSample; timeMs: number }[] = [];
   const jumps = new MovingWindow(durationMs - SMOOTHING_MS);
+  const zValues = new MovingWindow(durationMs);
   const getVarianceX = createSmoothedVariance(durationMs);
   const getVarianceY = createSmoothedVariance(durationMs);
   const getVarianceZ = createSmoothedVariance(durationMs);
   let timeMs = 0;
+  let steadyStartMs = 0;
 
   function addSample(sample: AccelerometerSample): boolean {
     const stepMs = getStepMs(sample);
@@ -50,6 +57,7 @@ export function createStationaryDetector(
     }
 
     jumps.addValue(getDistance(sample, previous), timeMs);
+    zValues.addValue(sample.z, timeMs);
     const jitter = jumps.getMean();
     const varianceZ = getVarianceZ(sample.z, timeMs);
     const spread = Math.sqrt(
@@ -63,7 +71,15 @@ export function createStationaryDetector(
     const isMotorAlone =
       spread + jitter > MIN_MOTOR_SHAKE &&
       Math.sqrt(varianceZ) < MAX_MOTOR_Z_SPREAD;
-    return timeMs >= durationMs && (spread < maxSpread || isMotorAlone);
+    if (timeMs < durationMs || !(spread < maxSpread || isMotorAlone)) {
+      steadyStartMs = Math.max(0, timeMs - durationMs);
+      return false;
+    }
+    return (
+      zValues.getMean() > MIN_FACE_UP_Z ||
+      spread + jitter < MAX_QUIET_SHAKE ||
+      timeMs - steadyStartMs >= HAND_HOLD_MS
+    );
   }
 
   return { addSample, getSamples: () => entries.map(entry => entry.sample) };

@@ -18,7 +18,9 @@ export function SirenTestRow(): ReactElement {
     <ListRow
       icon="volume-low"
       title={name}
-      subtitle={t(isMuted ? 'problems.sirenMuted' : 'practice.sirenHint')}
+      subtitle={t(
+        isMuted ? 'protection.reasons.sirenMuted' : 'practice.sirenHint',
+      )}
       subtitleColor={isMuted ? 'warningText' : 'textSecondary'}
       trailing={<PreviewButton name={name} source={source} preview={preview} />}
     />
