@@ -84,7 +84,8 @@ export function createFontScaler(): (fontScale: 1 | 2) => Promise<void> {
       await waitForStableDom();
       const elements = Array.from(
         document.querySelectorAll('.app-window > * [dir="auto"]'),
-      );
+        // An override would freeze the size of an icon that follows the layout.
+      ).filter(element => getMaxMultiplier(element) > 1);
       const scaledStyles = elements.map(getScaledStyle);
       styleOverrides = elements.map((element, index) =>
         element.animate([scaledStyles[index]], { fill: 'forwards' }),

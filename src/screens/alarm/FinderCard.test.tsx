@@ -31,3 +31,14 @@ it('names an owner who has saved no number', async () => {
 
   expect(screen.getByText('This phone belongs to Asha')).toBeVisible();
 });
+
+it("shows the owner's name as typed", async () => {
+  const name = "O'Neil {{name}} $t(common.ok) <b>";
+  const app = await renderApp({
+    setUp: (_phone, stores) => stores.ownerContact.saveChanges({ name }),
+  });
+
+  await app.startRinging();
+
+  expect(screen.getByText(`This phone belongs to ${name}`)).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChecklistRow } from '../../checklist/checklist';
@@ -11,6 +11,7 @@ import { ListRow, type RowContentProps } from '../../components/ListRow';
 import { spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
+import { ExpandableRow } from '../settings/ExpandableRow';
 import { useBrand } from './useBrand';
 
 type RowId = ChecklistRow['id'];
@@ -68,10 +69,12 @@ interface RowStatusProps {
 }
 
 function RowStatus({ label, icon }: RowStatusProps): ReactElement {
-  const { isNarrow } = useWindowClass();
+  const { isNarrow, wordWidthScale } = useWindowClass();
+  // Large text or a wide script needs the label's width for the row's title.
+  const showsLabel = !isNarrow || wordWidthScale <= 1;
   return (
     <View role="img" aria-label={label} style={styles.status}>
-      {!isNarrow && (
+      {showsLabel && (
         <AppText variant="label" color="accentText">
           {label}
         </AppText>
@@ -121,29 +124,20 @@ export function MetRow({ id }: { id: RowId }): ReactElement {
 /** One row that unfolds into the rows that are met. */
 export function MetRowGroup({ rows }: { rows: ChecklistRow[] }): ReactElement {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
   const metRows = rows.filter(row => row.isMet);
   return (
-    <>
-      <ListRow
-        icon="circle-check"
-        title={t('checklist.ready')}
-        subtitle={t('checklist.readyCount', {
-          done: metRows.length,
-          total: rows.length,
-        })}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        trailing={
-          <Icon
-            name={isExpanded ? 'chevron-up' : 'chevron-down'}
-            size={12}
-            color="textSecondary"
-          />
-        }
-      />
-      {isExpanded && metRows.map(({ id }) => <MetRow key={id} id={id} />)}
-    </>
+    <ExpandableRow
+      icon="circle-check"
+      title={t('checklist.ready')}
+      subtitle={t('checklist.readyCount', {
+        done: metRows.length,
+        total: rows.length,
+      })}
+    >
+      {metRows.map(({ id }) => (
+        <MetRow key={id} id={id} />
+      ))}
+    </ExpandableRow>
   );
 }
 
