@@ -84,6 +84,10 @@ describe('format 1', () => {
     expect(values).toEqual(createValues());
   });
 
+  it('counts the stored alarms as seen', () => {
+    expect(openStores(createValues()).events.hasUnseenAlarm()).toBe(false);
+  });
+
   it('resumes the stored alarm', async () => {
     const app = await startAppWith(createValues());
     expect(app.armState).toMatchObject({

@@ -1,6 +1,12 @@
 import type { FakePhone } from '../../dev/fakes/FakePhone';
-import { addSampleEvents, addSampleTheftKit } from '../../dev/sampleData';
+import {
+  addSampleEvents,
+  addSampleTheftKit,
+  createSampleAlarm,
+  createSampleInterruption,
+} from '../../dev/sampleData';
 import type { Stores } from '../../src/store/createStores';
+import type { LoggedEvent } from '../../src/store/schemas/events';
 import type { SceneApp } from '../scenePage/SceneApp';
 import type { Scene } from './Scene';
 
@@ -23,11 +29,46 @@ async function openPhoto(app: SceneApp): Promise<void> {
   await app.pressControl('photos.position', { position: 1, total: 3 });
 }
 
+async function openBulkDeletion(app: SceneApp): Promise<void> {
+  await openEvents(app);
+  await app.pressControl('events.bulkDeletion.title');
+}
+
+/** The detail screen of the only stored event. */
+function createDetailScene(
+  name: string,
+  createEvent: (phone: FakePhone) => LoggedEvent,
+): Scene {
+  return {
+    name,
+    setUp(phone, stores) {
+      stores.events.saveEvent(createEvent(phone));
+      addSampleTheftKit(phone, stores);
+    },
+    async runSteps(app) {
+      const [event] = app.readEvents();
+      await openEvents(app);
+      await app.pressControl(
+        `events.causes.${event.kind === 'alarm' ? event.trigger : event.cause}`,
+      );
+    },
+  };
+}
+
+const OWN_STOP = {
+  trigger: 'motion',
+  outcome: 'OwnerGrace',
+  wrongPins: 0,
+  photoCount: 0,
+  durationMs: 3000,
+} as const;
+const KOLKATA_OFFSET_MS = 19_800_000;
+
 export const eventsScenes: Scene[] = [
   {
     name: 'loading',
     async runSteps(app) {
-      app.stores.events.loadEvents = () => {};
+      app.stores.events.startLoading = () => () => {};
       await openEvents(app);
     },
   },
@@ -37,6 +78,70 @@ export const eventsScenes: Scene[] = [
     setUp: addSampleEvents,
     runSteps: openEvents,
   },
+  {
+    name: 'list-rang',
+    setUp(phone, stores) {
+      addSampleEvents(phone, stores);
+      stores.events.saveEvent(
+        createSampleAlarm(phone, {
+          trigger: 'carry',
+          wrongPins: 8,
+          photoCount: 8,
+          failedPhotoCount: 1,
+          utcOffsetMs: KOLKATA_OFFSET_MS,
+          isSeen: false,
+        }),
+      );
+    },
+    async runSteps(app) {
+      await openEvents(app);
+      await app.pressControl('events.filters.rang');
+    },
+  },
+  {
+    name: 'list-none-rang',
+    setUp: (phone, stores) =>
+      stores.events.saveEvent(createSampleAlarm(phone, OWN_STOP)),
+    async runSteps(app) {
+      await openEvents(app);
+      await app.pressControl('events.filters.rang');
+    },
+  },
+  { name: 'list-delete', setUp: addSampleEvents, runSteps: openBulkDeletion },
+  {
+    name: 'list-delete-own-stops',
+    setUp: addSampleEvents,
+    async runSteps(app) {
+      await openBulkDeletion(app);
+      await app.pressControl('events.bulkDeletion.ownStops');
+    },
+  },
+  {
+    name: 'list-delete-all',
+    setUp: addSampleEvents,
+    async runSteps(app) {
+      await openBulkDeletion(app);
+      await app.pressControl('events.bulkDeletion.all');
+    },
+  },
+  createDetailScene('own-stop', phone => createSampleAlarm(phone, OWN_STOP)),
+  createDetailScene('alarm-failed-photos', phone =>
+    createSampleAlarm(phone, { photoCount: 0, failedPhotoCount: 3 }),
+  ),
+  createDetailScene('alarm-other-time-zone', phone =>
+    createSampleAlarm(phone, { photoCount: 2, utcOffsetMs: KOLKATA_OFFSET_MS }),
+  ),
+  createDetailScene('alarm-many-photos', phone =>
+    createSampleAlarm(phone, { photoCount: 7, wrongPins: 6 }),
+  ),
+  createDetailScene('alarm-unknown-duration', phone => ({
+    ...createSampleAlarm(phone, { photoCount: 1 }),
+    durationMs: null,
+    sirenDurationMs: null,
+  })),
+  createDetailScene('interruption-update', phone =>
+    createSampleInterruption(phone, { cause: 'appUpdated', durationMs: null }),
+  ),
   {
     name: 'alarm',
     setUp(phone, stores) {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, radii } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 import type { ColorToken } from '../theme/palettes';
@@ -13,6 +13,8 @@ interface IconButtonProps {
   onPress(): void;
   color?: ColorToken;
   isDisabled?: boolean;
+  /** Shows a dot for something new behind the button. TalkBack reads this text with `label`. */
+  dotLabel?: string;
 }
 
 export function IconButton({
@@ -21,11 +23,13 @@ export function IconButton({
   onPress,
   color,
   isDisabled,
+  dotLabel,
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={dotLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[
@@ -34,6 +38,17 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} size={16} color={color} />
+      {dotLabel !== undefined && (
+        <View
+          style={[
+            styles.dot,
+            {
+              backgroundColor: palette.dangerText,
+              borderColor: palette.screenBackground,
+            },
+          ]}
+        />
+      )}
     </Touchable>
   );
 }
@@ -46,5 +61,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 1,
+  },
+  dot: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    width: 16,
+    height: 16,
+    borderRadius: radii.pill,
+    borderWidth: 2,
   },
 });

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 interface TileProps extends AccessibilityProps {
   isChecked: boolean;
-  /** Gives a dashed outline to a tile that is checked but has no effect at present. */
+  /** Removes the tick of a tile that is checked but has no effect at present. */
   isInactive?: boolean;
   onPress(): void;
   children: ReactNode;
@@ -21,22 +21,20 @@ export function Tile({
   ...touchableProps
 }: TileProps): ReactElement {
   const palette = usePalette();
-  const isActive = isChecked && !isInactive;
-  const backgroundColor = isActive ? palette.accentTint : palette.rowBackground;
-  const checkedBorderColor = isActive ? palette.accentFill : palette.controlOff;
-  const borderColor = isChecked ? checkedBorderColor : backgroundColor;
+  const backgroundColor = isChecked
+    ? palette.accentTint
+    : palette.rowBackground;
+  const borderColor = isChecked ? palette.accentFill : backgroundColor;
   return (
     <Touchable
       {...touchableProps}
       aria-checked={isChecked}
-      style={[
-        styles.tile,
-        isChecked && isInactive && styles.dashed,
-        { backgroundColor, borderColor },
-      ]}
+      style={[styles.tile, { backgroundColor, borderColor }]}
     >
       {children}
-      {isActive && <Icon name="circle-check" size={14} color="accentText" />}
+      {isChecked && !isInactive && (
+        <Icon name="circle-check" size={14} color="accentText" />
+      )}
     </Touchable>
   );
 }
@@ -53,5 +51,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     borderWidth: 1,
   },
-  dashed: { borderStyle: 'dashed' },
 });

@@ -6,6 +6,8 @@ import { useServices } from '../services/ServicesContext';
 interface DeletionRequest {
   title: string;
   message?: string;
+  /** For a deletion that can fail halfway. */
+  failureMessage?: string;
   onConfirm(): Promise<void>;
 }
 
@@ -15,12 +17,12 @@ export function useConfirmDeletion(): (request: DeletionRequest) => void {
   const { errorLog } = useServices().platform;
   const showDialog = useShowDialog();
 
-  function reportFailure(error: unknown): void {
+  function reportFailure(error: unknown, message?: string): void {
     errorLog.logError('delete stored data', error);
-    showToast(t('deletion.failed'), 'danger');
+    showToast(message ?? t('deletion.failed'), 'danger');
   }
 
-  return ({ title, message, onConfirm }) =>
+  return ({ title, message, failureMessage, onConfirm }) =>
     showDialog({
       icon: 'trash-can',
       tone: 'danger',
@@ -30,7 +32,8 @@ export function useConfirmDeletion(): (request: DeletionRequest) => void {
         {
           label: t('common.delete'),
           variant: 'danger',
-          onPress: () => onConfirm().catch(reportFailure),
+          onPress: () =>
+            onConfirm().catch(error => reportFailure(error, failureMessage)),
         },
       ],
     });

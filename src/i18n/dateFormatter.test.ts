@@ -40,3 +40,26 @@ it("names weekdays in the app's language", () => {
     'Sonntag',
   );
 });
+
+it("takes the date from a given offset instead of the phone's time zone", () => {
+  expect(
+    createFormatter({ timeZone: 'Europe/Berlin' }).formatDate(
+      MONDAY_EVENING_MS,
+      19_800_000,
+    ),
+  ).toBe('Tuesday, January 12, 2027');
+});
+
+it.each([
+  [19_800_000, 'UTC+05:30'],
+  [-12_600_000, 'UTC-03:30'],
+  [0, 'UTC+00:00'],
+  [null, 'UTC+01:00'],
+])('formats the offset %j in Berlin as %s', (utcOffsetMs, expected) => {
+  expect(
+    createFormatter({ timeZone: 'Europe/Berlin' }).formatUtcOffset(
+      MONDAY_EVENING_MS,
+      utcOffsetMs,
+    ),
+  ).toBe(expected);
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -11,10 +11,11 @@ import { useRecord } from '../../hooks/useRecord';
 import { useShareSheet } from '../../hooks/useShareSheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { getEventPhotos } from '../../store/schemas/events';
+import { getEventPhotos, isUnseenAlarm } from '../../store/schemas/events';
+import { listIdentityLines } from '../theftKit/sharedText';
 import { createEventReport } from './createEventReport';
 import { EventSummary } from './EventSummary';
-import { useEvent } from './useEvents';
+import { useEvent, useEventDeletion } from './useEvents';
 
 export function EventDetailScreen({
   navigation,
@@ -22,12 +23,22 @@ export function EventDetailScreen({
 }: ScreenProps<'EventDetail'>): ReactElement | null {
   const { eventId } = route.params;
   const { t } = useTranslation();
-  const { stores } = useServices();
+  const services = useServices();
+  const { events } = services.stores;
   const event = useEvent(eventId);
   const theftKit = useRecord('theftKit');
   const dateFormatter = useDateFormatter();
   const confirmDeletion = useConfirmDeletion();
   const { isSharing, shareContent } = useShareSheet();
+  const runDeletion = useEventDeletion();
+  const isUnseen = event !== undefined && isUnseenAlarm(event);
+
+  useEffect(() => {
+    if (isUnseen) {
+      events.updateAlarm(eventId, { isSeen: true });
+    }
+  }, [eventId, events, isUnseen]);
+
   if (!event) {
     return null;
   }
@@ -41,8 +52,8 @@ export function EventDetailScreen({
           ? t('events.deletesPhotos', { count: photoCount })
           : undefined,
       async onConfirm() {
-        await stores.events.deleteEvent(eventId);
-        navigation.popTo('Events');
+        await runDeletion(() => events.deleteEvent(eventId));
+        navigation.goBack();
       },
     });
   }
@@ -64,7 +75,14 @@ export function EventDetailScreen({
           label={t('events.share')}
           isLoading={isSharing}
           onPress={() =>
-            shareContent(createEventReport(event, theftKit, t, dateFormatter))
+            shareContent(
+              createEventReport(
+                event,
+                listIdentityLines(services, t),
+                t,
+                dateFormatter,
+              ),
+            )
           }
         />
       }

@@ -1,56 +1,55 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { LoadingState } from '../../components/LoadingState';
 import { screenContentStyle } from '../../components/Screen';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useWallTimeMs } from '../../hooks/useWallTimeMs';
 import type { LoggedEvent } from '../../store/schemas/events';
 import { CardSegment } from './CardSegment';
 import { EventRow } from './EventRow';
-import { groupEventsByDay, type DaySection } from './groupEventsByDay';
+import { formatStartDay, formatStartTime } from './eventTimes';
+import {
+  groupEventsByDay,
+  ROW_BATCH_SIZE,
+  type DaySection,
+} from './groupEventsByDay';
 
 interface EventListProps {
   events: LoggedEvent[];
+  /** False while older events are loading. */
+  isComplete: boolean;
 }
 
 // useWallTimeMs renders the list each minute, which changes no row.
 const MemoizedEventRow = memo(EventRow);
 
-/** Spanish, French and Portuguese dates start in lowercase. */
-function capitalizeFirstLetter(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-export function EventList({ events }: EventListProps): ReactElement {
+export function EventList({
+  events,
+  isComplete,
+}: EventListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTime, getDayIndex } = useDateFormatter();
-  const currentDayIndex = getDayIndex(useWallTimeMs());
+  const dateFormatter = useDateFormatter();
+  const wallTimeMs = useWallTimeMs();
+  const [rowCount, setRowCount] = useState(ROW_BATCH_SIZE);
   const sections = useMemo(
-    () => groupEventsByDay(events, getDayIndex),
-    [events, getDayIndex],
+    () =>
+      groupEventsByDay(events.slice(0, rowCount), dateFormatter.getDayIndex),
+    [dateFormatter, events, rowCount],
   );
-
-  function getDayTitle({ dayIndex, data }: DaySection): string {
-    switch (currentDayIndex - dayIndex) {
-      case 0:
-        return t('events.today');
-      case 1:
-        return t('events.yesterday');
-      default:
-        return capitalizeFirstLetter(formatDate(data[0].startedAt));
-    }
-  }
 
   return (
     <SectionList<LoggedEvent, DaySection>
+      testID="event-list"
       sections={sections}
       initialNumToRender={20}
+      onEndReached={() => setRowCount(rowCount + ROW_BATCH_SIZE)}
       contentContainerStyle={[screenContentStyle, styles.content]}
       renderSectionHeader={({ section }) => (
         <CardSegment position="top">
           <AppText role="heading" variant="heading">
-            {getDayTitle(section)}
+            {formatStartDay(section.data[0], wallTimeMs, dateFormatter, t)}
           </AppText>
         </CardSegment>
       )}
@@ -58,9 +57,15 @@ export function EventList({ events }: EventListProps): ReactElement {
         <CardSegment
           position={index === section.data.length - 1 ? 'bottom' : 'middle'}
         >
-          <MemoizedEventRow event={item} time={formatTime(item.startedAt)} />
+          <MemoizedEventRow
+            event={item}
+            time={formatStartTime(item, dateFormatter)}
+          />
         </CardSegment>
       )}
+      ListFooterComponent={
+        isComplete ? null : <LoadingState label={t('events.loading')} />
+      }
     />
   );
 }

@@ -1,62 +1,68 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconBadge } from '../../components/IconBadge';
-import { ListRow } from '../../components/ListRow';
+import { Headline } from '../../components/Headline';
+import { Hero } from '../../components/Hero';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { getEventPhotos, type LoggedEvent } from '../../store/schemas/events';
-import { spacing } from '../../theme/metrics';
+import { hasSirenPlayed, type LoggedEvent } from '../../store/schemas/events';
+import type { Tone } from '../../theme/palettes';
 import {
   getEventIcon,
   getEventTitle,
-  getEventTone,
-  listEventDetails,
+  listFailedPhotoLines,
 } from './eventPresentation';
+import { EventTimeline } from './EventTimeline';
+import { formatStartDate } from './eventTimes';
 import { InterruptionAdvice } from './InterruptionAdvice';
 import { PhotoGrid } from './PhotoGrid';
 
+function getIllustrationTone(event: LoggedEvent): Tone {
+  if (event.kind === 'interruption') {
+    return 'warning';
+  }
+  return hasSirenPlayed(event) ? 'danger' : 'accent';
+}
+
+/** Opens with the event's photos, or with the illustration when it has none. */
 export function EventSummary({ event }: { event: LoggedEvent }): ReactElement {
   const { t } = useTranslation();
   const dateFormatter = useDateFormatter();
-  const photos = getEventPhotos(event);
+  const headline = (
+    <Headline
+      title={getEventTitle(event, t)}
+      subtitle={formatStartDate(event, dateFormatter)}
+    />
+  );
   return (
     <>
-      <View style={styles.heading}>
-        <IconBadge
-          icon={getEventIcon(event)}
-          tone={getEventTone(event)}
-          size={64}
-        />
-        <View>
-          <AppText role="heading" variant="title" isCentered>
-            {getEventTitle(event, t)}
-          </AppText>
-          <AppText color="textSecondary" isCentered>
-            {dateFormatter.formatDate(event.startedAt)}
-          </AppText>
-        </View>
-      </View>
-      {photos.length > 0 && (
-        <Card title={t('photos.title')}>
-          <PhotoGrid photos={photos} />
-        </Card>
+      {event.kind === 'alarm' && event.photos.length > 0 ? (
+        <>
+          {headline}
+          <PhotoGrid event={event} />
+        </>
+      ) : (
+        <Hero>
+          <PhoneIllustration
+            icon={getEventIcon(event)}
+            tone={getIllustrationTone(event)}
+            isProtecting={event.kind === 'alarm'}
+          />
+          {headline}
+        </Hero>
       )}
-      <Card title={t('events.details.title')}>
-        {listEventDetails(event, t, dateFormatter).map(
-          ({ icon, label, value }) => (
-            <ListRow key={label} icon={icon} title={value} subtitle={label} />
-          ),
-        )}
-      </Card>
+      {listFailedPhotoLines(event, t).map(line => (
+        <NoticeBanner
+          key={line}
+          icon="camera"
+          title={line}
+          message={t('photos.failedHint')}
+        />
+      ))}
+      <EventTimeline event={event} />
       {event.kind === 'interruption' && (
         <InterruptionAdvice cause={event.cause} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.md, paddingBottom: spacing.sm },
-});

@@ -19,11 +19,13 @@ export function InterruptionAdvice({
       <AppText style={styles.explanation}>
         {t(`events.explanations.${cause}`)}
       </AppText>
-      <LinkRow
-        icon="shield-halved"
-        title={t('events.preventAgain')}
-        onPress={() => navigation.navigate(routeName)}
-      />
+      {cause !== 'appUpdated' && (
+        <LinkRow
+          icon="shield-halved"
+          title={t('events.preventAgain')}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,52 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import type { IntruderPhoto } from '../../store/schemas/events';
 import { spacing } from '../../theme/metrics';
-import { darkPalette } from '../../theme/palettes';
-import { useWindowClass } from '../../theme/useWindowClass';
 import { Thumbnail } from '../photos/Thumbnail';
+import { PhotoLabel } from './PhotoLabel';
 
-interface ThumbnailStripProps {
-  photos: IntruderPhoto[];
-}
+const MAX_THUMBNAIL_COUNT = 3;
 
 /** The first photos of an event. The last thumbnail counts those that do not fit. */
-export function ThumbnailStrip({ photos }: ThumbnailStripProps): ReactElement {
-  const { isNarrow } = useWindowClass();
-  const visiblePhotos = photos.slice(0, isNarrow ? 1 : 2);
-  const hiddenCount = photos.length - visiblePhotos.length;
+export function ThumbnailStrip({
+  photos,
+}: {
+  photos: IntruderPhoto[];
+}): ReactElement {
+  const hiddenCount = photos.length - MAX_THUMBNAIL_COUNT;
   return (
     <View style={styles.strip}>
-      {visiblePhotos.map((photo, index) => (
-        <Thumbnail key={photo.id} filePath={photo.filePath}>
-          {hiddenCount > 0 && index === visiblePhotos.length - 1 && (
-            <View style={styles.counter}>
-              <AppText
-                variant="badge"
-                color="textOnFill"
-                fontLanguage="en"
-                allowFontScaling={false}
-                isLeftToRight
-              >
-                {`+${hiddenCount}`}
-              </AppText>
-            </View>
-          )}
-        </Thumbnail>
+      {photos.slice(0, MAX_THUMBNAIL_COUNT).map((photo, index) => (
+        <View key={photo.id} style={styles.cell}>
+          <Thumbnail filePath={photo.filePath} style={styles.thumbnail}>
+            {hiddenCount > 0 && index === MAX_THUMBNAIL_COUNT - 1 && (
+              <PhotoLabel icon="plus" text={String(hiddenCount)} />
+            )}
+          </Thumbnail>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: spacing.xs },
-  counter: {
-    position: 'absolute',
-    end: 0,
-    bottom: 0,
+  strip: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+  cell: {
+    width: `${100 / MAX_THUMBNAIL_COUNT}%`,
     paddingHorizontal: spacing.xs,
-    borderTopStartRadius: spacing.sm,
-    backgroundColor: darkPalette.scrim,
   },
+  thumbnail: { aspectRatio: 1, borderRadius: 12 },
 });

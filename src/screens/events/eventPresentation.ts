@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../components/Icon';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
-import type { DateFormatter } from '../../i18n/dateFormatter';
-import type {
-  AlarmEvent,
-  Interruption,
-  LoggedEvent,
+import {
+  hasSirenPlayed,
+  type AlarmEvent,
+  type Interruption,
+  type LoggedEvent,
 } from '../../store/schemas/events';
-import type { Tone } from '../../theme/palettes';
+import type { ColorToken } from '../../theme/palettes';
 import { formatDuration } from './formatDuration';
 
 type EventCause = AlarmEvent['trigger'] | Interruption['cause'];
@@ -15,18 +15,12 @@ type EventCause = AlarmEvent['trigger'] | Interruption['cause'];
 const CAUSE_ICONS: Record<EventCause, IconName> = {
   ...TRIGGER_ICONS,
   wrongPin: 'key',
-  phoneRestarted: 'power-off',
-  appUpdated: 'arrows-rotate',
+  phoneRestarted: 'arrows-rotate',
+  appUpdated: 'download',
   serviceRefused: 'circle-pause',
   appStopped: 'circle-pause',
   sensorStalled: 'wave-square',
 };
-
-interface EventDetail {
-  icon: IconName;
-  label: string;
-  value: string;
-}
 
 function getEventCause(event: LoggedEvent): EventCause {
   return event.kind === 'alarm' ? event.trigger : event.cause;
@@ -40,50 +34,49 @@ export function getEventIcon(event: LoggedEvent): IconName {
   return CAUSE_ICONS[getEventCause(event)];
 }
 
-/** `danger` means that the siren sounded. */
-export function getEventTone(event: LoggedEvent): Tone {
+/** Red marks only an alarm that rang. The owner's own stops are gray. */
+export function getEventColor(event: LoggedEvent): ColorToken {
   if (event.kind === 'interruption') {
-    return 'warning';
+    return 'warningText';
   }
-  return event.outcome === 'OwnerGrace' ? 'accent' : 'danger';
+  return hasSirenPlayed(event) ? 'dangerText' : 'textSecondary';
 }
 
-/** The facts that the detail screen and the police report both list. */
-export function listEventDetails(
+/** "Stopped with PIN" or "Unprotected for 4 minutes". */
+export function describeOutcome(event: LoggedEvent, t: TFunction): string {
+  if (event.kind === 'alarm') {
+    return t(`events.outcomes.${event.outcome}`);
+  }
+  return event.durationMs === null
+    ? t('events.unprotectedForUnknownTime')
+    : t('events.unprotectedFor', {
+        duration: formatDuration(event.durationMs, t),
+      });
+}
+
+/** "Rang for 1 minute", of an alarm that rang. */
+export function describeSiren(
+  { sirenDurationMs }: AlarmEvent,
+  t: TFunction,
+): string {
+  return sirenDurationMs === null
+    ? t('events.timeline.rang')
+    : t('events.rangFor', { duration: formatDuration(sirenDurationMs, t) });
+}
+
+/** One line, or none without a wrong PIN. */
+export function listWrongPinLines(event: LoggedEvent, t: TFunction): string[] {
+  return event.kind === 'alarm' && event.wrongPins > 0
+    ? [t('pin.wrongCount', { count: event.wrongPins })]
+    : [];
+}
+
+/** One line, or none when no capture failed. */
+export function listFailedPhotoLines(
   event: LoggedEvent,
   t: TFunction,
-  { formatTime }: DateFormatter,
-): EventDetail[] {
-  const durationMs =
-    event.kind === 'alarm'
-      ? event.endedAt - event.startedAt
-      : (event.durationMs ?? 0);
-  const timingDetails: EventDetail[] = [
-    {
-      icon: 'clock',
-      label: t('events.details.started'),
-      value: formatTime(event.startedAt),
-    },
-    {
-      icon: 'hourglass-half',
-      label: t('events.details.duration'),
-      value: formatDuration(durationMs, t),
-    },
-  ];
-  if (event.kind === 'interruption') {
-    return timingDetails;
-  }
-  return [
-    ...timingDetails,
-    {
-      icon: 'bell-slash',
-      label: t('events.details.outcome'),
-      value: t(`events.outcomes.${event.outcome}`),
-    },
-    {
-      icon: 'key',
-      label: t('events.details.wrongPins'),
-      value: String(event.wrongPins),
-    },
-  ];
+): string[] {
+  return event.kind === 'alarm' && event.failedPhotoCount > 0
+    ? [t('photos.failedCount', { count: event.failedPhotoCount })]
+    : [];
 }

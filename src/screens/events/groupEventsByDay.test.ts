@@ -46,6 +46,12 @@ it('keeps a 25-hour day in one section', () => {
   ).toEqual([2]);
 });
 
+it('gives a day two sections with distinct keys after the clock went back', () => {
+  const events = [1, 2, 1.5].map(createEvent);
+  const sections = groupEventsByDay(events, Math.floor);
+  expect(new Set(sections.map(({ key }) => key)).size).toBe(3);
+});
+
 describe('with 10000 events', () => {
   const events = Array.from({ length: 10_000 }, (_, index) =>
     createEvent(index * millisecondsInHour),

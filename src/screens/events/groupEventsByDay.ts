@@ -1,23 +1,27 @@
+import type { DateFormatter } from '../../i18n/dateFormatter';
 import type { LoggedEvent } from '../../store/schemas/events';
 
-/** The events of one local day, in the shape of a `SectionList` section. */
+/** The list takes this many more rows each time that the owner nears its end. */
+export const ROW_BATCH_SIZE = 100;
+
+/** Consecutive events of one local day, in the shape of a `SectionList` section. */
 export interface DaySection {
   key: string;
   dayIndex: number;
   data: LoggedEvent[];
 }
 
-/** Splits `events`, which must be sorted by `startedAt`, in one pass that keeps their order. */
+/** Keeps the order of `events`. After a clock change, a day can therefore have several sections. */
 export function groupEventsByDay(
   events: readonly LoggedEvent[],
-  getDayIndex: (wallTimeMs: number) => number,
+  getDayIndex: DateFormatter['getDayIndex'],
 ): DaySection[] {
   const sections: DaySection[] = [];
   let section: DaySection | undefined;
   for (const event of events) {
-    const dayIndex = getDayIndex(event.startedAt);
+    const dayIndex = getDayIndex(event.startedAt, event.utcOffsetMs);
     if (section?.dayIndex !== dayIndex) {
-      section = { key: String(dayIndex), dayIndex, data: [] };
+      section = { key: event.id, dayIndex, data: [] };
       sections.push(section);
     }
     section.data.push(event);

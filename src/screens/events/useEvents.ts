@@ -1,23 +1,27 @@
-import { useDeferredValue, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import type { LoggedEvent } from '../../store/schemas/events';
 
-/** The event list, newest first, or null while it loads. */
-export function useEvents(): LoggedEvent[] | null {
-  const eventStore = useServices().stores.events;
-  const { events } = useStore(eventStore);
-  // loadEvents blocks the thread, so it waits until the loading state is on screen.
-  const isFirstRender = useDeferredValue(false, true);
-  useEffect(() => {
-    if (events === null && !isFirstRender) {
-      eventStore.loadEvents();
-    }
-  }, [events, eventStore, isFirstRender]);
-  return events;
-}
-
 /** Undefined once the event is deleted, while its screen is still closing. */
 export function useEvent(eventId: string): LoggedEvent | undefined {
-  return useEvents()?.find(event => event.id === eventId);
+  const { events } = useServices().stores;
+  return useStore(events, () => events.findEvent(eventId));
+}
+
+/** Returns a function that runs a deletion, and clears Home's summary if its event is gone. */
+export function useEventDeletion(): (
+  deleteEvents: () => Promise<void>,
+) => Promise<void> {
+  const { events, armingSummary } = useServices().stores;
+  return deleteEvents =>
+    deleteEvents().finally(() => {
+      const { eventId } = armingSummary.getState();
+      if (eventId !== null && !events.findEvent(eventId)) {
+        armingSummary.saveWithRetry({
+          isVisible: false,
+          eventId: null,
+          severity: 0,
+        });
+      }
+    });
 }

@@ -9,9 +9,9 @@ import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
 
-const BUTTON_SIZE = 144;
+const BUTTON_SIZE = 148;
 const MAX_BUTTON_SIZE = 240;
-const RING_MARGIN = 23;
+const RING_MARGIN = 16;
 const MAX_LARGE_LABEL_LENGTH = 9;
 
 export function ArmButton({ onPress }: { onPress(): void }): ReactElement {
@@ -21,7 +21,7 @@ export function ArmButton({ onPress }: { onPress(): void }): ReactElement {
   const label = t('home.arm');
   const size = Math.min(BUTTON_SIZE * wordWidthScale, MAX_BUTTON_SIZE);
   return (
-    <ProgressRing size={size + 2 * RING_MARGIN} progress={0}>
+    <ProgressRing size={size + 2 * RING_MARGIN} progress={0} hasDisc={false}>
       <Touchable
         onPress={onPress}
         style={[

@@ -23,6 +23,15 @@ describe('warnings', () => {
     expect(screen.getByRole('button', { name: MUTED_WARNING })).toBeVisible();
   });
 
+  it('warns in advance when Do Not Disturb is off but excludes alarms', async () => {
+    await renderApp({
+      setUp: ({ systemSettings }) =>
+        (systemSettings.doesPolicyExcludeAlarms = true),
+    });
+
+    expect(screen.getByRole('button', { name: MUTED_WARNING })).toBeVisible();
+  });
+
   it('counts the checklist rows to fix in the banner and in the link', async () => {
     await renderWithout('notifications', 'batteryExemption');
 
@@ -147,6 +156,76 @@ describe('Arm', () => {
     await pressButton('Arm');
 
     expect(screen.getByText(/Android did not let StayPut run/)).toBeVisible();
+  });
+});
+
+describe('schedule notice', () => {
+  function renderWithRule(changes) {
+    const rule = { ...SAMPLE_RULES[0], chargingOnly: false, ...changes };
+    return renderApp({ isPro: true, rules: [rule] });
+  }
+
+  it.each([
+    [{ start: '22:00' }, /^Arms itself today at 10:00\spm$/],
+    [{ start: '00:00', end: '05:00' }, /^Arms itself tomorrow at 12:00\sam$/],
+    [{ start: '22:00', chargingOnly: true }, /at 10:00\spm, if charging$/],
+    [{ start: '11:00', chargingOnly: true }, /when you plug it in$/],
+  ])('describes the rule %j at noon', async (changes, expected) => {
+    await renderWithRule(changes);
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  it('leaves out a rule that starts in more than 12 hours', async () => {
+    await renderWithRule({ start: '00:01', end: '05:00' });
+    expect(screen.queryByText(/Arms itself/)).toBeNull();
+  });
+
+  it('appears once the start is 12 hours away', async () => {
+    const app = await renderWithRule({ start: '00:01', end: '05:00' });
+    await app.advanceTimeMs(60_000);
+    expect(screen.getByText(/Arms itself tomorrow/)).toBeVisible();
+  });
+});
+
+describe('suggestion', () => {
+  function renderAfterArming(...addSamples) {
+    return renderApp({
+      setUp(phone, stores) {
+        stores.armingSummary.saveChanges({ hasCompletedArming: true });
+        addSamples.forEach(addSample => addSample(phone, stores));
+      },
+    });
+  }
+
+  it('is absent before the first arming', async () => {
+    await renderApp();
+    expect(screen.queryByText('Let a finder call you')).toBeNull();
+  });
+
+  it('opens the owner contact first', async () => {
+    await renderAfterArming();
+    await pressButton(/Let a finder call you/);
+    expect(
+      screen.getByRole('heading', { name: 'Owner contact' }),
+    ).toBeVisible();
+  });
+
+  it('opens the theft kit once the contact is saved', async () => {
+    await renderAfterArming(addSampleContact);
+    await pressButton(/Be ready for a theft/);
+    expect(screen.getByLabelText('IMEI 1')).toBeVisible();
+  });
+
+  it('is absent once both are saved', async () => {
+    await renderAfterArming(addSampleContact, addSampleTheftKit);
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  });
+
+  it('stays dismissed after a restart', async () => {
+    const app = await renderAfterArming();
+    await pressButton('Dismiss');
+    await app.restartApp();
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
   });
 });
 

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tile } from '../../components/Tile';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
-import type { ColorToken } from '../../theme/palettes';
 import { useWindowClass } from '../../theme/useWindowClass';
 import type { Trigger } from '../../types/alarm';
 
@@ -17,14 +17,22 @@ interface TriggerTileProps {
   onPress(): void;
 }
 
-function getStatusColor(
+/** Returns when the trigger starts or why it cannot, or null when "On" or "Off" says it all. */
+function getNote(
   isOn: boolean,
-  unavailableReason: UnavailableReason | null,
-): ColorToken {
-  if (!isOn || unavailableReason === 'replacedByPocket') {
-    return 'textSecondary';
+  reason: UnavailableReason | null,
+  t: TFunction,
+): string | null {
+  switch (reason) {
+    case null:
+      return null;
+    case 'notPluggedIn':
+    case 'noSim':
+    case 'airplaneModeOn':
+      return isOn ? t(`home.laterStarts.${reason}`) : null;
+    default:
+      return t(`triggers.unavailable.${reason}`);
   }
-  return unavailableReason ? 'warningText' : 'accentText';
 }
 
 export function TriggerTile({
@@ -35,34 +43,27 @@ export function TriggerTile({
 }: TriggerTileProps): ReactElement {
   const { t } = useTranslation();
   const { isNarrow } = useWindowClass();
-  const isAvailable = unavailableReason === null;
-  const nameColor = isAvailable ? 'textPrimary' : 'textSecondary';
+  const note = getNote(isOn, unavailableReason, t);
+  const color = isOn ? 'accentText' : 'textSecondary';
   return (
     <Tile
       role="switch"
       isChecked={isOn}
-      isInactive={!isAvailable}
+      isInactive={note !== null}
       onPress={onPress}
     >
       <View style={[styles.icon, isNarrow && styles.rowIcon]}>
-        <Icon
-          name={TRIGGER_ICONS[trigger]}
-          color={isOn && isAvailable ? 'accentText' : nameColor}
-        />
+        <Icon name={TRIGGER_ICONS[trigger]} color={color} />
       </View>
       <View style={styles.text}>
-        <AppText variant="label" color={nameColor}>
-          {t(`triggers.names.${trigger}`)}
-        </AppText>
+        <AppText variant="label">{t(`triggers.names.${trigger}`)}</AppText>
         {/* TalkBack already reads "On" and "Off" from the switch state. */}
         <AppText
-          aria-hidden={isAvailable}
+          aria-hidden={note === null}
           variant="caption"
-          color={getStatusColor(isOn, unavailableReason)}
+          color={note === null ? color : 'textSecondary'}
         >
-          {isAvailable
-            ? t(isOn ? 'common.on' : 'common.off')
-            : t(`triggers.unavailable.${unavailableReason}`)}
+          {note ?? t(isOn ? 'common.on' : 'common.off')}
         </AppText>
       </View>
     </Tile>
