@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { App } from '../../src/App';
+import type { FakePhone } from '../fakes/FakePhone';
 import { FakeTimePicker } from '../fakes/FakeTimePicker';
 import { flushMicrotasks } from '../fakes/promises';
 import { TestApp, type TestAppOptions } from './TestApp';
@@ -11,6 +12,9 @@ const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 412, height: 915 },
   insets: { top: 24, right: 0, bottom: 24, left: 0 },
 };
+
+/** The phone of the last `renderApp`, which timestamps each touch. */
+let renderedPhone: FakePhone;
 
 class RenderedApp extends TestApp {
   override runAction(action: () => unknown): Promise<void> {
@@ -33,6 +37,7 @@ export async function renderApp(options?: TestAppOptions): Promise<TestApp> {
       })),
     onProcessEnd: () => processStore.setState({ isRunning: false }),
   });
+  renderedPhone = app.phone;
   function ProcessRoot(): ReactNode {
     const { processCount, isRunning } = useStore(processStore);
     return isRunning && <App key={processCount} services={app.services} />;
@@ -63,8 +68,12 @@ export function pressButton(name: string | RegExp): Promise<void> {
 export async function pressAtPoint(
   element: ReturnType<typeof screen.getByRole>,
   { x, y }: { x: number; y: number },
+  touchTimeMs = renderedPhone.clock.getMonotonicTimeMs(),
 ): Promise<void> {
-  fireEvent.press(element, { nativeEvent: { pageX: x, pageY: y } });
+  fireEvent.press(element, {
+    timeStamp: touchTimeMs,
+    nativeEvent: { pageX: x, pageY: y },
+  });
   await act(flushMicrotasks);
 }
 

@@ -136,9 +136,21 @@ describe('the second tap', () => {
     await tapButton('Disarm');
     await app.advanceTimeMs(DOUBLE_TAP_TIMEOUT_MS - 50);
 
-    fireEvent(getButton('0'), 'pressIn');
+    fireEvent(getButton('0'), 'pressIn', {
+      timeStamp: app.phone.clock.getMonotonicTimeMs(),
+    });
     await app.advanceTimeMs(150);
     await tapButton('0');
+
+    expect(screen.getByLabelText('0 digits entered')).toBeVisible();
+  });
+
+  it('is ignored when a slow render delays its event past the timeout', async () => {
+    const app = await renderArmed();
+    await pressAtPoint(getButton('Disarm'), POINT, 0);
+    await app.advanceTimeMs(1000);
+
+    await pressAtPoint(getButton('0'), POINT, 150);
 
     expect(screen.getByLabelText('0 digits entered')).toBeVisible();
   });
@@ -151,6 +163,15 @@ describe('a deliberate tap counts', () => {
     await tapButton('Disarm');
     await app.advanceTimeMs(DOUBLE_TAP_TIMEOUT_MS + 1);
     await tapButton('0');
+
+    expect(screen.getByLabelText('1 digit entered')).toBeVisible();
+  });
+
+  it('when a busy thread handles it together with the previous tap', async () => {
+    await renderArmed();
+
+    await pressAtPoint(getButton('Disarm'), POINT, 0);
+    await pressAtPoint(getButton('0'), POINT, 1000);
 
     expect(screen.getByLabelText('1 digit entered')).toBeVisible();
   });
@@ -205,6 +226,17 @@ describe('the cover over native controls', () => {
     const app = await disarmWithFinalTap();
 
     await app.advanceTimeMs(DOUBLE_TAP_TIMEOUT_MS);
+
+    expect(queryCover()).toBeNull();
+  });
+
+  it('is absent when the keypad closes after the timeout', async () => {
+    const app = await renderArmed();
+    await pressButton('Disarm');
+    await tapButton('0');
+    await app.advanceTimeMs(DOUBLE_TAP_TIMEOUT_MS);
+
+    await app.runAction(() => app.phone.backButton.pressBack());
 
     expect(queryCover()).toBeNull();
   });

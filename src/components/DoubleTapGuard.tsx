@@ -26,12 +26,15 @@ const DOUBLE_TAP_RADIUS = 24;
 interface Tap {
   x: number;
   y: number;
+  /** The event's timestamp. A busy JavaScript thread handles a touch much later. */
   endTimeMs: number;
+  /** In the time base of `Clock.getMonotonicTimeMs`. */
+  coverDeadlineMs: number;
   groupId: string | undefined;
 }
 
 interface TapTracker {
-  startTouch(): void;
+  startTouch(event: GestureResponderEvent): void;
   /** Returns false for the second tap of a double tap. */
   acceptTap(event?: GestureResponderEvent, groupId?: string): boolean;
   coverLastTap(): void;
@@ -57,16 +60,22 @@ function createTapTracker(
   }
 
   return {
-    startTouch() {
-      touchStartMs = clock.getMonotonicTimeMs();
+    startTouch(event) {
+      touchStartMs = event.timeStamp;
     },
     acceptTap(event, groupId) {
       const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
       // A press from TalkBack or a keyboard has no position.
-      if (x === 0 && y === 0) {
+      if (!event || (x === 0 && y === 0)) {
         return true;
       }
-      const tap = { x, y, groupId, endTimeMs: clock.getMonotonicTimeMs() };
+      const tap = {
+        x,
+        y,
+        groupId,
+        endTimeMs: event.timeStamp,
+        coverDeadlineMs: clock.getMonotonicTimeMs() + DOUBLE_TAP_TIMEOUT_MS,
+      };
       if (lastTap && isSecondTap(lastTap, tap)) {
         return false;
       }
@@ -74,7 +83,11 @@ function createTapTracker(
       coverTap(groupId === undefined ? tap : null);
       return true;
     },
-    coverLastTap: () => coverTap(lastTap),
+    coverLastTap() {
+      if (lastTap && clock.getMonotonicTimeMs() < lastTap.coverDeadlineMs) {
+        coverTap(lastTap);
+      }
+    },
   };
 }
 
@@ -95,9 +108,8 @@ export function DoubleTapGuard({
 
   useEffect(() => {
     if (coveredTap) {
-      const deadlineMs = coveredTap.endTimeMs + DOUBLE_TAP_TIMEOUT_MS;
       return clock.startTimer(
-        Math.max(0, deadlineMs - clock.getMonotonicTimeMs()),
+        Math.max(0, coveredTap.coverDeadlineMs - clock.getMonotonicTimeMs()),
         () => setCoveredTap(null),
       );
     }
@@ -149,7 +161,7 @@ export function GuardedPressable({
     <Pressable
       {...pressableProps}
       onPressIn={event => {
-        tracker?.startTouch();
+        tracker?.startTouch(event);
         onPressIn?.(event);
       }}
       onPress={event => {
