@@ -126,7 +126,8 @@ export class FakePhone implements PlatformServices {
   get isSirenAudible(): boolean {
     return (
       this.soundPlayer.audibleSound !== null ||
-      this.alarmService.isLockedBootSirenPlaying
+      (this.alarmService.isLockedBootSirenPlaying &&
+        !this.deviceMonitor.state.isAlarmMuted)
     );
   }
 
