@@ -83,14 +83,4 @@ export const settingsScenes: Scene[] = [
       await app.enterPin(WRONG_PIN);
     },
   },
-  { name: 'about', runSteps: app => openSettings(app, 'about.title') },
-  {
-    name: 'licenses',
-    runSteps: app => openSettings(app, 'about.title', 'licenses.title'),
-  },
-  {
-    name: 'license-notice',
-    runSteps: app =>
-      openSettings(app, 'about.title', 'licenses.title', { text: 'Poppins' }),
-  },
 ];

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { radii, spacing } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
-import type { ColorToken, Tone } from '../theme/palettes';
+import type { ColorToken } from '../theme/palettes';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,7 +13,7 @@ export interface RowContentProps {
   subtitleColor?: ColorToken;
   icon?: IconName;
   iconColor?: ColorToken;
-  accentBarTone?: Tone;
+
   isDisabled?: boolean;
 }
 
@@ -30,7 +30,7 @@ export function ListRow({
   subtitleColor = 'textSecondary',
   icon,
   iconColor = 'accentText',
-  accentBarTone,
+
   isDisabled,
   trailing,
   onPress,
@@ -40,14 +40,6 @@ export function ListRow({
   const rowStyle = [styles.row, { backgroundColor: palette.rowBackground }];
   const content = (
     <>
-      {accentBarTone && (
-        <View
-          style={[
-            styles.accentBar,
-            { backgroundColor: palette[`${accentBarTone}Text`] },
-          ]}
-        />
-      )}
       {icon && (
         <View style={styles.icon}>
           <Icon name={icon} color={iconColor} />
@@ -90,12 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.row,
   },
-  accentBar: {
-    width: 3,
-    alignSelf: 'stretch',
-    marginVertical: 2,
-    borderRadius: radii.pill,
-  },
+
   icon: { width: 24, alignItems: 'center' },
   text: { flex: 1 },
   trailing: { maxWidth: '45%' },

@@ -5,7 +5,7 @@ import { LANGUAGE_CODES, type LanguageCode } from '../types/languages';
 import ar from './locales/ar.json';
 import bn from './locales/bn.json';
 import de from './locales/de.json';
-import { ENGLISH_TEXT as en } from './drafts/englishText';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import hi from './locales/hi.json';

@@ -1,5 +1,5 @@
 import 'i18next';
-import type { ENGLISH_TEXT as en } from './drafts/englishText';
+import type en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

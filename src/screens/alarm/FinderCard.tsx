@@ -56,7 +56,7 @@ export function FinderCard({
         variant === 'flat' && styles.flat,
       ]}
     >
-      {isEmpty && <AppText isCentered>{t('finder.handIn')}</AppText>}
+      {isEmpty && <AppText isCentered>{t('finder.noContact')}</AppText>}
       {hasPhone && (
         <View accessible>
           <AppText

@@ -6,12 +6,12 @@ import type { ChecklistRow } from '../../checklist/checklist';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ExpandableRow } from '../../components/ExpandableRow';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListRow, type RowContentProps } from '../../components/ListRow';
 import { spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { useWindowClass } from '../../theme/useWindowClass';
-import { ExpandableRow } from '../settings/ExpandableRow';
 import { useBrand } from './useBrand';
 
 type RowId = ChecklistRow['id'];

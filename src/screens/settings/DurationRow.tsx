@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { ExpandableRow } from '../../components/ExpandableRow';
 import type { RowContentProps } from '../../components/ListRow';
 import { SliderRow } from '../../components/SliderRow';
 import { ProLockedRow } from '../pro/ProLockedRow';
-import { ExpandableRow } from './ExpandableRow';
 
 interface DurationRowProps extends RowContentProps {
   range: { minimum: number; maximum: number };

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import licenses from '../../assets/licenses.json';
 import type { LicenseNotice } from '../../assets/LicenseNotice';
+import licenses from '../../assets/licenses.json';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ExpandableRow } from '../../components/ExpandableRow';
 import { Headline } from '../../components/Headline';
 import type { IconName } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../theme/metrics';
-import { ExpandableRow } from './ExpandableRow';
 
 /** Keeps the "@" of a scoped package name on its left in a right-to-left layout. */
 const LEFT_TO_RIGHT_MARK = '\u200e';

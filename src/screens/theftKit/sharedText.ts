@@ -3,7 +3,6 @@ import { getBrand } from '../../checklist/vendors';
 import { formatPhoneNumber } from '../../contact/finderContact';
 import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import type { AppServices } from '../../services/createAppServices';
-import type { TheftKit } from '../../store/schemas/theftKit';
 import { IMEI_FIELDS } from '../../validation/imeiForm';
 
 /** Joins lists of lines into plain text, and skips the empty lists. */
@@ -12,16 +11,6 @@ export function joinParagraphs(paragraphs: string[][]): string {
     .filter(lines => lines.length > 0)
     .map(lines => lines.join('\n'))
     .join('\n\n');
-}
-
-/** One line of shared text for each stored IMEI. */
-export function listImeiLines(theftKit: TheftKit, t: TFunction): string[] {
-  return IMEI_FIELDS.filter(field => theftKit[field] !== null).map(field =>
-    t('sharing.labeledValue', {
-      label: t(`theftKit.imei.${field}`),
-      value: theftKit[field],
-    }),
-  );
 }
 
 /** The lines that identify the phone and its owner. A value that is not stored has no line. */

@@ -1,9 +1,9 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { ListRow, type RowContentProps } from '../../components/ListRow';
-import { radii } from '../../theme/metrics';
-import { usePalette } from '../../theme/PaletteContext';
+import { radii } from '../theme/metrics';
+import { usePalette } from '../theme/PaletteContext';
+import { Icon } from './Icon';
+import { ListRow, type RowContentProps } from './ListRow';
 
 /** A row that shows or hides `children` at each press. */
 export function ExpandableRow({
