@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_TARGET, radii, spacing } from '../theme/metrics';
+import { radii, spacing } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 import { useWindowClass } from '../theme/useWindowClass';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { DismissButton } from './DismissButton';
 import { Touchable } from './Touchable';
 
 const THUMBNAIL_SIZE = 56;
@@ -34,7 +33,6 @@ export function AlarmSummaryCard({
   onPress,
   onDismiss,
 }: AlarmSummaryCardProps): ReactElement {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { isVeryNarrow } = useWindowClass();
   const cardStyle = [
@@ -82,13 +80,7 @@ export function AlarmSummaryCard({
       )}
       {/* A sibling of the card, so that TalkBack focuses each separately. */}
       {onDismiss && (
-        <Touchable
-          aria-label={t('common.dismiss')}
-          onPress={() => onDismiss()}
-          style={styles.dismissButton}
-        >
-          <Icon name="xmark" size={14} color="textSecondary" />
-        </Touchable>
+        <DismissButton style={styles.dismissButton} onPress={onDismiss} />
       )}
     </View>
   );
@@ -112,13 +104,5 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     overflow: 'hidden',
   },
-  dismissButton: {
-    position: 'absolute',
-    top: 0,
-    end: 0,
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  dismissButton: { position: 'absolute', top: 0, end: 0 },
 });

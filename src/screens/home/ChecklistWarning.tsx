@@ -18,7 +18,6 @@ export function ChecklistWarning({
   }
   return (
     <NoticeBanner
-      tone={isSirenMuted ? 'danger' : 'warning'}
       icon={isSirenMuted ? 'bell-slash' : undefined}
       title={t('checklist.fixCount', { count: fixCount })}
       message={t(

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { DismissButton } from '../../components/DismissButton';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import type { Tone } from '../../theme/palettes';
 
@@ -26,7 +26,6 @@ export function DismissibleNotice({
   onPress,
   onDismiss,
 }: DismissibleNoticeProps): ReactElement {
-  const { t } = useTranslation();
   const palette = usePalette();
   const backgroundColor =
     palette[tone ? (`${tone}Tint` as const) : 'cardBackground'];
@@ -55,13 +54,7 @@ export function DismissibleNotice({
           {content}
         </View>
       )}
-      <Touchable
-        aria-label={t('common.dismiss')}
-        onPress={() => onDismiss()}
-        style={styles.dismissButton}
-      >
-        <Icon name="xmark" size={14} color="textSecondary" />
-      </Touchable>
+      <DismissButton onPress={onDismiss} />
     </View>
   );
 }
@@ -77,9 +70,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  dismissButton: {
-    width: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });
