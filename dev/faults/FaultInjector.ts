@@ -13,7 +13,7 @@ export class FaultInjector {
   /** Photos whose process died after saving the file and before recording it. */
   readonly unrecordedFilePaths = new Set<string>();
   private readonly recordedFilePaths = new Set<string>();
-private readonly unsavedKeys = new Set<string>();
+  private readonly unsavedKeys = new Set<string>();
 
   constructor(private readonly phone: FakePhone) {}
 
@@ -40,7 +40,10 @@ private readonly unsavedKeys = new Set<string>();
       this.unsavedKeys.add(key);
       setString(key, value);
       this.unsavedKeys.delete(key);
-this.phone.fileStorage.listFilePaths().filter(filePath => value.includes(filePath)).forEach(filePath => this.recordedFilePaths.add(filePath));
+      this.phone.fileStorage
+        .listFilePaths()
+        .filter(filePath => value.includes(filePath))
+        .forEach(filePath => this.recordedFilePaths.add(filePath));
     };
   }
 
@@ -87,7 +90,11 @@ this.phone.fileStorage.listFilePaths().filter(filePath => value.includes(filePat
 
   private crashBeforeWrite(): void {
     this.writeCountUntilCrash = Infinity;
-    for (const filePath of this.phone.fileStorage.listFilePaths()) { if (!this.recordedFilePaths.has(filePath)) { this.unrecordedFilePaths.add(filePath); } }
-this.phone.terminateProcess();
+    for (const filePath of this.phone.fileStorage.listFilePaths()) {
+      if (!this.recordedFilePaths.has(filePath)) {
+        this.unrecordedFilePaths.add(filePath);
+      }
+    }
+    this.phone.terminateProcess();
   }
 }

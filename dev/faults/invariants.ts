@@ -37,8 +37,12 @@ function isPermittedWithoutPin(
     (stepName === 'unlockPhone' &&
       settings.stopOnUnlock &&
       before.device.isDeviceLocked) ||
-// The first process of a boot that completes its restore applies the first unlock.
-(settings.stopOnUnlock && before.device.isDeviceSecure && isTriggered(before.armState) && before.armState.bootCount !== before.bootCount));
+    // The first process of a boot that completes its restore applies the first unlock.
+    (settings.stopOnUnlock &&
+      before.device.isDeviceSecure &&
+      isTriggered(before.armState) &&
+      before.armState.bootCount !== before.bootCount)
+  );
 }
 
 function checkAlarmEndsOnlyAsPermitted(trace: Trace): void {
