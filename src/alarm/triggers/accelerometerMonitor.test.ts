@@ -58,12 +58,39 @@ it('reports an accelerometer that refuses the subscription', async () => {
   expect(app.armState.problems).toEqual(['motionNotWorking']);
 });
 
-it('keeps reporting a stalled accelerometer after a process restart', async () => {
+it.each(['permanent', 'constantTimestamp'])(
+  'keeps reporting a %s stall after a process restart',
+  async stall => {
+    const app = await stallAfterLocking(stall);
+    await app.advanceTimeMs(11_000);
+    await app.restartApp();
+    await app.advanceTimeMs(2000);
+    expect(app.armState.problems).toEqual(['motionNotWorking']);
+  },
+);
+
+it('reports an accelerometer whose timestamps run backward', async () => {
   const app = await stallAfterLocking('permanent');
-  await app.advanceTimeMs(11_000);
-  await app.restartApp();
-  await app.advanceTimeMs(2000);
+  for (let timestampMs = 600; timestampMs > 0; timestampMs -= 1) {
+    app.phone.accelerometer.listeners.emitValue({
+      timestampMs,
+      x: 0,
+      y: 0,
+      z: 9.8,
+    });
+    await app.advanceTimeMs(20);
+  }
   expect(app.armState.problems).toEqual(['motionNotWorking']);
+});
+
+it('keeps Motion pending for a phone that was picked up while samples were absent in the countdown', async () => {
+  const app = await startApp();
+  app.engine.requestArming();
+  await app.advanceTimeMs(1500);
+  app.phone.accelerometer.stall = 'untilNextSubscription';
+  app.phone.accelerometer.startWalking();
+  await app.advanceTimeMs(20_000);
+  expect(app.armState).toMatchObject({ state: 'Armed', activeTriggers: [] });
 });
 
 it('stops reporting a stall once pocket mode replaces motion', async () => {
@@ -96,4 +123,21 @@ it('does not run carry without Motion', async () => {
   const app = await startApp({ triggers: { motion: false, sim: true } });
   await app.armPhone();
   expect(app.armState.activeTriggers).toEqual(['sim']);
+});
+
+it('publishes no snapshot for a level carry while Pocket replaces carry', async () => {
+  const app = await startApp({
+    isPro: true,
+    settings: { autoStopMinutes: 1, graceSeconds: 0 },
+    triggers: { pocket: true, airplane: true },
+  });
+  app.phone.proximitySensor.setCovered(true);
+  await app.armPhone();
+  // Auto-stop adds Motion in place of Airplane.
+  app.phone.deviceMonitor.setAirplaneMode(true);
+  await app.advanceTimeMs(65_000);
+  const applySnapshot = jest.spyOn(app.phone.alarmService, 'applySnapshot');
+  app.phone.accelerometer.carryLevel();
+  await app.advanceTimeMs(5000);
+  expect(applySnapshot).not.toHaveBeenCalled();
 });

@@ -11,7 +11,10 @@ import {
   isTriggered,
   needsAccelerometer,
 } from '../stateMachine/statePredicates';
-import { createMovementDetector } from './movementDetector';
+import {
+  createMovementDetector,
+  type MovementDetector,
+} from './movementDetector';
 import { createStationaryDetector } from './stationaryDetector';
 import { subscribeWithSupervision } from './supervisedAccelerometer';
 
@@ -20,16 +23,23 @@ export const STALL_TIMEOUT_MS = 10_000;
 export const STATIONARY_DURATIONS_MS = { manual: 1000, automatic: 5000 };
 
 /** Until Motion is active, samples decide whether the phone is stationary. That interval then is its baseline. */
-function createSampleHandler(
+function startDetection(
   context: EngineContext,
   { settings, startMode }: ArmState,
-): (sample: AccelerometerSample) => void {
+): Unsubscribe {
+  const { platform, stores, readings, dispatch } = context;
   const durationMs = STATIONARY_DURATIONS_MS[startMode];
   let stationaryDetector = createStationaryDetector(durationMs);
-  let movementDetector: ReturnType<typeof createMovementDetector> | undefined;
+  let movementDetector: MovementDetector | undefined;
 
-  return sample => {
-    if (!context.stores.armState.getState().activeTriggers.includes('motion')) {
+  function resetStationaryDetector(): void {
+    stationaryDetector = createStationaryDetector(durationMs);
+    readings.isStationary = false;
+  }
+
+  function handleSample(sample: AccelerometerSample): void {
+    const { activeTriggers } = stores.armState.getState();
+    if (!activeTriggers.includes('motion')) {
       movementDetector = undefined;
       reportReading(
         context,
@@ -42,47 +52,50 @@ function createSampleHandler(
       movementDetector = createMovementDetector(
         {
           sensitivity: settings.sensitivity,
-          detectsCarry: settings.triggers.carry,
+          detectsCarry: activeTriggers.includes('carry'),
         },
         stationaryDetector.getSamples(),
       );
-      stationaryDetector = createStationaryDetector(durationMs);
-      context.readings.isStationary = false;
+      resetStationaryDetector();
     }
     const trigger = movementDetector.addSample(sample);
     if (trigger) {
-      context.dispatch({ type: 'triggerFired', trigger });
+      dispatch({ type: 'triggerFired', trigger });
     }
+  }
+
+  const unsubscribe = subscribeWithSupervision(platform, {
+    stallTimeoutMs: STALL_TIMEOUT_MS,
+    onSample: handleSample,
+    // The owner may move the phone during a gap, so earlier samples must not start Motion.
+    onSampleGap: resetStationaryDetector,
+    onStallCheck: isStalled =>
+      reportProblem(context, 'motionNotWorking', isStalled),
+  });
+  return () => {
+    unsubscribe();
+    readings.isStationary = false;
   };
 }
 
 /** The Motion and Carried away triggers. */
 export function createAccelerometerMonitor(context: EngineContext): Effect {
-  const { platform, readings } = context;
+  const { clock } = context.platform;
   return {
     name: 'accelerometer monitor',
     isNeeded: armState =>
       !isTriggered(armState) && needsAccelerometer(armState),
     startEffect(armState) {
-      let unsubscribe: Unsubscribe | undefined;
-      const cancelStart = platform.clock.startTimer(
-        Math.max(
-          0,
-          armState.motionStartMs - platform.clock.getMonotonicTimeMs(),
-        ),
+      let stopDetection: Unsubscribe | undefined;
+      const cancelStart = clock.startTimer(
+        Math.max(0, armState.motionStartMs - clock.getMonotonicTimeMs()),
         () => {
-          unsubscribe = subscribeWithSupervision(platform, {
-            stallTimeoutMs: STALL_TIMEOUT_MS,
-            onSample: createSampleHandler(context, armState),
-            onStallCheck: isStalled =>
-              reportProblem(context, 'motionNotWorking', isStalled),
-          });
+          stopDetection = startDetection(context, armState);
         },
       );
       return () => {
         cancelStart();
-        unsubscribe?.();
-        readings.isStationary = false;
+        stopDetection?.();
       };
     },
   };

@@ -47,8 +47,11 @@ export function createPocketMonitor(context: EngineContext): Effect {
 
   function setReading(reading: boolean | null): void {
     isNear = reading;
-    readings.isProximityNear = reading === true;
-    readings.stableProximity = null;
+    // No event yet counts as far, so a first event that confirms it keeps the stable reading.
+    if (readings.isProximityNear !== (reading === true)) {
+      readings.isProximityNear = reading === true;
+      readings.stableProximity = null;
+    }
   }
 
   return {
