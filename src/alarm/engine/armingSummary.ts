@@ -29,9 +29,9 @@ export function logEvent(
   }
 }
 
-/** Clears the summary when the phone becomes armed, and shows it at the disarm. */
-export function updateArmingSummary(
-  { armingSummary, recovery }: Stores,
+/** Clears the summary when the phone becomes armed. */
+export function resetArmingSummary(
+  { armingSummary }: Stores,
   previous: ArmState,
   next: ArmState,
 ): void {
@@ -41,7 +41,16 @@ export function updateArmingSummary(
       eventId: null,
       severity: 0,
     });
-  } else if (
+  }
+}
+
+/** Shows the summary at the disarm, with the protected time up to the last heartbeat. */
+export function updateArmingSummary(
+  { armingSummary, recovery }: Stores,
+  previous: ArmState,
+  next: ArmState,
+): void {
+  if (
     requiresAuthentication(previous) &&
     !requiresAuthentication(next) &&
     next.armingFailure === null

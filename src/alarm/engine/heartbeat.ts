@@ -10,21 +10,24 @@ import type { Readings } from '../stateMachine/AlarmInput';
 import {
   isRinging,
   isServiceNotRunning,
-  requiresAuthentication,
 } from '../stateMachine/statePredicates';
 import { STALL_TIMEOUT_MS } from '../triggers/accelerometerMonitor';
 import { logEvent } from './armingSummary';
 import type { EngineContext } from './EngineContext';
-import { hasWorkingTrigger, isProtecting } from './protectionStatus';
+import {
+  hasTriggerFailed,
+  hasWorkingTrigger,
+  isProtecting,
+} from './protectionStatus';
 
 const INTERVAL_MS = 30_000;
 /** A gap is dated from the last heartbeat, and must not include time in which the siren played. */
 const RINGING_INTERVAL_MS = 1000;
 /** A running process writes a heartbeat long before this. */
 const FREEZE_THRESHOLD_MS = 2 * INTERVAL_MS;
-const CLOCK_TOLERANCE_MS = 1000;
 
 export type Heartbeat = NonNullable<Recovery['heartbeat']>;
+type Totals = Pick<Recovery, 'interruption' | 'protectedMs'>;
 
 export function readHeartbeat({
   clock,
@@ -77,6 +80,7 @@ function getFailureCause(armState: ArmState): Interruption['cause'] | null {
     : null;
 }
 
+/** A new process has a working trigger only once Android has accepted its service. */
 function endsInterruption(
   armState: ArmState,
   { isServiceConfirmed }: Readings,
@@ -91,133 +95,144 @@ function endsInterruption(
   );
 }
 
+/** Returns the time between two heartbeats, without the siren that played before a first unlock. */
+function getSilentMs(
+  armState: ArmState,
+  last: Heartbeat,
+  current: Heartbeat,
+): number | null {
+  const elapsedMs = getElapsedMs(last, current);
+  if (elapsedMs === null || last.bootCount === current.bootCount) {
+    return elapsedMs;
+  }
+  return (
+    elapsedMs -
+    Math.min(getLockedBootSirenDurationMs(armState), current.monotonicTimeMs)
+  );
+}
+
+function extendInterruption(
+  interruption: Interruption,
+  addedMs: number | null,
+): Interruption {
+  const { durationMs } = interruption;
+  return {
+    ...interruption,
+    durationMs:
+      durationMs === null || addedMs === null ? null : durationMs + addedMs,
+  };
+}
+
 export interface HeartbeatRecorder {
-  /** Called before `next` is stored. It writes a heartbeat when protection or the clock has changed. */
+  /** Writes a heartbeat. It is called for each input, before `next` is stored. */
   recordState(next: ArmState): void;
 }
 
-/** Adds the time between heartbeats to the protected time or to the open interruption, and logs that when it ends. */
+/**
+ * Outside Disarmed, a heartbeat is stored at each input and on a timer, so that the next process
+ * knows when this one ended. The time between two heartbeats is added to the open interruption
+ * or to the protected time.
+ */
 export function createHeartbeatRecorder({
   platform,
   stores,
   readings,
 }: EngineContext): HeartbeatRecorder {
   const { clock, errorLog } = platform;
-  /** The state since the last heartbeat, and its effect on the accounting. */
-  let armState = stores.armState.getState();
-  let stateKey: string | undefined;
+  let isProcessStart = true;
   let cancelTimer: CancelTimer | undefined;
 
   function createInterruption(
     cause: Interruption['cause'],
     startedAt: number,
-    durationMs: number,
   ): Interruption {
-    const utcOffsetMs = clock.getUtcOffsetMs(startedAt);
     return {
       kind: 'interruption',
       id: createUuid(),
       cause,
       startedAt,
-      utcOffsetMs,
-      durationMs,
-      alarmId: armState.event?.id ?? null,
+      utcOffsetMs: clock.getUtcOffsetMs(startedAt),
+      durationMs: 0,
+      alarmId: stores.armState.getState().event?.id ?? null,
     };
   }
 
-  /** Returns the stored totals with the time up to `current` added. */
+  /** Returns the stored totals with the time since the last heartbeat, spent in `previous`, added. */
   function addElapsedTime(
+    previous: ArmState,
+    next: ArmState,
     current: Heartbeat,
-    isProcessStart: boolean,
-  ): Pick<Recovery, 'interruption' | 'protectedMs'> {
-    const { heartbeat, interruption, protectedMs } = stores.recovery.getState();
-    if (!requiresAuthentication(armState)) {
+  ): Totals {
+    // A countdown that reached its deadline counts, because the process may have missed it.
+    if (
+      previous.state === 'Disarmed' ||
+      (previous.state === 'Countdown' && next.state !== 'Armed')
+    ) {
       return { interruption: null, protectedMs: 0 };
     }
+    const { heartbeat, interruption, protectedMs } = stores.recovery.getState();
     const last = heartbeat ?? current;
-    const elapsedMs = getElapsedMs(last, current);
-    const wasFrozen =
-      !isRinging(armState) && (elapsedMs ?? 0) > FREEZE_THRESHOLD_MS;
-    if (!interruption && !isProcessStart && !wasFrozen) {
+    const elapsedMs = getElapsedMs(last, current) ?? 0;
+    // The siren keeps playing while the process is frozen.
+    const wasFrozen = elapsedMs > FREEZE_THRESHOLD_MS && !isRinging(previous);
+    if (interruption || isProcessStart || wasFrozen) {
       return {
-        interruption,
-        protectedMs:
-          protectedMs + (isProtecting(armState) ? (elapsedMs ?? 0) : 0),
+        interruption: extendInterruption(
+          interruption ??
+            createInterruption(getGapCause(last, current), last.wallTimeMs),
+          getSilentMs(previous, last, current),
+        ),
+        protectedMs,
       };
     }
-    const open =
-      interruption ??
-      createInterruption(getGapCause(last, current), last.wallTimeMs, 0);
-    const sirenMs =
-      last.bootCount === current.bootCount
-        ? 0
-        : Math.min(
-            getLockedBootSirenDurationMs(armState),
-            current.monotonicTimeMs,
-          );
-    const durationMs =
-      open.durationMs === null || elapsedMs === null
-        ? null
-        : open.durationMs + elapsedMs - sirenMs;
-    return { interruption: { ...open, durationMs }, protectedMs };
+    return {
+      interruption: null,
+      protectedMs: protectedMs + (isProtecting(previous) ? elapsedMs : 0),
+    };
   }
 
-  function writeHeartbeat(next: ArmState, isProcessStart = false): void {
-    cancelTimer?.();
+  function writeHeartbeat(previous: ArmState, next: ArmState): void {
     const heartbeat = readHeartbeat(platform);
     let { interruption, protectedMs } = addElapsedTime(
+      previous,
+      next,
       heartbeat,
-      isProcessStart,
     );
-    armState = next;
     const failureCause = getFailureCause(next);
     if (interruption && endsInterruption(next, readings)) {
       logEvent(stores, interruption);
       interruption = null;
     } else if (!interruption && failureCause) {
-      const ageMs = failureCause === 'sensorStalled' ? STALL_TIMEOUT_MS : 0;
-      interruption = createInterruption(
-        failureCause,
-        heartbeat.wallTimeMs - ageMs,
+      // A stall is reported only after its timeout, and that time was not protected either.
+      const isNewStall =
+        hasTriggerFailed('motion', next) &&
+        !hasTriggerFailed('motion', previous);
+      const ageMs = isNewStall ? STALL_TIMEOUT_MS : 0;
+      interruption = extendInterruption(
+        createInterruption(failureCause, heartbeat.wallTimeMs - ageMs),
         ageMs,
       );
       protectedMs = Math.max(0, protectedMs - ageMs);
     }
-    if (next.state !== 'Disarmed') {
-      cancelTimer = clock.startTimer(
-        isRinging(next) ? RINGING_INTERVAL_MS : INTERVAL_MS,
-        () =>
-          runIsolated(errorLog, 'record heartbeat', () =>
-            writeHeartbeat(armState),
-          ),
-      );
-    }
     stores.recovery.saveWithRetry({ heartbeat, interruption, protectedMs });
   }
 
-  function hasClockChanged(): boolean {
-    const { heartbeat } = stores.recovery.getState();
-    const bootTimeMs = clock.getWallTimeMs() - clock.getMonotonicTimeMs();
-    return (
-      heartbeat !== null &&
-      Math.abs(heartbeat.wallTimeMs - heartbeat.monotonicTimeMs - bootTimeMs) >
-        CLOCK_TOLERANCE_MS
-    );
+  function recordState(next: ArmState): void {
+    const previous = stores.armState.getState();
+    cancelTimer?.();
+    if (next.state !== 'Disarmed') {
+      cancelTimer = clock.startTimer(
+        isRinging(next) ? RINGING_INTERVAL_MS : INTERVAL_MS,
+        () => recordState(stores.armState.getState()),
+      );
+    }
+    if (previous.state !== 'Disarmed' || next.state !== 'Disarmed') {
+      runIsolated(errorLog, 'record heartbeat', () =>
+        writeHeartbeat(previous, next),
+      );
+    }
+    isProcessStart = false;
   }
 
-  return {
-    recordState(next) {
-      const previousKey = stateKey;
-      stateKey = [
-        next.state,
-        isProtecting(next),
-        getFailureCause(next),
-        endsInterruption(next, readings),
-      ].join();
-      const isIdle = armState.state === 'Disarmed' && next.state === 'Disarmed';
-      if (!isIdle && (stateKey !== previousKey || hasClockChanged())) {
-        writeHeartbeat(next, previousKey === undefined);
-      }
-    },
-  };
+  return { recordState };
 }

@@ -12,7 +12,11 @@ import { getEndedEvent } from '../stateMachine/eventTransitions';
 import { getNextDeadlineMs, getNextState } from '../stateMachine/getNextState';
 import { isTriggered } from '../stateMachine/statePredicates';
 import { readSensorAvailability } from '../triggers/triggerDefinitions';
-import { logEvent, updateArmingSummary } from './armingSummary';
+import {
+  logEvent,
+  resetArmingSummary,
+  updateArmingSummary,
+} from './armingSummary';
 import { createEffectRunner } from './effects';
 import type { EngineContext } from './EngineContext';
 import { createHeartbeatRecorder } from './heartbeat';
@@ -24,6 +28,7 @@ const SKIPPING_INPUT_TYPES: AlarmInput['type'][] = [
   'serviceRefused',
 ];
 
+/** Before onboarding, or without a PIN, the request changes nothing. */
 export function createArmRequest(stores: Stores): AlarmInput {
   return readIsSetUp(stores)
     ? { type: 'armRequested', settings: readEffectiveSettings(stores) }
@@ -52,7 +57,10 @@ function readFacts({
   };
 }
 
-/** Runs inputs through the state machine one at a time, persists the result and runs the effects. */
+/**
+ * Runs one pass per dispatch: the inputs go through the state machine, the result is stored, and
+ * the effects follow it. A dispatch made during a pass waits for the end of that pass.
+ */
 export function createInputLoop(
   services: Pick<EngineContext, 'platform' | 'stores' | 'i18n'>,
 ): { context: EngineContext; scheduler: Scheduler } {
@@ -71,7 +79,7 @@ export function createInputLoop(
   const scheduler = createScheduler(context);
   const effectRunner = createEffectRunner(context, scheduler);
   const heartbeatRecorder = createHeartbeatRecorder(context);
-  /** The first item is being handled. */
+  /** One item per pass. The first one is running, so an empty queue means an idle loop. */
   const inputQueue: AlarmInput[][] = [];
   let cancelDeadlineTimer: CancelTimer | undefined;
 
@@ -87,6 +95,7 @@ export function createInputLoop(
   }
 
   function runPass(inputs: AlarmInput[]): void {
+    // The transitions read the lockout, which a reboot or a clock change may have made stale.
     refreshAttempts(context);
     inputs.forEach(applyInput);
     // Both precede the effects, so a service started for an arming never sees Disarmed and stops.
@@ -118,9 +127,9 @@ export function createInputLoop(
     if (input.type === 'authenticated') {
       resetAttempts(context);
     }
-    runIsolated(errorLog, 'record heartbeat', () =>
-      heartbeatRecorder.recordState(next),
-    );
+    // The heartbeat can log an interruption, which belongs in the new summary.
+    resetArmingSummary(stores, previous, next);
+    heartbeatRecorder.recordState(next);
     if (next === previous) {
       return;
     }
@@ -137,9 +146,11 @@ export function createInputLoop(
     }
     // Written last: a process death before it repeats the alarm, but loses nothing.
     stores.armState.saveWithRetry(next);
+    // `failCount` expires only in Disarmed.
     refreshAttempts(context);
   }
 
+  /** One timer serves the state machine's next deadline and that of the PIN attempts. */
   function restartDeadlineTimer(): void {
     cancelDeadlineTimer?.();
     const { lockout, failCountExpiry } = stores.pinAttempts.getState();
