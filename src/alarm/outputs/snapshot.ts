@@ -213,9 +213,10 @@ export function createSnapshotOutput(
     } catch (error) {
       platform.errorLog.logError('apply snapshot', error);
       // Each input publishes again, so only a change in the service's status is dispatched.
+      // A rule that waits for the charger keeps waiting, and the watchdog retries its service.
       if (
         publishIndex === publishCount &&
-        (!isDisarmed || sources.isWaitingForCharger) &&
+        !isDisarmed &&
         !isServiceNotRunning(armState)
       ) {
         dispatch({ type: 'serviceRefused', isArming });
