@@ -219,6 +219,18 @@ describe('reboot', () => {
     },
   );
 
+  it('shows the stolen notice 60000 ms after the siren first started', async () => {
+    const app = await startApp();
+    await app.startRinging();
+    await app.advanceTimeMs(20_000);
+    app.phone.rebootPhone(30_000);
+    app.phone.deviceMonitor.unlockPhone();
+    await app.advanceTimeMs(9999);
+    expect(app.armState.isStolenNoticeShown).toBe(false);
+    await app.advanceTimeMs(1);
+    expect(app.armState.isStolenNoticeShown).toBe(true);
+  });
+
   it('keeps ringing after the first unlock', async () => {
     const app = await startApp();
     await app.startRinging();

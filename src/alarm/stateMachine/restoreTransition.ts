@@ -35,10 +35,16 @@ function restoreRinging(
       ? stored.callPauseUsedMs
       : MAX_CALL_PAUSE_MS;
   const ringing = startRinging({ ...opened, callPauseUsedMs }, facts);
-  return isRinging(stored) &&
-    stored.stolenNoticeDeadlineMs < ringing.stolenNoticeDeadlineMs
-    ? { ...ringing, stolenNoticeDeadlineMs: stored.stolenNoticeDeadlineMs }
-    : ringing;
+  const storedNoticeDeadlineMs = isRinging(stored)
+    ? shiftTime(stored.stolenNoticeDeadlineMs, monotonicShiftMs)
+    : null;
+  return {
+    ...ringing,
+    stolenNoticeDeadlineMs: Math.min(
+      ringing.stolenNoticeDeadlineMs,
+      storedNoticeDeadlineMs ?? Infinity,
+    ),
+  };
 }
 
 function restoreAfterReboot(
