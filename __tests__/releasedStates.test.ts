@@ -76,3 +76,17 @@ it('logs the upgrade of an armed phone as appUpdated', async () => {
   const app = await upgradeIn('Armed');
   expect(app.readEvents()).toMatchObject([{ cause: 'appUpdated' }]);
 });
+
+it('does not start Earphones for earbuds that connected after the arming', async () => {
+  const { monotonicTimeMs, values } = states.Armed;
+  const armState = JSON.parse(values.armState);
+  armState.data.settings.triggers.earphones = true;
+  const app = await startApp({
+    setUp(phone) {
+      phone.storage.values = { ...values, armState: JSON.stringify(armState) };
+      phone.clock.monotonicTimeMs = monotonicTimeMs;
+      phone.deviceMonitor.setEarphonesConnected('bluetooth', true);
+    },
+  });
+  expect(app.armState.pendingTriggers.earphones).toBe('noEarphones');
+});

@@ -17,6 +17,7 @@ import { needsAccelerometer } from './statePredicates';
 
 export const POCKET_WAIT_MS = 15_000;
 
+/** Keeps `problems` in the order of `PROBLEMS`, so that the first is the most serious. */
 export function setProblemPresence(
   armState: ArmState,
   problem: Problem,
@@ -51,6 +52,7 @@ function isStationaryOrUnknown(
   );
 }
 
+/** A manual arming waits until a deadline, an automatic one until the phone lies uncovered. */
 function hasPocketWaitEnded(
   armState: ArmState,
   facts: TransitionFacts,
@@ -68,7 +70,7 @@ function hasPocketWaitEnded(
   );
 }
 
-/** The owner's switches, with Motion on wherever it replaces another trigger. */
+/** The owner's switches, with Motion on where it replaces the pocket or auto-stop has added it. */
 function getTogglesInForce({
   settings: { triggers },
   activeTriggers,
@@ -83,7 +85,8 @@ function getTogglesInForce({
   };
 }
 
-function checkStartCondition(
+/** Returns what `trigger` itself waits for, or null once its start condition holds. */
+function getOwnPendingReason(
   trigger: Trigger,
   armState: ArmState,
   facts: TransitionFacts,
@@ -93,6 +96,7 @@ function checkStartCondition(
     case 'none':
       return null;
     case 'stationary':
+      // Carried away joins a Motion that did not wait, as after auto-stop.
       return facts.isStationary || armState.activeTriggers.includes('motion')
         ? null
         : 'phoneMoving';
@@ -100,12 +104,12 @@ function checkStartCondition(
       return isManual || isStationaryOrUnknown(armState, facts)
         ? null
         : 'phoneMoving';
-    case 'covered':
-      return (
-        isManual ? facts.isProximityNear : facts.stableProximity === 'near'
-      )
-        ? null
-        : 'notInPocket';
+    case 'covered': {
+      const isCovered = isManual
+        ? facts.isProximityNear
+        : facts.stableProximity === 'near';
+      return isCovered ? null : 'notInPocket';
+    }
   }
 }
 
@@ -123,37 +127,35 @@ function getCommonPendingReason(
     : null;
 }
 
-function getTriggerState(
+/** Decides whether a trigger that is not active is left out, starts now, or waits and for what. */
+function getStartDecision(
   trigger: Trigger,
   armState: ArmState,
   facts: TransitionFacts,
-): 'active' | 'off' | PendingReason {
-  if (armState.activeTriggers.includes(trigger)) {
-    return 'active';
-  }
-  // Earbuds connect as their owner walks past, so earphones never start later.
-  if (armState.pendingTriggers[trigger] === 'noEarphones') {
-    return 'noEarphones';
-  }
+): 'off' | 'start' | PendingReason {
   const toggles = getTogglesInForce(armState);
-  const reason = getUnavailableReason(trigger, toggles, facts);
+  const unavailableReason = getUnavailableReason(trigger, toggles, facts);
   if (
     !toggles[trigger] ||
-    reason === 'noSensor' ||
-    reason === 'motionOff' ||
-    reason === 'replacedByPocket'
+    unavailableReason === 'noSensor' ||
+    unavailableReason === 'motionOff' ||
+    unavailableReason === 'replacedByPocket'
   ) {
     return 'off';
   }
   const commonReason = getCommonPendingReason(armState, facts);
-  if (reason === 'noEarphones') {
-    return commonReason ?? reason;
+  // Earbuds connect as their owner walks past, so `noEarphones` is final once the triggers start.
+  if (armState.pendingTriggers[trigger] === 'noEarphones') {
+    return 'noEarphones';
+  }
+  if (unavailableReason === 'noEarphones') {
+    return commonReason ?? 'noEarphones';
   }
   return (
-    reason ??
+    unavailableReason ??
     commonReason ??
-    checkStartCondition(trigger, armState, facts) ??
-    'active'
+    getOwnPendingReason(trigger, armState, facts) ??
+    'start'
   );
 }
 
@@ -171,22 +173,22 @@ export function startPendingTriggers(
     pendingTriggers: {},
   };
   for (const trigger of TRIGGERS) {
-    const triggerState = getTriggerState(trigger, armState, facts);
-    if (triggerState === 'active') {
+    if (armState.activeTriggers.includes(trigger)) {
       next.activeTriggers.push(trigger);
-    } else if (triggerState !== 'off') {
-      next.pendingTriggers[trigger] = triggerState;
+      continue;
     }
-    if (
-      triggerState === 'active' &&
-      !armState.activeTriggers.includes(trigger)
-    ) {
+    const decision = getStartDecision(trigger, armState, facts);
+    if (decision === 'start') {
+      next.activeTriggers.push(trigger);
       next.baseline = {
         ...next.baseline,
         ...TRIGGER_DEFINITIONS[trigger].captureBaseline?.(facts.device),
       };
+    } else if (decision !== 'off') {
+      next.pendingTriggers[trigger] = decision;
     }
   }
+  // Only a running accelerometer can report that it works again.
   return needsAccelerometer(next)
     ? next
     : setProblemPresence(next, 'motionNotWorking', false);

@@ -83,7 +83,10 @@ export type ArmingFailure = NonNullable<ArmState['armingFailure']>;
 
 export const DISARMED_STATE: ArmState = armStateSchema.parse({});
 
-/** Version 1 listed the triggers of a countdown or a deferred start as active. */
+/**
+ * Version 1 listed the triggers of a countdown or a deferred start as active. Once its triggers
+ * had started, earphones that were not among them must not start later.
+ */
 export function migrateArmStateToVersion2(fields: StoredFields): StoredFields {
   const isStartDeferred = fields.isStartDeferred === true;
   return {
@@ -91,7 +94,7 @@ export function migrateArmStateToVersion2(fields: StoredFields): StoredFields {
     startMode: isStartDeferred ? 'automatic' : 'manual',
     ...(isStartDeferred || fields.state === 'Countdown'
       ? { activeTriggers: [] }
-      : {}),
+      : { pendingTriggers: { earphones: 'noEarphones' } }),
     // The wait for the pocket was part of Countdown, and now follows it.
     ...(fields.isWaitingForPocket === true ? { countdownDeadlineMs: 0 } : {}),
     hasTriggerFired: Boolean(fields.event),
