@@ -163,7 +163,7 @@ export function createHeartbeatRecorder({
     next: ArmState,
     current: Heartbeat,
   ): Totals {
-    // A countdown that reached its deadline counts, because the process may have missed it.
+    // A gap that began in the countdown counts only if it outlasted the countdown.
     if (
       previous.state === 'Disarmed' ||
       (previous.state === 'Countdown' && next.state !== 'Armed')

@@ -167,6 +167,14 @@ describe('auto-stop', () => {
     expect(app.armState.state).toBe('Armed');
   });
 
+  it('takes no baseline sample for 500 ms, while the motor stops', async () => {
+    const app = await startRingingApp({ autoStopMinutes: 1 });
+    await app.advanceTimeMs(60_499);
+    expect(app.phone.accelerometer.listeners.size).toBe(0);
+    await app.advanceTimeMs(1);
+    expect(app.phone.accelerometer.listeners.size).toBe(1);
+  });
+
   it('fires again at the next lift', async () => {
     const app = await startRingingApp({ autoStopMinutes: 1 });
     await app.advanceTimeMs(62_000);
