@@ -5,6 +5,7 @@ import {
   SENSITIVITY_LEVELS,
 } from '../../alarm/effectiveSettings';
 import {
+  getProtection,
   hasTriggerFailed,
   isProtecting,
 } from '../../alarm/engine/protectionStatus';
@@ -13,6 +14,13 @@ import { ListRow, type RowContentProps } from '../../components/ListRow';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
 import { useRecord } from '../../hooks/useRecord';
 import { TRIGGERS, type Trigger } from '../../types/alarm';
+
+const TITLE_KEYS = {
+  protected: 'alarm.armed.ringsWhen',
+  degraded: 'alarm.armed.ringsWhen',
+  pending: 'alarm.armed.willRingWhen',
+  unprotected: 'alarm.armed.shouldRingWhen',
+} as const;
 
 /** Lists each trigger of the arming as active, pending with its condition, or failed. */
 export function TriggerStatusCard(): ReactElement | null {
@@ -66,11 +74,7 @@ export function TriggerStatusCard(): ReactElement | null {
     return null;
   }
   return (
-    <Card
-      title={t(
-        wouldRing ? 'alarm.armed.ringsWhen' : 'alarm.armed.willRingWhen',
-      )}
-    >
+    <Card title={t(TITLE_KEYS[getProtection(armState).status])}>
       {/* Carried away starts and fails with Motion, and shares its row. */}
       {triggers
         .filter(trigger => trigger !== 'carry')
