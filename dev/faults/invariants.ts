@@ -37,6 +37,10 @@ function isPermittedWithoutPin(
     (stepName === 'unlockPhone' &&
       settings.stopOnUnlock &&
       before.device.isDeviceLocked) ||
+    // The next process applies an unlock that no process saw.
+    (settings.stopOnUnlock &&
+      before.armState.wasDeviceLocked &&
+      !before.device.isKeyguardLocked) ||
     // The first process of a boot that completes its restore applies the first unlock.
     (settings.stopOnUnlock &&
       before.device.isDeviceSecure &&

@@ -1,14 +1,31 @@
 import { runIsolated } from '../../async/runIsolated';
-import { readDeviceState } from '../deviceState';
+import type { DeviceState } from '../../platform/device';
+import type { ArmState } from '../../store/schemas/armState';
 import { restoreAlarmVolume } from '../outputs/volumeLock';
 import { hasCoverageGap } from '../schedule/occurrences';
 import type { AlarmInput } from '../stateMachine/AlarmInput';
 import {
-  canStopOnUnlock,
   isSirenAudible,
+  isTriggered,
+  requiresAuthentication,
 } from '../stateMachine/statePredicates';
 import type { EngineContext } from './EngineContext';
 import { getElapsedMs, readHeartbeat } from './heartbeat';
+
+/** Whether an unlock that stop on unlock counts happened while no process was running. */
+function hasMissedUnlock(
+  stored: ArmState,
+  hasRebooted: boolean,
+  device: DeviceState,
+): boolean {
+  if (!device.isDeviceSecure) {
+    return false;
+  }
+  // After a reboot, this process starts only once the owner has unlocked the phone.
+  return hasRebooted
+    ? isTriggered(stored)
+    : stored.wasDeviceLocked && !device.isKeyguardLocked;
+}
 
 /** Restores the state that the previous process stored. */
 export function restoreStoredState(context: EngineContext): void {
@@ -40,13 +57,15 @@ export function restoreStoredState(context: EngineContext): void {
         ),
     },
   ];
-  // With a secure lock, this process starts only once the owner has unlocked the phone.
-  if (
-    hasRebooted &&
-    canStopOnUnlock(stored) &&
-    readDeviceState(platform).isDeviceSecure
-  ) {
-    inputs.push({ type: 'authenticated', method: 'deviceUnlock' });
+  if (requiresAuthentication(stored) && stored.settings.stopOnUnlock) {
+    // The fallback of readDeviceState would read as an unlock.
+    runIsolated(platform.errorLog, 'check for a missed unlock', () => {
+      if (
+        hasMissedUnlock(stored, hasRebooted, platform.deviceMonitor.getState())
+      ) {
+        inputs.push({ type: 'authenticated', method: 'deviceUnlock' });
+      }
+    });
   }
   dispatch(...inputs);
   if (!isSirenAudible(stores.armState.getState())) {

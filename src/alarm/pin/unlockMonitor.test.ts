@@ -74,6 +74,21 @@ describe('before any trigger', () => {
     expect(app.armState.state).toBe('Disarmed');
   });
 
+  it('disarms for an unlock while the process was not running', async () => {
+    const { app, device } = await armAndLock();
+    app.phone.terminateProcess();
+    device.unlockPhone();
+    app.phone.restartService();
+    expect(app.armState.state).toBe('Disarmed');
+  });
+
+  it('stays Armed after a process death on a phone that was never locked', async () => {
+    const app = await startApp({ settings: { stopOnUnlock: true } });
+    await app.armPhone();
+    await app.restartApp();
+    expect(app.armState.state).toBe('Armed');
+  });
+
   it('ignores a swipe under Extend Unlock', async () => {
     const { app, device } = await armAndLock({
       setUp: phone => (phone.deviceMonitor.isExtendUnlockActive = true),

@@ -77,7 +77,11 @@ function applyFacts(previous: ArmState, facts: TransitionFacts): ArmState {
     return previous;
   }
   const armState = setProblemPresence(
-    setProblemPresence(previous, 'sirenMuted', facts.device.isAlarmMuted),
+    setProblemPresence(
+      { ...previous, wasDeviceLocked: facts.device.isDeviceLocked },
+      'sirenMuted',
+      facts.device.isAlarmMuted,
+    ),
     'storageFailing',
     facts.hasPendingWrites,
   );

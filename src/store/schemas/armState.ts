@@ -52,6 +52,8 @@ export const armStateSchema = z.object({
     .default({}),
   baseline: baselineSchema.prefault({}),
   hasTriggerFired: z.boolean().default(false),
+  /** The latest `isDeviceLocked`, from which the next process detects an unlock that it missed. */
+  wasDeviceLocked: z.boolean().default(false),
   problems: z.array(z.enum(PROBLEMS)).default([]),
   countdownDeadlineMs: z.number().default(0),
   /** The accelerometer stays off until this time. */
