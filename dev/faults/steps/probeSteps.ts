@@ -74,6 +74,7 @@ async function probeTrigger(
   choiceIndex: number,
 ): Promise<void> {
   const { app, phone, probes } = context;
+  const { processCount } = phone;
   if (phone.alarmService.snapshot?.state !== 'Armed') {
     return;
   }
@@ -87,7 +88,7 @@ async function probeTrigger(
     return;
   }
   const trigger = triggers[choiceIndex % triggers.length];
-  const { processCount } = phone;
+
   const timeoutMs =
     STIMULI[trigger].detectionMs +
     app.armState.settings.graceSeconds * 1000 +
