@@ -23,8 +23,10 @@ it.each([
   {
     overlay: 'dialog',
     text: 'Arm without full protection?',
-    openOverlay({ phone }: TestApp) {
-      phone.systemSettings.setRequirement('audibleAlarms', false);
+    async openOverlay(app: TestApp) {
+      await app.runAction(() =>
+        app.phone.systemSettings.setRequirement('audibleAlarms', false),
+      );
       return pressButton('Arm');
     },
   },

@@ -2,8 +2,10 @@ import { STALL_TIMEOUT_MS } from '../../../src/alarm/triggers/accelerometerMonit
 import { TRIGGERS, type Trigger } from '../../../src/types/alarm';
 import type { Step, StepContext } from './Step';
 
-/** Carried away needs a still surface first, and a stalled sensor is noticed only after its timeout. */
+/** Covers the baseline after a restart or auto-stop. A stalled sensor needs its timeout instead. */
 const PREPARATION_MS = 3000;
+/** After long movement, the carry detector needs this much rest to treat the surface as still. */
+const STILL_SURFACE_MS = 20_000;
 const POLL_INTERVAL_MS = 100;
 
 interface Stimulus {
@@ -19,7 +21,10 @@ const STIMULI: Record<Trigger, Stimulus> = {
   },
   carry: {
     detectionMs: 8000,
-    apply: ({ phone }) => phone.accelerometer.carryLevel(),
+    async apply({ app, phone }) {
+      await app.advanceTimeMs(STILL_SURFACE_MS);
+      phone.accelerometer.carryLevel();
+    },
   },
   charger: {
     detectionMs: 1500,
