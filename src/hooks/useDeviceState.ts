@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { readDeviceState, subscribeToDeviceState } from '../alarm/deviceState';
+import { readDeviceState } from '../alarm/deviceState';
+import { subscribeIsolated } from '../async/runIsolated';
 import type { DeviceState } from '../platform/device';
 import { useServices } from '../services/ServicesContext';
 import { useIsScreenVisible } from './useIsScreenVisible';
@@ -14,7 +15,11 @@ export function useDeviceState(): DeviceState {
   useEffect(() => {
     if (isVisible) {
       setDeviceState(readDeviceState(platform));
-      return subscribeToDeviceState(platform, device => setDeviceState(device));
+      return subscribeIsolated<DeviceState>(
+        platform.errorLog,
+        platform.deviceMonitor,
+        device => setDeviceState(device),
+      );
     }
   }, [platform, isVisible]);
   return deviceState;

@@ -1,7 +1,9 @@
 import { useCallback, useEffect } from 'react';
-import { subscribeToDeviceState } from '../alarm/deviceState';
+import { readDeviceState } from '../alarm/deviceState';
 import { STATUS_TIMEOUT_MS } from '../alarm/engine/systemStatusMonitor';
+import { subscribeIsolated } from '../async/runIsolated';
 import { rejectAfterTimeout } from '../async/timers';
+import type { DeviceState } from '../platform/device';
 import type { SystemStatus } from '../platform/system';
 import { useServices } from '../services/ServicesContext';
 import { useDeviceQuery, type DeviceQuery } from './useDeviceQuery';
@@ -22,11 +24,17 @@ export function useSystemStatus(): DeviceQuery<SystemStatus> {
   // The notification shade switches Do Not Disturb without pausing the activity.
   useEffect(() => {
     if (isVisible) {
-      return subscribeToDeviceState(platform, (current, previous) => {
-        if (current.isAlarmMuted !== previous.isAlarmMuted) {
-          refreshValue();
-        }
-      });
+      let wasAlarmMuted = readDeviceState(platform).isAlarmMuted;
+      return subscribeIsolated<DeviceState>(
+        platform.errorLog,
+        platform.deviceMonitor,
+        ({ isAlarmMuted }) => {
+          if (isAlarmMuted !== wasAlarmMuted) {
+            wasAlarmMuted = isAlarmMuted;
+            refreshValue();
+          }
+        },
+      );
     }
   }, [isVisible, platform, refreshValue]);
 

@@ -24,6 +24,20 @@ async function renderRinging(options?: TestAppOptions): Promise<TestApp> {
 }
 
 describe('keypad', () => {
+  it('stops the siren while the device state is unreadable', async () => {
+    const app = await renderApp();
+    await app.armPhone();
+    app.phone.deviceMonitor.getState = () => {
+      throw new Error('DeadSystemException');
+    };
+    await app.liftPhone();
+    await app.advanceTimeMs(5000);
+
+    await enterPin(TEST_PIN);
+
+    expect(app.armState.state).toBe('Disarmed');
+  });
+
   it('keeps typed digits from Grace to Ringing', async () => {
     const app = await renderGrace();
     await app.advanceTimeMs(4000);

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { subscribeToDeviceState } from '../../alarm/deviceState';
+import { subscribeIsolated } from '../../async/runIsolated';
+import type { DeviceState } from '../../platform/device';
 import { useServices } from '../../services/ServicesContext';
 
 export const IDLE_TIMEOUT_MS = 5000;
@@ -31,8 +32,7 @@ export function usePinEntry(
   pinLength: number,
   submitPin: (pin: string) => boolean,
 ): PinEntry {
-  const { platform } = useServices();
-  const { clock } = platform;
+  const { clock, deviceMonitor, errorLog } = useServices().platform;
   const [entry, setEntry] = useState(EMPTY_ENTRY);
   const [rejectionTimesMs, setRejectionTimesMs] = useState<number[]>([]);
 
@@ -45,12 +45,16 @@ export function usePinEntry(
   // Not the activity's pause: Android also pauses it to deliver the alarm's intent.
   useEffect(
     () =>
-      subscribeToDeviceState(platform, ({ isScreenOn }) => {
-        if (!isScreenOn) {
-          setEntry(EMPTY_ENTRY);
-        }
-      }),
-    [platform],
+      subscribeIsolated<DeviceState>(
+        errorLog,
+        deviceMonitor,
+        ({ isScreenOn }) => {
+          if (!isScreenOn) {
+            setEntry(EMPTY_ENTRY);
+          }
+        },
+      ),
+    [deviceMonitor, errorLog],
   );
 
   function getNewEntryTimeoutMs(): number {
