@@ -6,10 +6,9 @@ import {
 
 export const IMEI_LENGTH = 15;
 
-/** "IMEI No:", "IMEI1:", "SIM1 IMEI:" or "IMEI (SIM slot 1)", as dialers and boxes print it. */
+/** "IMEI No:", "IMEI1:", "SIM1 IMEI:", "IMEI/MEID" or "IMEI (SIM slot 1)", as dialers and boxes print it. */
 const LABEL =
-  /(?:(?:sim|slot)\s*[12][\s:-]*)?imei[\s-]*(?:number|no|nr|#)?[.\s]*(?:\([^)]*\)|(?:sim|slot)?\s*[12](?!\d))?\s*(?:number|no|nr)?[.\s]*:?/gi;
-
+  /(?:(?:sim|slot)\s*[12][\s:-]*)?imei(?!\s*sv)(?:[\s./#-]*(?:number|nummer|no|nr|meid|sim|slot|[12](?!\d)|\([^)]*\)))*[\s.#]*:?/gi;
 /** Labeled values that dialers and boxes print beside the IMEIs. */
 const OTHER_IDENTIFIER =
   /\b(?:imei\s*sv|s\/?n|serial(?: number| no)?|m?eid|iccid)[\s.:]+\w+/gi;
@@ -36,9 +35,9 @@ function passesLuhnCheck(imei: string): boolean {
 function extractGroups(text: string): string {
   return collapseSeparators(
     normalizeNumericText(text)
-      .replace(OTHER_IDENTIFIER, ' ')
       .replace(LABEL, ' ')
-      .replace(/[,;]/g, ' '),
+      .replace(OTHER_IDENTIFIER, ' ')
+      .replace(/[,;|]/g, ' '),
   );
 }
 
