@@ -76,6 +76,7 @@ it.each([
   ['04921 1234567', 'DE', '+4949211234567'],
   ['(55) 99123-4567', 'BR', '+5555991234567'],
   ['91987 65432', 'IN', '+919198765432'],
+  ['390 299 1130', 'IT', '+393902991130'],
 ])(
   'keeps the leading digits of %j that equal the country code of %s',
   (text, regionCode, expected) => {

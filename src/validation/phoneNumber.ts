@@ -2,6 +2,7 @@ import {
   getCountryCallingCode,
   isSupportedCountry,
   isValidPhoneNumber,
+  parsePhoneNumberFromString,
   parsePhoneNumberWithError,
   validatePhoneNumberLength,
   type CountryCode,
@@ -35,6 +36,15 @@ export interface PhoneNumberResult {
     'characters' | 'tooShort' | 'tooLong' | 'length' | 'countryCode' | null;
 }
 
+/** Whether `typedNumber` is a valid number as `region` writes it, with any trunk prefix. */
+function isNationalFormat(typedNumber: string, region: CountryCode): boolean {
+  const phoneNumber = parsePhoneNumberFromString(typedNumber, region);
+  return (
+    phoneNumber?.isValid() === true &&
+    removeSeparators(phoneNumber.formatNational()) === typedNumber
+  );
+}
+
 /** Adds the "+" that `typedNumber` implies, if any. */
 function getDialString(
   typedNumber: string,
@@ -44,7 +54,8 @@ function getDialString(
   if (
     region !== undefined &&
     typedNumber.startsWith(getCountryCallingCode(region)) &&
-    isValidPhoneNumber(`+${typedNumber}`)
+    isValidPhoneNumber(`+${typedNumber}`) &&
+    !isNationalFormat(typedNumber, region)
   ) {
     return `+${typedNumber}`;
   }

@@ -88,6 +88,17 @@ describe('phone number', () => {
     expect(app.stores.ownerContact.getState().phone).toBe('+447700900123');
   });
 
+  it.each([
+    ['0171 123', 'DE'],
+    ['91234-5678', 'BR'],
+  ])('asks before storing %s in region %s', async (text, regionCode) => {
+    await openContact(({ deviceInfo }) => {
+      deviceInfo.simRegionCode = regionCode;
+    });
+    await saveText(PHONE_LABEL, text);
+    expect(screen.getByText('Is this number right?')).toBeVisible();
+  });
+
   it('removes the number when the field is emptied', async () => {
     const app = await openContact(addSampleContact);
     await saveText(PHONE_LABEL, '');
