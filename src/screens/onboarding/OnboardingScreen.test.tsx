@@ -269,3 +269,14 @@ it('asks only for a new PIN when the stored one is unreadable', async () => {
 
   expect(screen.getByText('Disarmed')).toBeVisible();
 });
+
+it('does not consume Back while it asks only for a new PIN', async () => {
+  const { phone } = await renderApp({
+    setUp(_phone, stores) {
+      stores.pin.saveChanges({ credential: null });
+      stores.checklist.saveChanges({ onboardingStep: 'checklist' });
+    },
+  });
+
+  expect(phone.backButton.listeners.size).toBe(0);
+});

@@ -50,7 +50,10 @@ export function OnboardingScreen(): ReactElement {
   const showPreviousStep = useCallback(() => moveBySteps(-1), [moveBySteps]);
   const showNextStep = (): void => moveBySteps(1);
   const savePin = (pin: string): boolean => trySave(() => engine.savePin(pin));
-  useBackButton(useIsFocused() && stepIndex > 0 ? showPreviousStep : undefined);
+  const hasPreviousStep = !isOnboarded && stepIndex > 0;
+  useBackButton(
+    useIsFocused() && hasPreviousStep ? showPreviousStep : undefined,
+  );
 
   if (isOnboarded) {
     return (
