@@ -3,8 +3,10 @@ import {
   type BillingBehavior,
 } from '../../dev/FakeBilling';
 import { startApp, type TestApp } from '../../dev/testing/TestApp';
-import { BILLING_TIMEOUT_MS } from './billingTimeout';
-import { ACKNOWLEDGEMENT_RETRY_INTERVAL_MS } from './purchaseService';
+import {
+  ACKNOWLEDGEMENT_RETRY_INTERVAL_MS,
+  BILLING_TIMEOUT_MS,
+} from './purchaseService';
 
 function getEntitlement(app: TestApp) {
   return app.stores.entitlement.getState();

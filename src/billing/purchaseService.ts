@@ -1,12 +1,12 @@
 import { runIsolatedAsync } from '../async/runIsolated';
-import { startPeriodicTask } from '../async/timers';
+import { createDebouncer, startPeriodicTask } from '../async/timers';
 import type { PurchaseResult } from '../platform/billing';
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { CancelTimer } from '../platform/time';
 import type { Stores } from '../store/createStores';
 import type { Entitlement } from '../store/schemas/entitlement';
-import { applyBillingTimeout } from './billingTimeout';
 
+export const BILLING_TIMEOUT_MS = 15_000;
 export const ACKNOWLEDGEMENT_RETRY_INTERVAL_MS = 5 * 60_000;
 
 /**
@@ -22,6 +22,29 @@ export interface PurchaseService {
   /** Also resolves when the owner cancels or the payment is pending. */
   buyPro(): Promise<void>;
   restorePurchase(): Promise<void>;
+}
+
+/**
+ * Settles as `request` does, or rejects after `BILLING_TIMEOUT_MS` in the foreground.
+ * Play's purchase sheet pauses the activity, so the time spent paying does not count.
+ */
+function applyBillingTimeout<Result>(
+  request: Promise<Result>,
+  { appVisibility, clock }: Pick<PlatformServices, 'appVisibility' | 'clock'>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const debouncer = createDebouncer(clock, BILLING_TIMEOUT_MS, () => {
+      cancelTimeout();
+      reject(new Error(`Play did not respond within ${BILLING_TIMEOUT_MS} ms`));
+    });
+    const unsubscribe = appVisibility.subscribe(debouncer.setCondition);
+    function cancelTimeout(): void {
+      unsubscribe();
+      debouncer.setCondition(false);
+    }
+    debouncer.setCondition(appVisibility.isForeground());
+    request.finally(cancelTimeout).then(resolve, reject);
+  });
 }
 
 export function createPurchaseService(

@@ -1,4 +1,5 @@
 import type { i18n as I18n } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createAlarmEngine, type AlarmEngine } from '../alarm/engine/engine';
 import {
   createPurchaseService,
@@ -9,7 +10,17 @@ import { findPreferredLanguage } from '../i18n/languages';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { createStores, type Stores } from '../store/createStores';
 import type { LanguageCode } from '../types/languages';
-import { createFormDrafts, type FormDrafts } from './formDrafts';
+import type { ContactDraft } from '../validation/contactForm';
+import type { ImeiDraft } from '../validation/imeiForm';
+
+/**
+ * What the owner has typed into each form. It is kept outside React, because an
+ * arming unmounts every form without asking. Null stands for an unedited form.
+ */
+interface FormDrafts {
+  contact: StoreApi<ContactDraft | null>;
+  imeis: StoreApi<ImeiDraft | null>;
+}
 
 export interface AppServices {
   platform: PlatformServices;
@@ -39,7 +50,10 @@ export function createAppServices(platform: PlatformServices): AppServices {
   return {
     platform,
     stores,
-    drafts: createFormDrafts(),
+    drafts: {
+      contact: createStore<ContactDraft | null>(() => null),
+      imeis: createStore<ImeiDraft | null>(() => null),
+    },
     i18n,
     engine,
     purchases,

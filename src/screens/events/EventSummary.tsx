@@ -1,11 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { Headline } from '../../components/Headline';
 import { Hero } from '../../components/Hero';
+import { LinkRow } from '../../components/LinkRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { PhoneIllustration } from '../../components/PhoneIllustration';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { hasSirenPlayed, type LoggedEvent } from '../../store/schemas/events';
+import {
+  hasSirenPlayed,
+  type Interruption,
+  type LoggedEvent,
+} from '../../store/schemas/events';
+import { spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import {
   getEventIcon,
@@ -14,7 +24,6 @@ import {
 } from './eventPresentation';
 import { EventTimeline } from './EventTimeline';
 import { formatStartDate } from './eventTimes';
-import { InterruptionAdvice } from './InterruptionAdvice';
 import { PhotoGrid } from './PhotoGrid';
 
 function getIllustrationTone(event: LoggedEvent): Tone {
@@ -22,6 +31,28 @@ function getIllustrationTone(event: LoggedEvent): Tone {
     return 'warning';
   }
   return hasSirenPlayed(event) ? 'danger' : 'accent';
+}
+
+function InterruptionAdvice({
+  cause,
+}: Pick<Interruption, 'cause'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const routeName = cause === 'phoneRestarted' ? 'PowerOffGuide' : 'Checklist';
+  return (
+    <Card>
+      <AppText style={styles.explanation}>
+        {t(`events.explanations.${cause}`)}
+      </AppText>
+      {cause !== 'appUpdated' && (
+        <LinkRow
+          icon="shield-halved"
+          title={t('events.preventAgain')}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      )}
+    </Card>
+  );
 }
 
 /** Opens with the event's photos, or with the illustration when it has none. */
@@ -66,3 +97,5 @@ export function EventSummary({ event }: { event: LoggedEvent }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ explanation: { padding: spacing.sm } });

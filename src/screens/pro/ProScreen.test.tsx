@@ -6,7 +6,7 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import type { TestAppOptions } from '../../../dev/testing/TestApp';
-import { BILLING_TIMEOUT_MS } from '../../billing/billingTimeout';
+import { BILLING_TIMEOUT_MS } from '../../billing/purchaseService';
 
 const BUY_LABEL = 'Buy for ₹199.00';
 const OWNED_TEXT = 'Pro is yours. Choose what to turn on.';

@@ -8,7 +8,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TRIGGER_ICONS } from '../../components/triggerIcons';
+import { useDeviceState } from '../../hooks/useDeviceState';
 import { useEffectiveSettings } from '../../hooks/useEffectiveSettings';
+import { useIsFingerprintAvailable } from '../../hooks/useIsFingerprintAvailable';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useLanguage } from '../../i18n/LanguageContext';
@@ -22,10 +24,39 @@ import {
 import { DurationRow } from './DurationRow';
 import { IntruderPhotoRow } from './IntruderPhotoRow';
 import { PocketModeRow } from './PocketModeRow';
-import { SecurityCard } from './SecurityCard';
 import { SensitivityCard } from './SensitivityCard';
 import { SoundLinkRow } from './SoundLinkRow';
 import { SpokenWarningRow } from './SpokenWarningRow';
+import { FingerprintRow, UnlockRow } from './StopMethodRows';
+
+function SecurityCard(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const settings = useRecord('settings');
+  const { isDeviceSecure } = useDeviceState();
+  const saveSettings = useSaveRecord('settings');
+  const isFingerprintMissing = useIsFingerprintAvailable() === false;
+  return (
+    <Card title={t('settings.security')}>
+      <FingerprintRow
+        isAvailable={!isFingerprintMissing}
+        isOn={settings.biometricEnabled}
+        onChange={biometricEnabled => saveSettings({ biometricEnabled })}
+      />
+      <UnlockRow
+        isAvailable={isDeviceSecure}
+        isOn={settings.stopOnUnlock}
+        onChange={stopOnUnlock => saveSettings({ stopOnUnlock })}
+      />
+      <LinkRow
+        icon="key"
+        title={t('changePin.title')}
+        subtitle={t('changePin.summary')}
+        onPress={() => navigate('ChangePin')}
+      />
+    </Card>
+  );
+}
 
 function AutoStopCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useRecord } from '../../hooks/useRecord';
+import { useServices } from '../../services/ServicesContext';
 import type { CustomSound } from '../../store/schemas/settings';
 import {
   CUSTOM_SOUND_IDS,
@@ -12,11 +14,25 @@ import {
 } from './customSound';
 import { SoundImportRow } from './SoundImportRow';
 import { SoundRow } from './SoundRow';
-import { useIsUnplayable } from './useIsUnplayable';
 import type { SoundPreview } from './useSoundPreview';
 
 interface CustomSoundCardProps {
   preview: SoundPreview;
+}
+
+/** Test-loads the custom sound at `uri` each time the calling screen becomes visible. */
+function useIsUnplayable(uri: string): boolean {
+  const { soundPlayer } = useServices().platform;
+  const isVisible = useIsScreenVisible();
+  const [unplayableUri, setUnplayableUri] = useState<string>();
+  useEffect(() => {
+    if (isVisible) {
+      soundPlayer
+        .canPlay({ kind: 'custom', uri })
+        .then(canPlay => setUnplayableUri(canPlay ? undefined : uri));
+    }
+  }, [isVisible, soundPlayer, uri]);
+  return uri === unplayableUri;
 }
 
 function CustomSoundRow({
