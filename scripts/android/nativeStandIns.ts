@@ -3,7 +3,7 @@ import { version as nitroVersion } from 'react-native-nitro-modules/package.json
 import type { FakePhone } from '../../dev/fakes/FakePhone';
 import { ListenerSet } from '../../dev/fakes/ListenerSet';
 
-export interface NativeEvents {
+interface NativeEvents {
   /** Sends an event to JavaScript, as Java's `RCTDeviceEventEmitter` does. */
   emitDeviceEvent(eventName: string, payload: object): void;
   onSoundPlay(fileName: string): void;

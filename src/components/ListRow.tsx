@@ -13,7 +13,6 @@ export interface RowContentProps {
   subtitleColor?: ColorToken;
   icon?: IconName;
   iconColor?: ColorToken;
-
   isDisabled?: boolean;
 }
 
@@ -30,7 +29,6 @@ export function ListRow({
   subtitleColor = 'textSecondary',
   icon,
   iconColor = 'accentText',
-
   isDisabled,
   trailing,
   onPress,
@@ -82,7 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.row,
   },
-
   icon: { width: 24, alignItems: 'center' },
   text: { flex: 1 },
   trailing: { maxWidth: '45%' },

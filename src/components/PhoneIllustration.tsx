@@ -23,7 +23,7 @@ import {
   VIEW_BOX,
 } from './PhoneIllustrationLayers';
 
-export type PhonePose = 'resting' | 'lifted' | 'pocket';
+type PhonePose = 'resting' | 'lifted' | 'pocket';
 
 const MAX_HEIGHT = 250;
 const MIN_VISIBLE_HEIGHT = 88;

@@ -5,7 +5,7 @@ import type { Tone } from '../theme/palettes';
 
 /** Every layer is drawn in these coordinates. */
 export const VIEW_BOX = { width: 328, height: 220 };
-export const GROUND_CENTER = { cx: 164, cy: 146 };
+const GROUND_CENTER = { cx: 164, cy: 146 };
 export const BADGE = { cx: GROUND_CENTER.cx, cy: 54, r: 40 };
 
 const ELLIPSES = [

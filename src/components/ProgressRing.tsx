@@ -12,7 +12,6 @@ import { usePalette } from '../theme/PaletteContext';
 import type { Tone } from '../theme/palettes';
 
 const STROKE_WIDTH = 6;
-const DISC_INSET = 8;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -23,8 +22,6 @@ interface ProgressRingProps {
   /** When set, the ring drains from `progress` to 0 over this duration. */
   drainDurationMs?: number;
   tone?: Tone;
-  /** Tints the inside of the ring. */
-  hasDisc?: boolean;
   children: ReactNode;
 }
 
@@ -33,22 +30,19 @@ export function ProgressRing({
   progress,
   drainDurationMs,
   tone = 'accent',
-  hasDisc = true,
   children,
 }: ProgressRingProps): ReactElement {
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
-  const center = { cx: size / 2, cy: size / 2 };
   const ring = {
-    ...center,
+    cx: size / 2,
+    cy: size / 2,
     r: radius,
     fill: 'none',
     strokeWidth: STROKE_WIDTH,
   };
-  // A track under a full ring would show as a fringe.
-  const hasTrack = progress < 1 || drainDurationMs !== undefined;
   const drawnProgress = useSharedValue(progress);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - drawnProgress.value),
@@ -67,14 +61,7 @@ export function ProgressRing({
     <View style={[styles.container, { width: size, height: size }]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.startAtTop]}>
         <Svg width={size} height={size}>
-          {hasDisc && (
-            <Circle
-              {...center}
-              r={radius - DISC_INSET}
-              fill={palette[`${tone}Tint`]}
-            />
-          )}
-          {hasTrack && <Circle {...ring} stroke={palette.border} />}
+          <Circle {...ring} stroke={palette.border} />
           {progress > 0 && (
             <AnimatedCircle
               {...ring}

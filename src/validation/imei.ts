@@ -19,7 +19,7 @@ const ONE_IMEI = new RegExp(`^${IMEI_PATTERN}$`);
 const TWO_IMEIS = new RegExp(`^${IMEI_PATTERN} ${IMEI_PATTERN}$`);
 
 /** `imei` is null for empty or invalid text. */
-export type ImeiResult =
+type ImeiResult =
   | { imei: string | null; error: null }
   | { imei: null; error: 'length'; digitCount: number }
   | { imei: null; error: 'characters' | 'checkDigit' | 'zeros' };

@@ -41,7 +41,6 @@ export function CountdownRing({
       <ProgressRing
         size={size}
         tone={tone}
-        hasDisc={false}
         progress={remainingMs / durationMs}
         drainDurationMs={remainingMs}
       >

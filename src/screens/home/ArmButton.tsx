@@ -21,7 +21,7 @@ export function ArmButton({ onPress }: { onPress(): void }): ReactElement {
   const label = t('home.arm');
   const size = Math.min(BUTTON_SIZE * wordWidthScale, MAX_BUTTON_SIZE);
   return (
-    <ProgressRing size={size + 2 * RING_MARGIN} progress={0} hasDisc={false}>
+    <ProgressRing size={size + 2 * RING_MARGIN} progress={0}>
       <Touchable
         onPress={onPress}
         style={[
