@@ -37,7 +37,7 @@ function createDampedOscillations({
   );
 }
 
-/** Someone sits down on the bed, and the bounce dies away within `durationMs`. */
+/** Someone sits down on the bed, and the bounce decays within `durationMs`. */
 export function createMattressBounces(
   startMs: number,
   durationMs: number,

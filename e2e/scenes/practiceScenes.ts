@@ -6,17 +6,17 @@ function openPractice(app: SceneApp): Promise<void> {
   return app.pressControl('practice.title');
 }
 
-async function runMotionTest(app: SceneApp, durationMs: number): Promise<void> {
+async function runPractice(app: SceneApp, durationMs: number): Promise<void> {
   await openPractice(app);
   await app.pressControl('practice.start');
   await app.advanceTimeMs(durationMs);
 }
 
-async function liftDuringTest(
+async function liftDuringPractice(
   app: SceneApp,
   durationMs: number,
 ): Promise<void> {
-  await runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS);
+  await runPractice(app, 2 * PRACTICE_COUNTDOWN_MS);
   app.phone.accelerometer.liftPhone();
   await app.advanceTimeMs(durationMs);
 }
@@ -26,28 +26,28 @@ export const practiceScenes: Scene[] = [
   {
     name: 'countdown',
     settings: { sensitivity: 8 },
-    runSteps: app => runMotionTest(app, 0),
+    runSteps: app => runPractice(app, 0),
   },
   {
     name: 'pending',
     setUp: phone => phone.accelerometer.startWalking(),
-    runSteps: app => runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS),
+    runSteps: app => runPractice(app, 2 * PRACTICE_COUNTDOWN_MS),
   },
   {
     name: 'monitoring',
     settings: { sensitivity: 2 },
-    runSteps: app => liftDuringTest(app, 100),
+    runSteps: app => liftDuringPractice(app, 100),
   },
   {
     name: 'triggered',
     isPro: true,
     settings: { sensitivity: 6 },
-    runSteps: app => liftDuringTest(app, 1000),
+    runSteps: app => liftDuringPractice(app, 1000),
   },
   {
     name: 'knock-ignored',
     async runSteps(app) {
-      await runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS);
+      await runPractice(app, 2 * PRACTICE_COUNTDOWN_MS);
       app.phone.accelerometer.knockSurface();
       await app.advanceTimeMs(3000);
     },
@@ -55,7 +55,7 @@ export const practiceScenes: Scene[] = [
   {
     name: 'carried',
     async runSteps(app) {
-      await runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS);
+      await runPractice(app, 2 * PRACTICE_COUNTDOWN_MS);
       app.phone.accelerometer.carryLevel();
       await app.advanceTimeMs(3000);
     },
@@ -65,7 +65,7 @@ export const practiceScenes: Scene[] = [
     setUp(phone) {
       phone.accelerometer.stall = 'permanent';
     },
-    runSteps: app => runMotionTest(app, 2 * PRACTICE_COUNTDOWN_MS),
+    runSteps: app => runPractice(app, 2 * PRACTICE_COUNTDOWN_MS),
   },
   {
     name: 'no-sensors',

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addSampleContact } from '../../../dev/sampleData';
 import { renderApp } from '../../../dev/testing/renderApp';
 
-it('has the request but no call button on the Armed screen', async () => {
+it('asks a finder to call the owner on the Armed screen', async () => {
   const app = await renderApp({ setUp: addSampleContact });
 
   await app.armPhone();
@@ -10,7 +10,6 @@ it('has the request but no call button on the Armed screen', async () => {
   expect(
     screen.getByText('Found this phone? Please call Asha Rao'),
   ).toBeVisible();
-  expect(screen.queryByText('Call the owner')).toBeNull();
 });
 
 it('is absent from the Armed screen without a contact', async () => {

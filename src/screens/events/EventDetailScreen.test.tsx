@@ -149,12 +149,15 @@ describe('duration', () => {
       { startedAt: 120_000, endedAt: 0, utcOffsetMs: null },
       /Duration unknown/,
     ],
-  ])('of an alarm of the released app is %s', async (_, changes, expected) => {
-    await openAlarm(
-      saveAlarm({ ...changes, durationMs: null, sirenDurationMs: null }),
-    );
-    expect(screen.getByText(expected)).toBeVisible();
-  });
+  ])(
+    'of an alarm without durationMs and utcOffsetMs is %s',
+    async (_, changes, expected) => {
+      await openAlarm(
+        saveAlarm({ ...changes, durationMs: null, sirenDurationMs: null }),
+      );
+      expect(screen.getByText(expected)).toBeVisible();
+    },
+  );
 
   it('is unknown when the clock went back across a reboot, whatever the wall times', async () => {
     await openAlarm((phone, { events }) =>
@@ -222,14 +225,24 @@ describe('police report', () => {
     );
   });
 
-  it('shares the remaining photos, with a warning, when a file is missing', async () => {
-    const app = await openAlarm();
-    await app.phone.fileStorage.deleteFile(
-      app.readAlarmEvents()[0].photos[0].filePath,
-    );
-    await pressButton('Share for a police report');
-    expect(app.phone.externalApps.sharedContents[0].imagePaths).toHaveLength(2);
-    expect(screen.getByText(/was left out/)).toBeOnTheScreen();
+  describe('when a photo file is missing', () => {
+    async function shareWithMissingFile() {
+      const app = await openAlarm();
+      await app.phone.fileStorage.deleteFile(
+        app.readAlarmEvents()[0].photos[0].filePath,
+      );
+      await pressButton('Share for a police report');
+      return app.phone.externalApps.sharedContents[0];
+    }
+
+    it('attaches the remaining photos', async () => {
+      expect((await shareWithMissingFile()).imagePaths).toHaveLength(2);
+    });
+
+    it('shows a warning', async () => {
+      await shareWithMissingFile();
+      expect(screen.getByText(/was left out/)).toBeOnTheScreen();
+    });
   });
 
   it('reports a failed share', async () => {

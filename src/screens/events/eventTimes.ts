@@ -4,7 +4,10 @@ import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import type { IntruderPhoto, LoggedEvent } from '../../store/schemas/events';
 import { formatDuration } from './formatDuration';
 
-/** The time from the start of an event that predates monotonic durations, and UTC offsets, to `wallTimeMs`. */
+/**
+ * The wall time from the start of `event` to `wallTimeMs`.
+ * Null unless its record predates monotonic durations, which a null `utcOffsetMs` marks.
+ */
 function getWallElapsedMs(
   event: LoggedEvent,
   wallTimeMs: number,

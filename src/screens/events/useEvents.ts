@@ -8,7 +8,7 @@ export function useEvent(eventId: string): LoggedEvent | undefined {
   return useStore(events, () => events.findEvent(eventId));
 }
 
-/** Returns a function that runs a deletion, and clears Home's summary if its event is gone. */
+/** Returns a function that runs a deletion, and clears Home's summary if its event was deleted. */
 export function useEventDeletion(): (
   deleteEvents: () => Promise<void>,
 ) => Promise<void> {

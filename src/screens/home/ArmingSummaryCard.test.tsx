@@ -104,7 +104,7 @@ describe('lifetime', () => {
     expect(screen.getByRole('heading', { name: 'Phone moved' })).toBeVisible();
   });
 
-  it('survives a restart', async () => {
+  it('persists across a restart', async () => {
     const app = await renderAfterAlarm();
     await app.restartApp();
     expect(screen.getByText(ALARM_TITLE)).toBeVisible();
@@ -128,7 +128,7 @@ describe('lifetime', () => {
     ['alone', [ALARM_TITLE, 'Delete event', 'Delete']],
     ['with all events', ['Events', 'Delete events', 'Delete']],
   ])(
-    'leaves no trace of an event that is deleted %s',
+    'leaves no ID in storage of an event that is deleted %s',
     async (_, buttonNames) => {
       const app = await renderAfterAlarm();
       const [{ id }] = app.readEvents();
@@ -164,7 +164,7 @@ describe('dot on the Events button', () => {
   });
 
   it.each([ALARM_TITLE, 'Events'])(
-    'goes after a visit through "%s"',
+    'is cleared after opening "%s"',
     async name => {
       await renderAfterAlarm();
       await pressButton(name);

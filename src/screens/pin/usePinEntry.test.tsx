@@ -14,7 +14,7 @@ async function renderRinging() {
 }
 
 describe('idle digits', () => {
-  it('do not spoil the PIN five minutes later', async () => {
+  it('are not part of a PIN entered five minutes later', async () => {
     const app = await renderRinging();
     await enterPin('13');
     await app.advanceTimeMs(300_000);
@@ -101,7 +101,7 @@ describe('after a rejection', () => {
     expect(app.armState.state).toBe('Disarmed');
   });
 
-  it('digits that begin after LEFTOVER_TIMEOUT_MS survive a short pause', async () => {
+  it('digits that begin after LEFTOVER_TIMEOUT_MS are kept through a short pause', async () => {
     const app = await renderRinging();
     await enterPin(WRONG_PIN);
     await app.advanceTimeMs(LEFTOVER_TIMEOUT_MS);

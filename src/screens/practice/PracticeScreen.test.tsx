@@ -70,7 +70,7 @@ describe('practice arming', () => {
     expect(screen.getByText('Still moving')).toBeVisible();
   });
 
-  it('starts 1 s after a phone that was late lands', async () => {
+  it('starts 1 s after a put-down that follows the countdown', async () => {
     const app = await openPractice();
     await pressButton('Start test');
     app.phone.accelerometer.layPhoneDown(2 * PRACTICE_COUNTDOWN_MS);

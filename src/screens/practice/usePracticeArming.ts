@@ -25,7 +25,7 @@ interface PracticeArming extends MotionReading {
   stopPractice(): void;
 }
 
-/** A started test restarts when an option changes, and stops when the screen is hidden. */
+/** A started practice arming restarts when an option changes, and stops when the screen is hidden. */
 export function usePracticeArming({
   sensitivity,
   detectsCarry,

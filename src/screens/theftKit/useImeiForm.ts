@@ -22,7 +22,7 @@ export interface ImeiForm {
   /** The field that was changed since the last blur. */
   typedField: ImeiField | null;
   /**
-   * A valid IMEI is stored at once, so that it survives the end of the process. That
+   * A valid IMEI is stored at once, so that a process death does not discard it. That
    * is provisional: if further typing invalidates it, the baseline is stored again.
    */
   changeText(field: ImeiField, text: string): void;
