@@ -127,6 +127,16 @@ describe('Ringing', () => {
   });
 });
 
+it('exempts the stolen headline from the font scale', async () => {
+  const app = await renderRinging();
+  await app.advanceTimeMs(60_000);
+
+  expect(screen.getByText('This phone is stolen')).toHaveProp(
+    'allowFontScaling',
+    false,
+  );
+});
+
 describe('fingerprint key', () => {
   const settings = { biometricEnabled: true };
 

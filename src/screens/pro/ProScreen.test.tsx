@@ -18,6 +18,11 @@ async function openPro(behavior: BillingBehavior, options?: TestAppOptions) {
   return app;
 }
 
+it('shows an example of the alarm summary', async () => {
+  await openPro('succeed');
+  expect(screen.getByText('Example')).toBeVisible();
+});
+
 it('disables the main button while the price loads', async () => {
   await openPro('hang');
   expect(

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { SAMPLE_RULES } from '../../../dev/sampleData';
 import {
   pressButton,
@@ -138,12 +139,34 @@ it('does not say that an unchanged rule waits while it can still arm', async () 
   expect(screen.queryByText(/This rule waits until/)).toBeNull();
 });
 
-it('says that a rule is switched off', async () => {
-  await renderApp({
-    isPro: true,
-    rules: [{ ...MONDAY_NIGHT_RULE, enabled: false }],
+describe('a rule that is switched off', () => {
+  async function openDisabledRule() {
+    const app = await renderApp({
+      isPro: true,
+      rules: [{ ...MONDAY_NIGHT_RULE, enabled: false }],
+    });
+    await pressButton(/Schedule/);
+    await pressButton(/Only while charging/);
+    return app;
+  }
+
+  it('says so', async () => {
+    await openDisabledRule();
+    expect(screen.getByText('This rule is switched off')).toBeVisible();
   });
-  await pressButton(/Schedule/);
-  await pressButton(/Only while charging/);
-  expect(screen.getByText('This rule is switched off')).toBeVisible();
+
+  it('is switched on by its notice', async () => {
+    const app = await openDisabledRule();
+    await pressButton(/This rule is switched off/);
+    await pressButton('Save');
+    expect(getRules(app)[0].enabled).toBe(true);
+  });
+});
+
+it('gives each day toggle a seventh of the row', async () => {
+  await openRule();
+  const widths = screen
+    .getAllByRole('checkbox')
+    .map(toggle => StyleSheet.flatten(toggle.props.style).width);
+  expect(widths).toEqual(Array(7).fill('14.2%'));
 });
