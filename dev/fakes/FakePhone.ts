@@ -37,7 +37,7 @@ export interface FakePhoneOptions {
   TimePicker?: TimePicker;
 }
 
-/** The hardware and the OS. It persists after the app's process ends, which starts out not running. */
+/** The hardware and the OS, which persist across the app's processes. No process runs at first. */
 export class FakePhone implements PlatformServices {
   readonly clock = new FakeClock();
   readonly storage = new InMemoryStorage();

@@ -40,7 +40,6 @@ export class FakeSoundPlayer implements SoundPlayer {
 
   constructor(
     private readonly clock: Clock,
-
     private readonly fileStorage: FakeFileStorage,
     private readonly deviceMonitor: FakeDeviceMonitor,
   ) {}

@@ -24,7 +24,7 @@ interface SampleOptions {
   elapsedMs: number;
   /** The time that `layingDown` takes. */
   layDownDurationMs: number;
-  /** Time since the latest knock on the surface; null when it has died away. */
+  /** Time since the latest knock on the surface; null when it has decayed. */
   knockElapsedMs: number | null;
   isVibrating: boolean;
 }

@@ -17,7 +17,7 @@ export class FaultInjector {
 
   constructor(private readonly phone: FakePhone) {}
 
-  /** `onArmState` receives each arm state that a process reads, or tries to write and survives. */
+  /** `onArmState` receives each arm state that a process reads, or tries to write without crashing. */
   interceptStorage(onArmState?: (armState: ArmState) => void): void {
     const { storage } = this.phone;
     const reportRecord = (key: string, value: string | undefined): void => {

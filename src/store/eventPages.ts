@@ -16,7 +16,7 @@ const PAGE_RECORD = {
   }),
 };
 
-export type EventPage = z.infer<typeof PAGE_RECORD.schema>;
+type EventPage = z.infer<typeof PAGE_RECORD.schema>;
 
 const pageIndexesSchema = z.array(z.int().nonnegative()).default([]);
 

@@ -26,7 +26,7 @@ const RINGING_INTERVAL_MS = 1000;
 /** A running process writes a heartbeat long before this. */
 const FREEZE_THRESHOLD_MS = 2 * INTERVAL_MS;
 
-export type Heartbeat = NonNullable<Recovery['heartbeat']>;
+type Heartbeat = NonNullable<Recovery['heartbeat']>;
 type Totals = Pick<Recovery, 'interruption' | 'protectedMs'>;
 
 export function readHeartbeat({
@@ -123,7 +123,7 @@ function extendInterruption(
   };
 }
 
-export interface HeartbeatRecorder {
+interface HeartbeatRecorder {
   /** Writes a heartbeat. It is called for each input, before `next` is stored. */
   recordState(next: ArmState): void;
 }
@@ -163,7 +163,7 @@ export function createHeartbeatRecorder({
     next: ArmState,
     current: Heartbeat,
   ): Totals {
-    // A gap that began in the countdown counts only if it outlasted the countdown.
+    // A gap that began in the countdown counts only if it continued past the deadline.
     if (
       previous.state === 'Disarmed' ||
       (previous.state === 'Countdown' && next.state !== 'Armed')

@@ -5,7 +5,7 @@ import type { Effect, EngineContext } from './EngineContext';
 
 const POSTPONE_INTERVAL_MS = 30_000;
 const WATCHDOG_DELAY_MS = 2 * POSTPONE_INTERVAL_MS;
-/** An exact alarm may start a service that Android refused in the background, so this one must go off. */
+/** An exact alarm may start a service that Android refused in the background, so this one must fire. */
 const SERVICE_RETRY_DELAY_MS = 20_000;
 
 /** Keeps postponing the system alarm that restarts a terminated process. */
@@ -36,7 +36,7 @@ export function createWatchdog(
         platform.systemAlarms.cancelWatchdogAlarm();
       };
     },
-    // Without a wake lock the timer pauses and the alarm goes off, so each wakeup sets it again.
+    // Without a wake lock the timer pauses and the alarm fires, so each wakeup sets it again.
     updateEffect: postponeAlarm,
   };
 }

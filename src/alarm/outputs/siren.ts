@@ -26,7 +26,7 @@ export function getSoundSource({
 export const SIREN_RETRY_DELAY_MS = 1000;
 
 /** Loops `source`. After an error it falls back to the bundled siren, which is retried until stopped. */
-export function startSirenPlayback(
+function startSirenPlayback(
   {
     soundPlayer,
     clock,

@@ -15,7 +15,7 @@ import {
 import type { TransitionFacts } from './AlarmInput';
 import { needsAccelerometer } from './statePredicates';
 
-export const POCKET_WAIT_MS = 15_000;
+const POCKET_WAIT_MS = 15_000;
 
 /** Keeps `problems` in the order of `PROBLEMS`, so that the first is the most serious. */
 export function setProblemPresence(

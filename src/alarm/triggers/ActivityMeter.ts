@@ -76,14 +76,14 @@ export class ActivityMeter {
       this.elapsedMs < METER_WARM_UP_MS
         ? SMOOTHING_TIME_CONSTANT_MS
         : SURFACE_TIME_CONSTANT_MS;
-    // Early quiet samples weigh more, so the touch that put the phone down is soon forgotten.
+    // Early quiet samples weigh more, so the touch that put the phone down soon decays.
     const weight = isQuiet
       ? this.getWeight(stepMs, timeConstantMs)
       : stepMs / timeConstantMs;
     this.activeFraction += ((isQuiet ? 0 : 1) - this.activeFraction) * weight;
   }
 
-  /** Each filter starts as a plain mean, so it has no initial value to forget. */
+  /** Each filter starts as a plain mean, so it has no bias from an initial value. */
   private getWeight(stepMs: number, timeConstantMs: number): number {
     return stepMs / (stepMs + Math.min(timeConstantMs, this.elapsedMs));
   }

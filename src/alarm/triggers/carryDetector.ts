@@ -8,12 +8,12 @@ const MIN_LIFT_SWAY = 0.06;
 /** Knocks, typing and motors stay below this, however strong they are. */
 const MIN_SWAY_PER_JITTER = 0.3;
 
-/** Outlasts a bumped desk and a mattress that bounces for 1 s. */
+/** Longer than a desk bump and than a mattress that bounces for 1 s. */
 const MIN_DURATION_MS = 1500;
 const MIN_DURATION_SENSITIVITY = 5;
 const EXTRA_DURATION_PER_LEVEL_MS = 500;
 
-export interface CarryDetector {
+interface CarryDetector {
   /** Returns true while a carry is detected. */
   addSample(sample: AccelerometerSample): boolean;
   /** The fraction of the required duration for which the phone has been moving. */

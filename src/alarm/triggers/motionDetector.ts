@@ -28,7 +28,7 @@ const VERTICAL_DURATION_MS = 200;
 /** A vertical mean this far above the whole oscillation counts at once, as in a walk. */
 const DOMINANT_VERTICAL_MARGIN = 1.5;
 
-export interface MotionDetector {
+interface MotionDetector {
   /** Returns true while motion is detected. The first second supplies the baseline. */
   addSample(sample: AccelerometerSample): boolean;
   /** Distance of the latest sample from the baseline; 0 until there is one. */

@@ -19,7 +19,7 @@ const MIN_FACE_UP_Z = 9.2;
 const MAX_QUIET_SHAKE = 0.07;
 const HAND_HOLD_MS = 3000;
 
-export interface StationaryDetector {
+interface StationaryDetector {
   /** Returns true while the last `durationMs` were stationary, or 3 s for a phone that may be in a hand. */
   addSample(sample: AccelerometerSample): boolean;
   /** The samples of that interval. */

@@ -13,5 +13,3 @@ export const armingSummarySchema = z.object({
   /** Of the card on Home that suggests the owner contact and the theft kit. */
   isSuggestionDismissed: z.boolean().default(false),
 });
-
-export type ArmingSummary = z.infer<typeof armingSummarySchema>;

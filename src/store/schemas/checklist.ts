@@ -19,5 +19,3 @@ export const checklistSchema = z.object({
   isFingerprintSelected: z.boolean().default(true),
   isUnlockSelected: z.boolean().default(true),
 });
-
-export type ChecklistRecord = z.infer<typeof checklistSchema>;
