@@ -55,23 +55,23 @@ describe('process death while ringing', () => {
     expect(app.phone.isSirenAudible).toBe(false);
   });
 
-  it('stops the service once the disarm is written', async () => {
+  async function disarmWithRetriedWrite() {
     const app = await startApp();
     await app.startRinging();
     app.phone.storage.failsWrites = true;
     app.engine.submitPin(TEST_PIN);
     app.phone.storage.failsWrites = false;
     await app.advanceTimeMs(5000);
+    return app;
+  }
+
+  it('stops the service once the disarm is written', async () => {
+    const app = await disarmWithRetriedWrite();
     expect(app.phone.alarmService.isRunning).toBe(false);
   });
 
   it('stays Disarmed when the write of the disarm succeeded only on retry', async () => {
-    const app = await startApp();
-    await app.startRinging();
-    app.phone.storage.failsWrites = true;
-    app.engine.submitPin(TEST_PIN);
-    app.phone.storage.failsWrites = false;
-    await app.advanceTimeMs(5000);
+    const app = await disarmWithRetriedWrite();
     await app.restartApp();
     expect(app.armState.state).toBe('Disarmed');
   });
